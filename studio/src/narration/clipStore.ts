@@ -1,0 +1,65 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Language } from '@story/core';
+import { z } from 'zod';
+import { describeVoice, type Voice } from './voices.ts';
+
+const CLIP_ID_LENGTH = 12;
+
+export interface Utterance {
+  language: Language;
+  text: string;
+  /** A story's line carries the pause after it. A phrase is a title, question, answer or cheer. */
+  kind: 'line' | 'phrase';
+}
+
+const clipRecordSchema = z.object({
+  id: z.hex().length(CLIP_ID_LENGTH),
+  text: z.string(),
+  voice: z.string(),
+  phonemes: z.string(),
+  durationMs: z.int(),
+  /** Each is [from, to, startMs, endMs]. */
+  words: z.array(z.tuple([z.int(), z.int(), z.int(), z.int()])),
+});
+export type ClipRecord = z.infer<typeof clipRecordSchema>;
+
+/** A clip is named after all that decides its sound, so a stale clip is never found. */
+export function clipIdOf({ language, text, kind }: Utterance, voice: Voice): string {
+  const recipe = JSON.stringify([language, kind, text, describeVoice(voice)]);
+  return createHash('sha256').update(recipe).digest('hex').slice(0, CLIP_ID_LENGTH);
+}
+
+export function clipFile(folder: string, language: Language, id: string): string {
+  return path.join(clipFolder(folder, language), `${id}.m4a`);
+}
+
+/** The manifest's records by id, less any whose audio file is gone. */
+export async function readRecords(
+  folder: string,
+  language: Language,
+): Promise<Map<string, ClipRecord>> {
+  const file = manifestFile(folder, language);
+  if (!existsSync(file)) return new Map();
+  const records = parseManifest(file, await readFile(file, 'utf8'));
+  const playable = records.filter(({ id }) => existsSync(clipFile(folder, language, id)));
+  return new Map(playable.map((record) => [record.id, record]));
+}
+
+function parseManifest(file: string, json: string): ClipRecord[] {
+  try {
+    return z.array(clipRecordSchema).parse(JSON.parse(json));
+  } catch (cause) {
+    throw new Error(`${file} is damaged. Restore it, or delete it and narrate again.`, { cause });
+  }
+}
+
+function clipFolder(folder: string, language: Language): string {
+  return path.resolve(folder, 'narration', language);
+}
+
+function manifestFile(folder: string, language: Language): string {
+  return `${clipFolder(folder, language)}.json`;
+}
