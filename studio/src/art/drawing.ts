@@ -1,0 +1,68 @@
+import type { Element } from '@xmldom/xmldom';
+import { union, uniq } from 'es-toolkit';
+import { hashOf } from '../hash.ts';
+import { descendantsOf, markedWith, parseSvg } from './svg.ts';
+
+export interface Drawing {
+  source: string;
+  sourceHash: string;
+  /** The parts that have a pivot to turn about. */
+  parts: string[];
+  /** Each variant's values. The first applies where a scene says nothing. */
+  variants: Map<string, string[]>;
+}
+
+export interface Pose {
+  show: Record<string, string>;
+  turn: Record<string, number>;
+}
+
+export function parseDrawing(source: string): Drawing {
+  const elements = descendantsOf(parseSvg(source));
+  const variants = new Map<string, string[]>();
+  for (const [, condition] of markedWith(elements, 'data-when')) {
+    const { variant, values } = parseCondition(condition);
+    variants.set(variant, union(variants.get(variant) ?? [], values));
+  }
+  const parts = uniq(partsAmong(elements).map(([, part]) => part));
+  return { source, sourceHash: hashOf(source), variants, parts };
+}
+
+/** A fresh copy of the drawing with its variants chosen, its eyes open and its parts turned. */
+export function poseDrawing(drawing: Drawing, { show, turn }: Pose): Element {
+  const root = parseSvg(drawing.source);
+  const elements = descendantsOf(root);
+  for (const [element, condition] of markedWith(elements, 'data-when')) {
+    const { variant, values } = parseCondition(condition);
+    const shown = show[variant] ?? drawing.variants.get(variant)?.[0];
+    setDisplay(element, values.some((value) => value === shown) ? 'inline' : 'none');
+  }
+  for (const [element, eyes] of markedWith(elements, 'data-eyes')) {
+    if (eyes === 'blink') setDisplay(element, 'none');
+  }
+  for (const [element, part] of partsAmong(elements)) {
+    const degrees = turn[part];
+    if (degrees) turnPart(element, degrees);
+  }
+  return root;
+}
+
+function partsAmong(elements: Element[]): [Element, string][] {
+  return markedWith(elements, 'data-part').filter(([part]) => part.hasAttribute('data-pivot'));
+}
+
+function parseCondition(condition: string): { variant: string; values: string[] } {
+  const [variant = '', ...values] = condition.trim().split(/[:\s]+/);
+  return { variant, values };
+}
+
+// A style wins over however the artist hid the group while drawing, and a hidden group's gradients
+// stay in reach of the others.
+function setDisplay(element: Element, display: 'inline' | 'none'): void {
+  element.setAttribute('style', `${element.getAttribute('style') ?? ''};display:${display}`);
+}
+
+function turnPart(part: Element, degrees: number): void {
+  const rotation = `rotate(${degrees} ${part.getAttribute('data-pivot')})`;
+  part.setAttribute('transform', `${part.getAttribute('transform') ?? ''} ${rotation}`.trim());
+}

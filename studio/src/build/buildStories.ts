@@ -1,0 +1,85 @@
+import {
+  OPEN_MEDIA_FOLDER,
+  type Language,
+  type Page,
+  type Story,
+  type StorySummary,
+} from '@story/core';
+import { sumBy } from 'es-toolkit';
+import type { Picture } from '../art/picture.ts';
+import type { Library } from '../library/readLibrary.ts';
+import type { OnProgress } from '../progress.ts';
+import { hashOf } from '../hash.ts';
+import { buildQuiz, type StoryBuild } from './buildQuiz.ts';
+import type { MediaSet } from './mediaSet.ts';
+
+const PAGE_WIDTH = 1200;
+const COVER_WIDTH = 800;
+
+/** Turns checked stories into what the API serves, and adds their files to the media set. */
+export async function buildStories(
+  { stories, pictures }: Pick<Library, 'stories' | 'pictures'>,
+  media: MediaSet,
+  onProgress: OnProgress,
+): Promise<Story[]> {
+  const built: Story[] = [];
+  for (const story of stories) {
+    built.push(await buildStory({ story, pictures, media }));
+    onProgress({ label: 'Building stories', done: built.length, total: stories.length });
+  }
+  return built;
+}
+
+async function buildStory(build: StoryBuild): Promise<Story> {
+  const { id, scenes } = build.story;
+  const pages = await Promise.all(scenes.map((scene, index) => buildPage(scene, index, build)));
+  const quizzes = {
+    '3-5': await buildQuiz('3-5', build),
+    '6-8': await buildQuiz('6-8', build),
+    '9-12': await buildQuiz('9-12', build),
+  };
+  const summary = await buildSummary(pages, build);
+  const revision = hashOf(JSON.stringify([summary, pages, quizzes]));
+  return { summary: { ...summary, revision }, content: { id, revision, pages, quizzes } };
+}
+
+async function buildPage(
+  scene: Picture,
+  index: number,
+  { story, media }: StoryBuild,
+): Promise<Page> {
+  const lines: Page['lines'] = {};
+  for (const { language, pages } of story.texts) {
+    lines[language] = pages[index]?.lines.map((line) => line && media.addLine(story.id, line));
+  }
+  return { picture: await media.addPicture(story.id, scene, PAGE_WIDTH), lines };
+}
+
+async function buildSummary(
+  pages: Page[],
+  { story, media }: StoryBuild,
+): Promise<Omit<StorySummary, 'revision'>> {
+  const { id, facts, texts, cover } = story;
+  const titles = texts.map(({ title }) => title);
+  const languages = texts.map(({ language }) => language);
+  return {
+    id,
+    title: media.addPhrase(OPEN_MEDIA_FOLDER, titles),
+    cover: await media.addPicture(OPEN_MEDIA_FOLDER, cover, COVER_WIDTH),
+    theme: facts.theme,
+    ageBand: facts.ages,
+    isFree: facts.access === 'free',
+    languages,
+    pageCount: pages.length,
+    durationMs: Object.fromEntries(
+      languages.map((language) => [language, durationOf(pages, language)]),
+    ),
+    publishedOn: facts.published,
+    credits: facts.credits,
+  };
+}
+
+function durationOf(pages: Page[], language: Language): number {
+  const lines = pages.flatMap((page) => page.lines[language] ?? []);
+  return sumBy(lines, (line) => line?.durationMs ?? 0);
+}

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import { extname } from 'node:path';
+import type { Line, Localized, MediaPath, Spoken } from '@story/core';
+import { invariant, memoize } from 'es-toolkit';
+import type { Picture } from '../art/picture.ts';
+import { hashOf } from '../hash.ts';
+import type { Library } from '../library/readLibrary.ts';
+import type { Wording } from '../library/wordings.ts';
+import { PICTURE_CACHE } from '../paths.ts';
+import { cachedWebp } from './pictureCache.ts';
+
+/** Names each picture and clip that a build uses by its hash, and remembers where its file is. */
+export interface MediaSet {
+  files: Map<MediaPath, string>;
+  addPicture(folder: string, picture: Picture, width: number): Promise<MediaPath>;
+  addLine(folder: string, wording: Wording): Line;
+  addPhrase(folder: string, wordings: Wording[]): Localized<Spoken>;
+}
+
+export function createMediaSet(clips: Library['clips']): MediaSet {
+  const files = new Map<MediaPath, string>();
+  const hashOfFile = memoize((file: string) => hashOf(readFileSync(file)));
+
+  function addFile(folder: string, file: string): MediaPath {
+    const path = `${folder}/${hashOfFile(file)}${extname(file)}`;
+    files.set(path, file);
+    return path;
+  }
+
+  async function addPicture(folder: string, picture: Picture, width: number): Promise<MediaPath> {
+    return addFile(folder, await cachedWebp(PICTURE_CACHE, picture, width));
+  }
+
+  function addLine(folder: string, wording: Wording): Line {
+    const clip = clips.get(wording);
+    invariant(clip, `"${wording.text}" has no narration.`);
+    const { file, durationMs, words } = clip;
+    return { text: wording.text, audio: addFile(folder, file), durationMs, words };
+  }
+
+  function addPhrase(folder: string, wordings: Wording[]): Localized<Spoken> {
+    const phrase: Localized<Spoken> = {};
+    for (const wording of wordings) {
+      const { text, audio } = addLine(folder, wording);
+      phrase[wording.language] = { text, audio };
+    }
+    return phrase;
+  }
+
+  return { files, addPicture, addLine, addPhrase };
+}

@@ -1,0 +1,70 @@
+import type { Language } from '@story/core';
+import { uniq } from 'es-toolkit';
+import { bundleInterfaceArt } from './bundle/bundleInterfaceArt.ts';
+import { bundleStories } from './bundle/bundleStories.ts';
+import { counted } from './counted.ts';
+import { storyIdsIn } from './library/folders.ts';
+import { readLibrary } from './library/readLibrary.ts';
+import { narrowToLanguages, readScripts } from './library/readScripts.ts';
+import { readVoices } from './narration/manifest.ts';
+import { APP_ASSETS, PREVIEWS, REPOSITORY_LIBRARY } from './paths.ts';
+import { previewStory } from './preview/previewStory.ts';
+import { showProgress } from './progress.ts';
+import { publishToServer } from './publish/publishToServer.ts';
+
+const onProgress = showProgress(process.stderr);
+
+export async function check(library: string, ids: string[]): Promise<void> {
+  const { stories } = await readLibrary(library, chosenOrAll(library, ids));
+  console.log(`Checked ${countedStories(stories.length)} and found no problems.`);
+}
+
+export async function narrate(
+  library: string,
+  ids: string[],
+  languages: readonly Language[],
+): Promise<void> {
+  const { scripts, problems } = readScripts(library, chosenOrAll(library, ids));
+  for (const problem of problems) console.error(problem);
+  const voices = await readVoices(library);
+  const wanted = await Promise.all(
+    scripts.map((script) => narrowToLanguages(script, languages, voices)),
+  );
+
+  // Imported here, so that no other command loads the speech engines.
+  const narration = await import('./narration/narrate.ts');
+  await narration.narrate(wanted, voices, (done, total) =>
+    onProgress({ label: 'Rendering clips', done, total }),
+  );
+  if (problems.length > 0) {
+    throw new Error('Narrated everything but the folders that have the problems listed above.');
+  }
+  console.log('The narration is up to date.');
+}
+
+export async function preview(library: string, id: string, page?: string): Promise<void> {
+  console.log(await previewStory({ library, id, page, outputFolder: PREVIEWS }));
+}
+
+export async function publish(library: string): Promise<void> {
+  const { published, unchanged } = await publishToServer(library, process.env, onProgress);
+  console.log(`Published ${countedStories(published)}, and left ${unchanged} unchanged.`);
+}
+
+export async function bundle(library: string): Promise<void> {
+  if (library !== REPOSITORY_LIBRARY) {
+    throw new Error('Only content/ can be bundled, because the app takes its clips from there.');
+  }
+  // The interface art goes first, so that screens can be built while a story has problems.
+  await bundleInterfaceArt(library, APP_ASSETS, onProgress);
+  const count = await bundleStories(library, APP_ASSETS, onProgress);
+  console.log(`Bundled ${countedStories(count)} in ${APP_ASSETS}.`);
+}
+
+function chosenOrAll(library: string, ids: string[]): string[] {
+  return ids.length > 0 ? uniq(ids) : storyIdsIn(library);
+}
+
+function countedStories(count: number): string {
+  return counted(count, 'story', 'stories');
+}

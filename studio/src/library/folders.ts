@@ -1,0 +1,40 @@
+import { existsSync, readdirSync, type Dirent } from 'node:fs';
+import { basename, join } from 'node:path';
+import { unknown } from './problems.ts';
+
+export function storyFolder(library: string, id: string): string {
+  return join(library, 'stories', id);
+}
+
+export function storyIdsIn(library: string): string[] {
+  const folder = join(library, 'stories');
+  if (!existsSync(folder))
+    throw new Error(`${library} is not a library: it has no stories folder.`);
+  return foldersIn(folder);
+}
+
+export function requireStories(library: string, ids: string[]): void {
+  const known = storyIdsIn(library);
+  const stranger = ids.find((id) => !known.includes(id));
+  if (stranger !== undefined) throw new Error(unknown('story', stranger, known));
+}
+
+export function foldersIn(folder: string): string[] {
+  return visibleEntriesIn(folder)
+    .filter((entry) => !entry.isFile())
+    .map(({ name }) => name)
+    .sort();
+}
+
+/** The names of the files that have the extension, without it. */
+export function namesIn(folder: string, extension: string): string[] {
+  return visibleEntriesIn(folder)
+    .filter(({ name }) => name.endsWith(extension))
+    .map(({ name }) => basename(name, extension))
+    .sort();
+}
+
+function visibleEntriesIn(folder: string): Dirent[] {
+  if (!existsSync(folder)) return [];
+  return readdirSync(folder, { withFileTypes: true }).filter(({ name }) => !name.startsWith('.'));
+}

@@ -1,0 +1,46 @@
+import { compact } from 'es-toolkit';
+import { readVoices, type Clip } from '../narration/manifest.ts';
+import { openArt } from './art.ts';
+import { findClips } from './clips.ts';
+import { isDraft } from './facts.ts';
+import { requireStories, storyFolder, storyIdsIn } from './folders.ts';
+import { readAnswerPictures, readGlossary, type AnswerPicture } from './glossary.ts';
+import { Problems } from './problems.ts';
+import { completeStory, type StorySource } from './story.ts';
+import { readStoryWords } from './storyWords.ts';
+import type { Wording } from './wordings.ts';
+
+export interface Library {
+  stories: StorySource[];
+  pictures: Map<string, AnswerPicture>;
+  phrases: Map<string, Wording[]>;
+  /** Has every wording's clip, except for those of drafts. */
+  clips: Map<Wording, Clip>;
+}
+
+/** Reads these stories and what all stories share. Throws an error that lists every problem. */
+export async function readLibrary(library: string, ids: string[]): Promise<Library> {
+  requireStories(library, ids);
+  const problems = new Problems();
+  const phrases = readGlossary(library, 'phrases', problems);
+  const pictureNames = readGlossary(library, 'pictures', problems);
+  const pictures = readAnswerPictures(pictureNames, problems);
+
+  const art = openArt(library, problems);
+  const pictureIds = [...pictureNames.wordingsById.keys()];
+  const words = ids.map((id) => readStoryWords(storyFolder(library, id), problems));
+  const stories = compact(
+    words.map((story) => completeStory(story, { art, pictureIds }, problems)),
+  );
+
+  const finished = words.filter(({ script }) => !isDraft(script.folder));
+  const scripts = [...finished, pictureNames, phrases].map(({ script }) => script);
+  const clips = await findClips(scripts, await readVoices(library), problems);
+  return problems.refuseOr({ stories, pictures, phrases: phrases.wordingsById, clips });
+}
+
+/** Leaves drafts unread, so that a half-written one blocks nothing. */
+export async function readLibraryWithoutDrafts(library: string): Promise<Library> {
+  const ids = storyIdsIn(library).filter((id) => !isDraft(storyFolder(library, id)));
+  return readLibrary(library, ids);
+}

@@ -1,0 +1,79 @@
+import { basename } from 'node:path';
+import { OPEN_MEDIA_FOLDER } from '@story/core';
+import { slugSchema } from '@story/core/schemas';
+import { compact } from 'es-toolkit';
+import type { Picture } from '../art/picture.ts';
+import { counted } from '../counted.ts';
+import type { Art } from './art.ts';
+import { factsFile, readFacts, type Facts } from './facts.ts';
+import { unknown, type Problems } from './problems.ts';
+import type { QuestionSource } from './quiz.ts';
+import { readScenes, type Scenes } from './scenes.ts';
+import type { StoryText } from './storyText.ts';
+import type { StoryWords } from './storyWords.ts';
+
+// Leaves room for the band in a quiz's id.
+const MAX_ID_LENGTH = 70;
+
+const storyIdSchema = slugSchema
+  .max(MAX_ID_LENGTH, `Use at most ${MAX_ID_LENGTH} characters.`)
+  .refine(
+    (id) => id !== OPEN_MEDIA_FOLDER,
+    'It is reserved for the media that everyone may fetch.',
+  );
+
+export interface StorySource extends StoryWords {
+  id: string;
+  facts: Facts;
+  cover: Picture;
+  scenes: Picture[];
+}
+
+/** Reads the rest of a story, and checks that it fits the story's words. */
+export function completeStory(
+  words: StoryWords,
+  { art, pictureIds }: { art: Art; pictureIds: string[] },
+  problems: Problems,
+): StorySource | null {
+  const { folder } = words.script;
+  const id = readId(folder, problems);
+  const facts = readFacts(folder, problems);
+  const scenes = readScenes(folder, art, problems);
+  checkPageCounts(words.texts, scenes, problems);
+  checkPictureAnswers(words.questions, pictureIds, problems);
+  if (!facts || !scenes?.cover) return null;
+  return { ...words, id, facts, cover: scenes.cover, scenes: compact(scenes.pages) };
+}
+
+function readId(folder: string, problems: Problems): string {
+  const id = basename(folder);
+  for (const { message } of storyIdSchema.safeParse(id).error?.issues ?? []) {
+    problems.add({ file: factsFile(folder), line: 1 }, `Rename the folder "${id}". ${message}`);
+  }
+  return id;
+}
+
+function checkPageCounts(texts: StoryText[], scenes: Scenes | null, problems: Problems): void {
+  const [first, ...translations] = texts;
+  if (!first) return;
+  const expected = first.pages.length;
+  const others = translations.map(({ title, pages }) => ({
+    place: title.place,
+    count: pages.length,
+  }));
+  if (scenes) others.push({ place: scenes.pagesPlace, count: scenes.pages.length });
+  for (const { place, count } of others.filter(({ count }) => count !== expected)) {
+    problems.add(
+      place,
+      `This has ${counted(count, 'page')}, but ${first.language}.md has ${expected}.`,
+    );
+  }
+}
+
+function checkPictureAnswers(questions: QuestionSource[], ids: string[], problems: Problems): void {
+  for (const answer of questions.flatMap(({ answers }) => answers)) {
+    if (answer.kind === 'picture' && !ids.includes(answer.pictureId)) {
+      problems.add(answer.place, unknown('picture', answer.pictureId, ids));
+    }
+  }
+}

@@ -1,0 +1,58 @@
+import { resolve } from 'node:path';
+import { LANGUAGES, type Language } from '@story/core';
+import { Command, Option } from 'commander';
+import { bundle, check, narrate, preview, publish } from './commands.ts';
+import { REPOSITORY_LIBRARY } from './paths.ts';
+
+const program = new Command('npm run content --')
+  .description('Checks, narrates, previews and publishes stories.')
+  .option('--library <folder>', 'a library other than content/', fromWhereTyped)
+  .configureHelp({ showGlobalOptions: true });
+
+program
+  .command('check')
+  .description('list every problem, with its file and line')
+  .argument('[stories...]', 'story ids (default: all)')
+  .action((ids: string[]) => check(library(), ids));
+
+program
+  .command('narrate')
+  .description('render the clips that are missing or stale')
+  .argument('[stories...]', 'story ids (default: all)')
+  .addOption(new Option('--language <codes...>', 'only these languages').choices(LANGUAGES))
+  .action((ids: string[], options: { language?: Language[] }) =>
+    narrate(library(), ids, options.language ?? LANGUAGES),
+  );
+
+program
+  .command('preview')
+  .description("draw a story's cover and pages on one sheet")
+  .argument('<story>', 'a story id')
+  .option('--page <page>', 'draw one page at full size: its number, or "cover"')
+  .action((id: string, options: { page?: string }) => preview(library(), id, options.page));
+
+program
+  .command('publish')
+  .description('publish to the server that DATABASE_URL and MEDIA_FOLDER belong to')
+  .action(() => publish(library()));
+
+program
+  .command('bundle')
+  .description('write the stories, phrases and art that ship inside the app')
+  .action(() => bundle(library()));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
+
+function library(): string {
+  return program.opts<{ library?: string }>().library ?? REPOSITORY_LIBRARY;
+}
+
+// npm runs a script in the repository's root, and keeps the editor's own folder in INIT_CWD.
+function fromWhereTyped(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '', path);
+}

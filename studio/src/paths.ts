@@ -1,0 +1,8 @@
+import { resolve } from 'node:path';
+
+const REPOSITORY = resolve(import.meta.dirname, '../..');
+
+export const REPOSITORY_LIBRARY = resolve(REPOSITORY, 'content');
+export const APP_ASSETS = resolve(REPOSITORY, 'app/assets');
+export const PREVIEWS = resolve(REPOSITORY, '.local/previews');
+export const PICTURE_CACHE = resolve(REPOSITORY, '.local/pictures');
