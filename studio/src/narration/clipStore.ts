@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Language } from '@story/core';
+import writeFileAtomic from 'write-file-atomic';
 import { z } from 'zod';
 import { describeVoice, type Voice } from './voices.ts';
 
@@ -46,6 +47,34 @@ export async function readRecords(
   const records = parseManifest(file, await readFile(file, 'utf8'));
   const playable = records.filter(({ id }) => existsSync(clipFile(folder, language, id)));
   return new Map(playable.map((record) => [record.id, record]));
+}
+
+/** One clip a line, so that a corrected sentence is a one-line change. */
+export async function writeRecords(
+  folder: string,
+  language: Language,
+  records: ClipRecord[],
+): Promise<void> {
+  const lines = records.map((record) => JSON.stringify(record));
+  await writeFileAtomic(manifestFile(folder, language), `[\n${lines.join(',\n')}\n]\n`);
+}
+
+/** Leaves exactly these clips in the language's manifest and folder. */
+export async function keepOnly(
+  folder: string,
+  language: Language,
+  records: ClipRecord[],
+): Promise<void> {
+  const clips = clipFolder(folder, language);
+  if (records.length === 0) {
+    await rm(manifestFile(folder, language), { force: true });
+    await rm(clips, { recursive: true, force: true });
+    return;
+  }
+  await writeRecords(folder, language, records);
+  const used = new Set(records.map(({ id }) => clipFile(folder, language, id)));
+  const files = (await readdir(clips)).map((name) => path.join(clips, name));
+  await Promise.all(files.filter((file) => !used.has(file)).map((file) => rm(file)));
 }
 
 function parseManifest(file: string, json: string): ClipRecord[] {

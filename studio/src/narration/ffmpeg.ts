@@ -1,0 +1,29 @@
+import { execFileSync } from 'node:child_process';
+import { mkdir, rename } from 'node:fs/promises';
+import path from 'node:path';
+import type { Speech } from './engines/engine.ts';
+
+const BIT_RATE = '28k';
+/** Holds down the few peaks that levelling pushes past full scale, without delaying the sound. */
+const LIMITER = 'alimiter=limit=0.85:level=false:latency=true';
+
+export function requireFfmpeg(): void {
+  try {
+    execFileSync('ffmpeg', ['-version']);
+  } catch (cause) {
+    throw new Error('Narration needs ffmpeg 5.1 or newer on the PATH.', { cause });
+  }
+}
+
+export async function writeM4a(file: string, { samples, sampleRate }: Speech): Promise<void> {
+  const unfinished = `${file}.part`;
+  const input = ['-f', 'f32le', '-ar', String(sampleRate), '-ac', '1', '-i', 'pipe:0'];
+  const encoding = ['-af', LIMITER, '-c:a', 'aac', '-b:a', BIT_RATE];
+  const output = ['-bitexact', '-movflags', '+faststart', '-f', 'ipod', '-y', unfinished];
+  await mkdir(path.dirname(file), { recursive: true });
+  execFileSync('ffmpeg', ['-v', 'error', ...input, ...encoding, ...output], {
+    input: samples,
+    stdio: 'pipe',
+  });
+  await rename(unfinished, file);
+}
