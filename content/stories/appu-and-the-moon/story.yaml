@@ -1,0 +1,6 @@
+theme: bedtime
+ages: 3-5
+access: free
+bundled: true
+published: 2027-01-07
+credits: An original story. Model-written, model-translated.
