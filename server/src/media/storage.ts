@@ -14,7 +14,7 @@ export interface MediaStorage {
   has(path: MediaPath): Promise<boolean>;
   /** A reader sees the whole file or none of it. */
   put(path: MediaPath, bytes: Uint8Array): Promise<void>;
-  /** Answers a request for a file as an HTTP file server would: 200, 206 for a range, 404. */
+  /** Answers as an HTTP file server would (200, 206, 304, 404, 416). Rejects if storage fails. */
   serve(path: MediaPath, request: IncomingMessage): Promise<ServedFile>;
 }
 
@@ -44,7 +44,11 @@ export function folderMediaStorage(folder: string): MediaStorage {
       }
     },
 
-    serve: (path, request) => send(request, checked(path), { root: folder, cacheControl: false }),
+    async serve(path, request) {
+      const file = await send(request, checked(path), { root: folder, cacheControl: false });
+      if (file.type === 'error' && file.statusCode >= 500) throw file.metadata.error;
+      return file;
+    },
   };
 }
 

@@ -1,0 +1,50 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Tokens } from '@story/core';
+import { DAY_MS, later } from '../clock.ts';
+import { Refusal } from '../http/refusal.ts';
+import { signatureOf } from '../keys.ts';
+import type { Services } from '../services.ts';
+import { createAccessToken } from './accessTokens.ts';
+import { deleteDevice, insertDevice, rotateDeviceToken } from './queries.ts';
+
+const REFRESH_TOKEN_BYTES = 32;
+const IDLE_DEVICE_LIFETIME_MS = 2 * 365 * DAY_MS;
+
+export async function signInDevice(
+  { db, clock, keys }: Services,
+  accountId: string,
+): Promise<Tokens> {
+  const now = clock.now();
+  const refreshToken = randomBytes(REFRESH_TOKEN_BYTES).toString('base64url');
+  await insertDevice(db, {
+    accountId,
+    tokenHash: hashToken(refreshToken),
+    expiresAt: later(now, IDLE_DEVICE_LIFETIME_MS),
+  });
+  return { accessToken: await createAccessToken(keys, accountId, now), refreshToken };
+}
+
+/**
+ * A refresh token works until its successor is used, which proves that the reply arrived. The
+ * successor is derived from it, so a retry gets the same one, in whatever order the replies come.
+ */
+export async function refreshDevice({ db, clock, keys }: Services, token: string): Promise<Tokens> {
+  const now = clock.now();
+  const refreshToken = signatureOf(token, keys.refreshTokens);
+  const rotation = {
+    tokenHash: hashToken(token),
+    nextTokenHash: hashToken(refreshToken),
+    expiresAt: later(now, IDLE_DEVICE_LIFETIME_MS),
+  };
+  const device = await rotateDeviceToken(db, rotation, now);
+  if (!device) throw new Refusal('not-signed-in', 'The refresh token is unknown or has expired.');
+  return { accessToken: await createAccessToken(keys, device.accountId, now), refreshToken };
+}
+
+export function signOutDevice({ db }: Services, token: string): Promise<void> {
+  return deleteDevice(db, hashToken(token));
+}
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}

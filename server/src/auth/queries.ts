@@ -1,0 +1,90 @@
+import type {
+  ExpressionBuilder,
+  Expression,
+  Insertable,
+  Selectable,
+  SqlBool,
+  Updateable,
+} from 'kysely';
+import type { Database, DatabaseTransaction } from '../database/connection.ts';
+import type { Tables } from '../database/tables.ts';
+
+type SignInCode = Selectable<Tables['signInCodes']>;
+
+export function lockSignInCode(
+  transaction: DatabaseTransaction,
+  email: string,
+): Promise<SignInCode | undefined> {
+  return transaction
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('email', '=', email)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export function lockOrCreateSignInCode(
+  transaction: DatabaseTransaction,
+  email: string,
+  requestedAt: Date,
+): Promise<SignInCode> {
+  return transaction
+    .insertInto('signInCodes')
+    .values({ email, requestedAt, expiresAt: requestedAt })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ requestedAt }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateSignInCode(
+  db: Database,
+  email: string,
+  changes: Updateable<Tables['signInCodes']>,
+): Promise<void> {
+  await db.updateTable('signInCodes').set(changes).where('email', '=', email).execute();
+}
+
+export async function deleteSignInCodesRequestedBefore(db: Database, time: Date): Promise<void> {
+  await db.deleteFrom('signInCodes').where('requestedAt', '<', time).execute();
+}
+
+export async function insertDevice(
+  db: Database,
+  device: Insertable<Tables['devices']>,
+): Promise<void> {
+  await db.insertInto('devices').values(device).execute();
+}
+
+interface Rotation {
+  tokenHash: string;
+  nextTokenHash: string;
+  expiresAt: Date;
+}
+
+export function rotateDeviceToken(
+  db: Database,
+  { tokenHash, nextTokenHash, expiresAt }: Rotation,
+  now: Date,
+): Promise<{ accountId: string } | undefined> {
+  return db
+    .updateTable('devices')
+    .set({ previousTokenHash: tokenHash, tokenHash: nextTokenHash, expiresAt })
+    .where((device) => holdsToken(device, tokenHash))
+    .where('expiresAt', '>', now)
+    .returning('accountId')
+    .executeTakeFirst();
+}
+
+export async function deleteDevice(db: Database, tokenHash: string): Promise<void> {
+  await db
+    .deleteFrom('devices')
+    .where((device) => holdsToken(device, tokenHash))
+    .execute();
+}
+
+function holdsToken(
+  device: ExpressionBuilder<Tables, 'devices'>,
+  hash: string,
+): Expression<SqlBool> {
+  return device('tokenHash', '=', hash).or('previousTokenHash', '=', hash);
+}

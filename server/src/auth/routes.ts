@@ -1,0 +1,52 @@
+import {
+  codeRequestSchema,
+  refreshRequestSchema,
+  signInReplySchema,
+  signInRequestSchema,
+  tokensSchema,
+} from '@story/core/schemas';
+import { findOrCreateAccount, listChildren } from '../family/queries.ts';
+import type { Server } from '../http/httpServer.ts';
+import type { Services } from '../services.ts';
+import { redeemCode, sendCode } from './codes.ts';
+import { refreshDevice, signInDevice, signOutDevice } from './devices.ts';
+import { updateSignInCode } from './queries.ts';
+
+export function addAuthRoutes(server: Server, services: Services): void {
+  const { db, clock } = services;
+
+  server.post('/auth/codes', { schema: { body: codeRequestSchema } }, async ({ body }, reply) => {
+    await sendCode(services, body);
+    return reply.code(204).send();
+  });
+
+  server.post(
+    '/auth/sign-in',
+    { schema: { body: signInRequestSchema, response: { 200: signInReplySchema } } },
+    async ({ body }) => {
+      await redeemCode(services, body);
+      const account = await findOrCreateAccount(db, body.email, clock.now());
+      await updateSignInCode(db, body.email, { accountId: account.id });
+      return {
+        account,
+        tokens: await signInDevice(services, account.id),
+        children: await listChildren(db, account.id),
+      };
+    },
+  );
+
+  server.post(
+    '/auth/refresh',
+    { schema: { body: refreshRequestSchema, response: { 200: tokensSchema } } },
+    ({ body }) => refreshDevice(services, body.refreshToken),
+  );
+
+  server.post(
+    '/auth/sign-out',
+    { schema: { body: refreshRequestSchema } },
+    async ({ body }, reply) => {
+      await signOutDevice(services, body.refreshToken);
+      return reply.code(204).send();
+    },
+  );
+}

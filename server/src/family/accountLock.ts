@@ -1,0 +1,19 @@
+import type { Database, DatabaseTransaction } from '../database/connection.ts';
+import { Refusal } from '../http/refusal.ts';
+import { lockAccount, type LockedAccount } from './queries.ts';
+
+/**
+ * Every change to a family's data runs in here: one transaction that holds the account's row. The
+ * family's phones therefore take turns, whichever server process each of them reached.
+ */
+export function withAccountLock<Result>(
+  db: Database,
+  accountId: string,
+  work: (transaction: DatabaseTransaction, account: LockedAccount) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    const account = await lockAccount(transaction, accountId);
+    if (!account) throw new Refusal('not-signed-in', 'The account no longer exists.');
+    return work(transaction, account);
+  });
+}

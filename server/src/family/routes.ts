@@ -1,0 +1,35 @@
+import { childDetailsSchema, childSchema } from '@story/core/schemas';
+import { z } from 'zod';
+import type { Server } from '../http/httpServer.ts';
+import type { Services } from '../services.ts';
+import { addChild, editChild, removeChild } from './children.ts';
+
+// PostgreSQL hands UUIDs back in lower case, and they are compared as text.
+const childIdSchema = childSchema.shape.id.toLowerCase();
+
+const params = z.object({ childId: childIdSchema });
+const response = { 200: z.object({ children: z.array(childSchema) }) };
+
+export function addFamilyRoutes(server: Server, services: Services): void {
+  server.post(
+    '/children',
+    { schema: { body: childSchema.extend({ id: childIdSchema }), response } },
+    async ({ accountId, body }) => ({ children: await addChild(services, accountId, body) }),
+  );
+
+  server.put(
+    '/children/:childId',
+    { schema: { params, body: childDetailsSchema, response } },
+    async ({ accountId, params: { childId }, body }) => ({
+      children: await editChild(services, accountId, { ...body, id: childId }),
+    }),
+  );
+
+  server.delete(
+    '/children/:childId',
+    { schema: { params, response } },
+    async ({ accountId, params: { childId } }) => ({
+      children: await removeChild(services, accountId, childId),
+    }),
+  );
+}

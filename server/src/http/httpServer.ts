@@ -1,0 +1,51 @@
+import type { IncomingMessage, Server as NodeServer, ServerResponse } from 'node:http';
+import { MAX_BODY_BYTES } from '@story/core';
+import fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyServerOptions,
+} from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { createRequestLogger, RouteLogController } from './logging.ts';
+import { Refusal, replyToError } from './refusal.ts';
+
+export type LoggerOption = NonNullable<FastifyServerOptions['logger']>;
+
+export type Server = FastifyInstance<
+  NodeServer,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** Fastify with what every route shares: zod schemas, one shape of refusal and private logs. */
+export function createHttpServer(logger: LoggerOption): Server {
+  const server = fastify({
+    logger,
+    logController: new RouteLogController(),
+    childLoggerFactory: createRequestLogger,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: replyToError,
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(replyToError);
+  server.setNotFoundHandler(() => {
+    throw new Refusal('not-found', 'There is no such route.');
+  });
+
+  // A reply is private unless its route says otherwise.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  return server;
+}

@@ -1,0 +1,41 @@
+import type { Child, ProgressRecord, SyncReply } from '@story/core';
+import { progressRecordSchema } from '@story/core/schemas';
+import type { ZodError } from 'zod';
+import { NO_SUCH_CHILD } from '../family/children.ts';
+
+const MAX_PROBLEMS_NAMED = 3;
+
+interface CheckedRecords {
+  accepted: ProgressRecord[];
+  rejected: SyncReply['rejected'];
+}
+
+export function checkRecords(sent: unknown[], children: Child[]): CheckedRecords {
+  const checked: CheckedRecords = { accepted: [], rejected: [] };
+  for (const [index, candidate] of sent.entries()) {
+    const parsed = progressRecordSchema.safeParse(candidate);
+    if (!parsed.success) {
+      checked.rejected.push({ index, reason: describeProblems(parsed.error) });
+      continue;
+    }
+    const record = withLowerCaseIds(parsed.data);
+    if (children.some(({ id }) => id === record.childId)) checked.accepted.push(record);
+    else checked.rejected.push({ index, reason: NO_SUCH_CHILD });
+  }
+  return checked;
+}
+
+function describeProblems({ issues }: ZodError): string {
+  return issues
+    .slice(0, MAX_PROBLEMS_NAMED)
+    .map(({ path, message }) => `${['record', ...path].join('/')} ${message}`)
+    .join(', ');
+}
+
+/** A UUID is the same in either case, but a record's key is text. */
+function withLowerCaseIds(record: ProgressRecord): ProgressRecord {
+  const childId = record.childId.toLowerCase();
+  return 'id' in record
+    ? { ...record, childId, id: record.id.toLowerCase() }
+    : { ...record, childId };
+}

@@ -1,0 +1,14 @@
+import type { Clock } from './clock.ts';
+import type { Database } from './database/connection.ts';
+import type { Keys } from './keys.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { MediaStorage } from './media/storage.ts';
+
+/** All that a route may use of the outside world. Only entry points choose what stands behind it. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  mailer: Mailer;
+  media: MediaStorage;
+  keys: Keys;
+}
