@@ -1,6 +1,6 @@
 cover:
   backdrop: hut-yard
-  camera: { at: [545, 482], zoom: 1.28 }
+  camera: { at: [570, 490], zoom: 1.26 }
   cast:
     rocks:
       prop: rock-pile
@@ -24,8 +24,8 @@ cover:
       turn: { body: 14, head: 8, near-wing: -22, far-wing: 2 }
     chinni:
       puppet: sparrow
-      at: [858, 790]
-      size: 0.68
+      at: [872, 806]
+      size: 0.8
       flip: true
       show: { face: smiling }
       turn: { head: -14 }
@@ -34,34 +34,37 @@ pages:
   # 1. Kala flies over the cracked fields.
   - backdrop: dry-fields
     cast:
+      shadow:
+        prop: shy-shadow
+        at: [716, 792]
       kala:
         puppet: crow
-        at: [440, 530]
-        size: 1
+        at: [400, 530]
+        size: 1.05
         show: { face: weary, beak: open, near-wing: spread, far-wing: spread, shadow: none }
         turn:
-          body: 30
-          head: -16
-          tail: -38
-          near-wing: -26
-          far-wing: 4
-          near-leg: 68
-          far-leg: 74
+          body: 36
+          head: -18
+          tail: -48
+          near-wing: -30
+          far-wing: -8
+          near-leg: 62
+          far-leg: 66
 
   # 2. She finds Chinni in the dry pond.
   - backdrop: dry-pond
-    camera: { at: [610, 500], zoom: 1.15 }
+    camera: { at: [620, 505], zoom: 1.27 }
     cast:
       kala:
         puppet: crow
-        at: [450, 770]
-        size: 1.12
+        at: [470, 770]
+        size: 1.1
         show: { face: kind, beak: shut, far-wing: reaching }
-        turn: { body: 10, head: 8, far-wing: 42 }
+        turn: { body: 6, head: 4, far-wing: 8 }
       chinni:
         puppet: sparrow
-        at: [830, 806]
-        size: 0.9
+        at: [850, 806]
+        size: 0.95
         flip: true
         show: { face: thirsty, beak: open, legs: tucked, shadow: none }
         turn: { head: -12, near-wing: -18, tail: -30, crest: -40 }
@@ -89,8 +92,8 @@ pages:
         size: 0.9
       kala:
         puppet: crow
-        at: [410, 470]
-        size: 0.6
+        at: [420, 490]
+        size: 0.66
         show: { face: amazed, beak: open, near-wing: spread, far-wing: spread, shadow: none }
         turn:
           body: 30
@@ -103,11 +106,11 @@ pages:
 
   # 4. Her beak cannot reach the water.
   - backdrop: hut-yard
-    camera: { at: [590, 570], zoom: 1.8 }
+    camera: { at: [590, 570], zoom: 1.75 }
     cast:
       rocks:
         prop: rock-pile
-        at: [410, 780]
+        at: [410, 790]
         size: 0.8
       pot:
         prop: clay-pot
@@ -116,10 +119,10 @@ pages:
         show: { view: cut-away, water: low }
       kala:
         puppet: crow
-        at: [490, 557]
+        at: [486, 569]
         size: 0.7
-        show: { face: worried, beak: open }
-        turn: { body: 58, head: 10, tail: -10, near-wing: -8, near-leg: 62 }
+        show: { face: worried, beak: open, shadow: none }
+        turn: { body: 60, head: 7, tail: -18, near-wing: -8, near-leg: 62 }
       pot-rim:
         prop: clay-pot-rim
         at: [640, 800]
@@ -127,46 +130,42 @@ pages:
 
   # 5. She tumbles onto her tail.
   - backdrop: hut-yard
-    camera: { at: [820, 620], zoom: 1.65 }
+    camera: { at: [490, 630], zoom: 1.55 }
     cast:
       rocks:
         prop: rock-pile
-        at: [410, 780]
+        at: [70, 780]
         size: 0.8
       pot:
         prop: clay-pot
-        at: [640, 800]
+        at: [290, 796]
         size: 0.8
         show: { view: outside, water: low }
-      pebbles:
-        prop: pebble-heap
-        at: [440, 812]
-        size: 0.85
-        show: { amount: many }
       dust:
         prop: dust-cloud
-        at: [990, 836]
-        size: 0.85
+        at: [612, 846]
+        size: 1.05
       kala:
         puppet: crow
-        at: [884, 836]
-        size: 0.74
+        at: [520, 742]
+        size: 0.72
         flip: true
-        tilt: -42
-        show: { face: dizzy, beak: open, near-wing: spread, far-wing: spread, shadow: none }
-        turn: { head: 24, tail: 54, near-wing: 4, far-wing: 96, near-leg: -64, far-leg: -92 }
+        tilt: -78
+        show: { face: dizzy, beak: open, near-wing: spread, shadow: none }
+        turn: { head: 52, tail: -106, near-wing: 18, near-leg: -14, far-leg: -30 }
       stars:
         prop: dizzy-stars
-        at: [980, 548]
-        size: 0.75
+        at: [716, 530]
+        size: 0.7
+        tilt: 16
       feather:
         prop: crow-feather
-        at: [806, 560]
+        at: [480, 570]
         size: 0.7
         tilt: -30
       second-feather:
         prop: crow-feather
-        at: [1100, 560]
+        at: [570, 480]
         size: 0.55
         tilt: 40
 
@@ -192,8 +191,8 @@ pages:
         puppet: crow
         at: [390, 555]
         size: 0.74
-        show: { face: cross, beak: open, near-wing: spread, far-wing: spread }
-        turn: { body: -10, head: 10, near-wing: -14, far-wing: 8, far-leg: -84, tail: 22 }
+        show: { face: cross, beak: open }
+        turn: { body: -10, head: 10, near-wing: 52, far-leg: -84, tail: 6 }
       trail:
         prop: dotted-trail
         at: [492, 492]
@@ -206,7 +205,8 @@ pages:
       pebble:
         prop: pebble
         at: [642, 548]
-        size: 1.05
+        size: 1.15
+        show: { colour: sand }
       pot-rim:
         prop: clay-pot-rim
         at: [640, 800]
@@ -214,38 +214,29 @@ pages:
 
   # 7. The water is a tiny bit higher.
   - backdrop: hut-yard
-    camera: { at: [560, 524], zoom: 1.52 }
+    camera: { at: [505, 484], zoom: 1.8 }
     cast:
-      rocks:
-        prop: rock-pile
-        at: [410, 780]
-        size: 0.8
       pot:
         prop: clay-pot
-        at: [640, 800]
+        at: [668, 708]
         size: 0.8
         show: { view: cut-away, water: higher }
-      pebbles:
-        prop: pebble-heap
-        at: [440, 812]
-        size: 0.85
-        show: { amount: many }
       kala:
         puppet: crow
-        at: [462, 557]
-        size: 0.74
+        at: [290, 750]
+        size: 1.1
         show: { face: delighted, beak: open, near-wing: spread, far-wing: spread }
-        turn: { body: 18, head: 2, near-wing: -28, far-wing: -2 }
+        turn: { body: 2, head: -8, near-wing: -14, far-wing: -6 }
       idea:
         prop: idea-bulb
-        at: [690, 366]
-        size: 0.8
+        at: [560, 376]
+        size: 0.74
         tilt: 14
 
   # 8. Pebble after pebble, the water climbs.
   - backdrop: hut-yard
     show: { time: afternoon }
-    camera: { at: [580, 505], zoom: 1.34 }
+    camera: { at: [570, 505], zoom: 1.3 }
     cast:
       rocks:
         prop: rock-pile
@@ -267,7 +258,7 @@ pages:
         show: { path: loop }
       kala:
         puppet: crow
-        at: [486, 478]
+        at: [470, 462]
         size: 0.68
         show:
           face: determined
@@ -291,7 +282,7 @@ pages:
   # 9. Chinni brings the last pebble.
   - backdrop: hut-yard
     show: { time: afternoon }
-    camera: { at: [670, 580], zoom: 1.42 }
+    camera: { at: [660, 570], zoom: 1.36 }
     cast:
       rocks:
         prop: rock-pile
@@ -304,7 +295,7 @@ pages:
         show: { view: cut-away, water: high }
       kala:
         puppet: crow
-        at: [430, 594]
+        at: [452, 596]
         size: 0.72
         show: { face: weary, beak: open, shadow: none }
         turn:
@@ -313,26 +304,26 @@ pages:
           tail: -46
           crest: -50
           near-wing: -52
-          near-leg: -76
-          far-leg: -74
+          near-leg: -34
+          far-leg: -48
       hops:
         prop: dotted-trail
-        at: [1130, 826]
+        at: [1140, 858]
         size: 0.7
         flip: true
         show: { path: hops }
       chinni:
         puppet: sparrow
-        at: [890, 810]
-        size: 0.66
+        at: [900, 830]
+        size: 0.74
         flip: true
-        show: { face: brave, beak: pebble, near-wing: spread, far-wing: spread }
-        turn: { head: -12, near-leg: 40, near-wing: -26 }
+        show: { face: brave, beak: pebble }
+        turn: { head: -12, near-leg: 40, near-wing: 24 }
 
   # 10. Chinni drinks first.
   - backdrop: hut-yard
     show: { time: sunset }
-    camera: { at: [580, 535], zoom: 1.55 }
+    camera: { at: [580, 490], zoom: 1.75 }
     cast:
       rocks:
         prop: rock-pile
@@ -342,17 +333,21 @@ pages:
         prop: clay-pot
         at: [640, 800]
         size: 0.8
-        show: { view: outside, water: full }
+        show: { water: full, light: sunset }
       kala:
         puppet: crow
         at: [430, 556]
-        size: 0.74
+        size: 0.7
         show: { face: happy, beak: open, far-wing: reaching }
-        turn: { body: 8, head: 2, far-wing: 44 }
+        turn: { body: 4, far-wing: 14 }
       chinni:
         puppet: sparrow
-        at: [716, 560]
-        size: 0.56
+        at: [720, 562]
+        size: 0.66
         flip: true
-        show: { face: happy, shadow: none, near-wing: spread }
-        turn: { body: 52, head: 8, near-wing: -44, tail: -20 }
+        show: { face: happy, shadow: none }
+        turn: { body: 50, head: 9, near-wing: 12, tail: -30 }
+      glints:
+        prop: glints
+        at: [600, 566]
+        size: 0.45
