@@ -1,14 +1,16 @@
 cover:
-  backdrop: town-lane
-  show: { light: returning }
-  camera: { at: [680, 430], zoom: 1.3 }
+  backdrop: rangoli-sky
   cast:
     meera:
       puppet: girl
-      at: [560, 1010]
-      size: 1.8
-      show: { face: tender, near-hand: lamp, far-hand: shielding }
-      turn: { head: 5, braid: 4, near-arm: -51, near-forearm: -29, near-hand: -2, far-arm: -55, far-forearm: -1, far-hand: -61 }
+      at: [510, 1074]
+      size: 2.06
+      show: { face: tender, near-hand: cupped, far-hand: cupped }
+      turn: { head: 6, braid: 2, near-arm: -74, near-forearm: 18, near-hand: -28, far-arm: -24, far-forearm: -39, far-hand: -11 }
+    lamp:
+      prop: clay-lamp
+      at: [756, 618]
+      size: 2.6
 
 pages:
   - backdrop: doorstep
@@ -22,120 +24,127 @@ pages:
         turn: { body: 4, head: 4, near-arm: -27, near-forearm: -31, near-hand: -13, far-arm: 30, far-forearm: -62, far-hand: -10 }
       ring:
         prop: lamp-ring
-        at: [640, 762]
+        at: [590, 756]
         show: { flames: unlit }
       meera:
         puppet: girl
-        at: [990, 712]
-        size: 0.95
+        at: [968, 730]
         flip: true
         show: { face: eager, far-hand: pointing }
-        turn: { body: 7, head: 6, near-arm: 56, near-forearm: -91, near-hand: -15, far-arm: -39, far-forearm: -30, far-hand: 26 }
+        turn: { body: 7, head: 6, near-arm: 56, near-forearm: -91, near-hand: -15, far-arm: -32, far-forearm: -28, far-hand: 25 }
 
   - backdrop: doorstep
     show: { light: dusk }
-    camera: { at: [520, 500], zoom: 1.26 }
+    camera: { at: [596, 452], zoom: 1.42 }
     cast:
       grandmother:
         puppet: grandmother
         at: [352, 642]
         size: 0.88
         show: { face: talking, near-hand: lamp, far-hand: turned-lamp }
-        turn: { body: 5, head: 5, near-arm: -45, near-forearm: -29, near-hand: -4, far-arm: 3, far-forearm: -66, far-hand: -4 }
+        turn: { body: 6, head: 5, near-arm: -55, near-forearm: -29, near-hand: 2, far-arm: -26, far-forearm: -47, far-hand: 4 }
       meera:
         puppet: girl
-        at: [850, 668]
+        at: [880, 682]
         size: 0.92
         flip: true
-        show: { pose: kneeling, face: thinking, far-hand: pointing }
-        turn: { body: 20, head: 2, braid: -14, near-arm: -9, near-forearm: -48, near-hand: -14, far-arm: -22, far-forearm: -32, far-hand: 15 }
+        show: { pose: kneeling, face: fussing, far-hand: pointing }
+        turn: { body: 20, braid: -14, near-arm: -9, near-forearm: -48, near-hand: -14, far-arm: -38, far-forearm: -23, far-hand: 21 }
       ring:
         prop: lamp-ring
-        at: [600, 764]
-        size: 0.92
-        show: { flames: half-lit }
+        at: [510, 752]
+        size: 0.88
+        show: { flames: half-lit, ring: unfinished }
 
   - backdrop: town-lane
     show: { light: lit }
     cast:
       ring:
         prop: lamp-ring
-        at: [290, 812]
-        size: 0.66
+        at: [340, 808]
+        size: 0.68
         show: { flames: lit }
       meera:
         puppet: girl
-        at: [960, 850]
+        at: [960, 856]
         size: 0.88
         flip: true
-        show: { face: concerned, far-hand: open }
-        turn: { head: -3, near-arm: 56, near-forearm: -91, near-hand: -8, far-arm: -14, far-forearm: -59, far-hand: -3 }
+        show: { face: puzzled, far-hand: open }
+        turn: { head: -7, near-arm: 56, near-forearm: -91, near-hand: -8, far-arm: -14, far-forearm: -59, far-hand: -3 }
 
   - backdrop: potters-door
     show: { light: dark }
     cast:
+      cat:
+        prop: sleeping-cat
+        at: [1030, 434]
+        size: 0.9
+        flip: true
       velu:
         puppet: potter
-        at: [806, 790]
+        at: [750, 800]
+        size: 1.04
         flip: true
         show: { pose: seated, face: talking, far-hand: open }
         turn: { body: 2, head: -3, near-arm: -29, near-forearm: -30, near-hand: -11, far-arm: -27, far-forearm: -47, far-hand: -12 }
       wheel:
         prop: potters-wheel
-        at: [560, 836]
+        at: [520, 852]
         size: 0.88
         flip: true
       meera:
         puppet: girl
-        at: [240, 830]
+        at: [262, 830]
         size: 1.02
         show: { face: concerned }
-        turn: { head: 5, near-arm: 4, near-forearm: -113, near-hand: -17, far-arm: 28, far-forearm: -31, far-hand: 21 }
+        turn: { head: 5, near-arm: 7, near-forearm: -113, near-hand: -16, far-arm: 28, far-forearm: -31, far-hand: 21 }
 
   - backdrop: doorstep
     show: { light: lit }
-    camera: { at: [630, 520], zoom: 1.24 }
+    camera: { at: [650, 480], zoom: 1.1 }
     cast:
       grandmother:
         puppet: grandmother
         at: [352, 642]
         size: 0.88
-        show: { face: gentle }
-        turn: { head: 8, near-arm: -27, near-forearm: -31, near-hand: -9, far-arm: 43, far-forearm: -71, far-hand: 6 }
-      meera:
-        puppet: girl
-        at: [760, 664]
-        flip: true
-        show: { pose: kneeling, face: thinking, near-hand: cupped }
-        turn: { body: 7, head: 7, braid: -8, near-arm: -22, near-forearm: -117, near-hand: 20, far-arm: 32, far-forearm: -69, far-hand: -7 }
+        show: { face: knowing }
+        turn: { head: -3, near-arm: -27, near-forearm: -31, near-hand: -9, far-arm: 43, far-forearm: -71, far-hand: 6 }
       ring:
         prop: lamp-ring
-        at: [640, 762]
+        at: [510, 774]
+        size: 0.88
         show: { flames: lit }
       thought:
         prop: gap-tooth-thought
-        at: [846, 424]
-        size: 0.88
+        at: [920, 366]
+        flip: true
+      meera:
+        puppet: girl
+        at: [990, 1066]
+        size: 1.56
+        flip: true
+        show: { face: thinking, near-hand: cupped }
+        turn: { body: 4, head: 7, braid: -10, near-arm: -18, near-forearm: -123, near-hand: 33, far-arm: 31, far-forearm: -32, far-hand: 16 }
 
   - backdrop: town-lane
-    show: { light: lit }
-    camera: { at: [600, 510], zoom: 1.35 }
+    show: { light: lit, focus: near }
+    camera: { at: [620, 540], zoom: 1.4 }
     cast:
       meera:
         puppet: girl
-        at: [490, 806]
-        size: 1.12
+        at: [520, 826]
+        size: 1.14
         show: { pose: walking, face: tender, near-hand: lamp, far-hand: shielding }
-        turn: { body: 4, head: 4, braid: 14, near-arm: -51, near-forearm: -29, near-hand: -6, far-arm: -55, far-forearm: -4, far-hand: -63 }
+        turn: { body: 4, head: 2, braid: 14, near-arm: -39, near-forearm: -49, near-hand: 3, far-arm: -52, far-hand: -76 }
 
   - backdrop: potters-door
     show: { light: lit }
-    camera: { at: [620, 470], zoom: 1.55 }
+    camera: { at: [630, 452], zoom: 1.68 }
     cast:
       lamp:
         prop: clay-lamp
-        at: [620, 448]
-        size: 0.9
+        at: [628, 444]
+        size: 0.78
         flip: true
       velu:
         puppet: potter
@@ -143,32 +152,33 @@ pages:
         size: 0.98
         flip: true
         show: { pose: standing, face: moved, far-hand: cupped }
-        turn: { body: 3, head: 3, near-arm: 4, near-forearm: -103, near-hand: -20, far-arm: -26, far-forearm: -64, far-hand: 11 }
+        turn: { body: 3, head: 3, near-arm: 4, near-forearm: -103, near-hand: -20, far-arm: -18, far-forearm: -84, far-hand: 17 }
       meera:
         puppet: girl
-        at: [430, 820]
+        at: [436, 812]
         size: 1.04
-        show: { face: amazed, far-hand: open }
-        turn: { head: -6, near-arm: 7, near-forearm: -113, near-hand: -20, far-arm: -18, far-forearm: -61, far-hand: -7 }
+        show: { face: puzzled, far-hand: open }
+        turn: { head: -6, near-arm: 56, near-forearm: -91, near-hand: -8, far-arm: -13, far-forearm: -71, far-hand: -2 }
 
   - backdrop: town-lane
     show: { light: stormy }
+    camera: { at: [600, 470], zoom: 1.06 }
     cast:
       ring:
         prop: lamp-ring
-        at: [290, 812]
-        size: 0.66
+        at: [340, 808]
+        size: 0.68
         show: { flames: blown, ring: gap }
       meera:
         puppet: girl
-        at: [650, 830]
-        size: 0.98
+        at: [730, 850]
+        size: 1.08
         show: { pose: windblown, face: wincing, near-hand: waving, far-hand: open }
-        turn: { body: -6, head: -4, braid: 72, near-arm: 34, near-forearm: 71, near-hand: -5, far-arm: -85, far-forearm: -48, far-hand: -7 }
+        turn: { body: -6, head: -4, braid: 72, near-arm: 34, near-forearm: 71, near-hand: -5, far-arm: -80, far-forearm: -40, far-hand: -13 }
 
   - backdrop: doorstep
     show: { light: dark }
-    camera: { at: [520, 460], zoom: 1.42 }
+    camera: { at: [540, 450], zoom: 1.45 }
     cast:
       grandmother:
         puppet: grandmother
@@ -176,16 +186,18 @@ pages:
         size: 0.88
         show: { face: worried, far-hand: matches }
         turn: { body: 5, head: 8, near-arm: -27, near-forearm: -31, near-hand: -14, far-arm: -8, far-forearm: -72, far-hand: 13 }
-      meera:
-        puppet: girl
-        at: [740, 664]
-        flip: true
-        show: { pose: kneeling, face: tearful }
-        turn: { body: 3, head: 6, braid: -10, near-arm: -2, near-forearm: -120, near-hand: -19, far-arm: 33, far-forearm: -67, far-hand: -1 }
       ring:
         prop: lamp-ring
-        at: [640, 762]
+        at: [460, 762]
+        size: 0.88
         show: { flames: smoking, ring: gap }
+      meera:
+        puppet: girl
+        at: [780, 880]
+        size: 1.3
+        flip: true
+        show: { face: tearful }
+        turn: { body: 3, head: 7, braid: -12, near-arm: 4, near-forearm: -53, near-hand: 14, far-arm: 39, far-forearm: -43, far-hand: 39 }
 
   - backdrop: town-lane
     show: { light: dark }
@@ -196,36 +208,40 @@ pages:
         at: [400, 960]
         size: 1.3
         show: { face: amazed, far-hand: pointing }
-        turn: { body: 3, head: -9, braid: 8, near-arm: 5, near-forearm: -116, near-hand: -20, far-arm: -83, far-forearm: -8, far-hand: -7 }
+        turn: { body: 3, head: -9, braid: 8, near-arm: 7, near-forearm: -113, near-hand: -19, far-arm: -83, far-forearm: -8, far-hand: -7 }
 
   - backdrop: town-lane
     show: { light: returning }
-    camera: { at: [640, 500], zoom: 1.14 }
+    camera: { at: [660, 510], zoom: 1.14 }
     cast:
       velu:
         puppet: potter
-        at: [1000, 800]
+        at: [1024, 816]
         size: 0.84
         flip: true
-        show: { pose: standing, face: laughing, near-hand: lamp, far-hand: lamp }
-        turn: { head: 3, near-arm: -17, near-forearm: -57, near-hand: -8, far-arm: -17, far-forearm: -74, far-hand: 29 }
+        show: { pose: standing, face: laughing, far-hand: lamp }
+        turn: { body: 5, head: 3, near-arm: 2, near-forearm: -18, near-hand: 8, far-arm: -18, far-forearm: -46, far-hand: -3 }
       neighbour:
         puppet: boy
-        at: [300, 836]
+        at: [304, 868]
         size: 0.9
         show: { face: delighted, far-hand: lamp }
-        turn: { body: 4, far-arm: -26, far-forearm: -67, far-hand: 27 }
+        turn: { body: 4, far-arm: -21, far-forearm: -63, far-hand: 19 }
       meera:
         puppet: girl
-        at: [640, 836]
+        at: [640, 868]
         size: 0.94
         flip: true
-        show: { face: eager, far-hand: lamp }
-        turn: { body: 4, head: 2, near-arm: 56, near-forearm: -91, near-hand: -12, far-arm: -28, far-forearm: -45, far-hand: 13 }
+        show: { face: glancing, far-hand: lamp }
+        turn: { body: 3, head: -7, near-arm: 56, near-forearm: -91, near-hand: -11, far-arm: -17, far-forearm: -42, far-hand: -1 }
 
   - backdrop: doorstep
     show: { light: lit, fireworks: bursting }
     cast:
+      cat:
+        prop: sleeping-cat
+        at: [112, 588]
+        size: 0.8
       grandmother:
         puppet: grandmother
         at: [352, 642]
@@ -234,18 +250,19 @@ pages:
         turn: { body: 3, head: -2, near-arm: -27, near-forearm: -31, near-hand: -12, far-arm: -10, far-forearm: -58, far-hand: 3 }
       meera:
         puppet: girl
-        at: [690, 650]
+        at: [774, 640]
         size: 0.86
         show: { face: laughing, near-hand: waving, far-hand: open }
-        turn: { body: -3, head: -6, braid: 20, near-arm: 21, near-forearm: 92, near-hand: -23, far-arm: -39, far-forearm: -45, far-hand: 10 }
+        turn: { body: -3, head: -6, braid: 30, near-arm: 13, near-forearm: 79, near-hand: -21, far-arm: -47, far-forearm: -54, far-hand: 12 }
       ring:
         prop: lamp-ring
-        at: [640, 762]
+        at: [560, 766]
+        size: 0.9
         show: { flames: lit, ring: doorway }
       velu:
         puppet: potter
-        at: [1020, 716]
-        size: 0.86
+        at: [1044, 800]
+        size: 0.9
         flip: true
-        show: { pose: standing, face: talking, near-hand: sweet, far-hand: open }
-        turn: { head: 4, near-arm: -19, near-forearm: -69, near-hand: -1, far-arm: -10, far-forearm: -46, far-hand: 16 }
+        show: { pose: standing, face: talking, near-hand: sweet, far-hand: pointing }
+        turn: { head: 4, near-arm: -19, near-forearm: -69, near-hand: -1, far-arm: -8, far-forearm: -12, far-hand: -6 }
