@@ -31,6 +31,7 @@ export function createHttpServer(logger: LoggerOption): Server {
     childLoggerFactory: createRequestLogger,
     bodyLimit: MAX_BODY_BYTES,
     frameworkErrors: replyToError,
+    // A request that slips in during shutdown is served like any other.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -44,6 +45,13 @@ export function createHttpServer(logger: LoggerOption): Server {
   // A reply is private unless its route says otherwise.
   server.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  // Closing ends only the connections that are idle at that moment. One that was busy would be kept
+  // alive after its reply, and hold up the shutdown for over a minute.
+  server.addHook('onResponse', (_request, _reply, done) => {
+    if (!server.server.listening) server.server.closeIdleConnections();
     done();
   });
 
