@@ -28,7 +28,7 @@ export function checkRecords(sent: unknown[], children: Child[]): CheckedRecords
 function describeProblems({ issues }: ZodError): string {
   return issues
     .slice(0, MAX_PROBLEMS_NAMED)
-    .map(({ path, message }) => `${['record', ...path].join('/')} ${message}`)
+    .map(({ path, message }) => `${['record', ...path].join('/')}: ${message}`)
     .join(', ');
 }
 

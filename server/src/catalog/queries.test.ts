@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { OPEN_MEDIA_FOLDER } from '@story/core';
+import { createTestDatabase } from '../../../test/support/database.ts';
+import { aStory } from '../../test/examples.ts';
+import { getContent, saveStories } from './queries.ts';
+
+const { db, drop } = await createTestDatabase();
+after(drop);
+beforeEach(() => db.deleteFrom('stories').execute());
+
+const crow = aStory('crow');
+const correctedCrow = aStory('crow', { revision: 'second' });
+
+test('only new stories and new revisions count as published', async () => {
+  await saveStories(db, [crow, aStory('fox')]);
+  const counts = await saveStories(db, [correctedCrow, aStory('fox'), aStory('owl')]);
+  assert.deepEqual(counts, { published: 2, unchanged: 1 });
+});
+
+test('a new revision replaces the story', async () => {
+  await saveStories(db, [crow]);
+  await saveStories(db, [correctedCrow]);
+  assert.deepEqual(await getContent(db, 'crow'), correctedCrow.content);
+});
+
+test('a story that is left out stays published', async () => {
+  await saveStories(db, [crow]);
+  await saveStories(db, [aStory('fox')]);
+  assert.deepEqual(await getContent(db, 'crow'), crow.content);
+});
+
+test('if one story cannot be saved, none is', async () => {
+  await assert.rejects(saveStories(db, [crow, aStory('fox', { publishedOn: 'never' })]));
+  assert.deepEqual(await db.selectFrom('stories').select('id').execute(), []);
+});
+
+test('no story can be named after the open media folder', async () => {
+  await assert.rejects(saveStories(db, [aStory(OPEN_MEDIA_FOLDER)]), /open to all/);
+});

@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { assertRefused, type Phone } from '../../test/api.ts';
+import { ANA, aStory } from '../../test/examples.ts';
+import { serveThisFile } from '../../test/harness.ts';
+import { saveStories } from './queries.ts';
+
+const { api, clock, db } = await serveThisFile();
+const free = aStory('free', { publishedOn: '2027-01-01' });
+const premium = aStory('premium', { publishedOn: '2027-03-15', isFree: false });
+const tomorrows = aStory('tomorrows', { publishedOn: '2027-03-16' });
+let phone: Phone;
+
+beforeEach(async () => {
+  await saveStories(db, [free, premium, tomorrows]);
+  phone = await api.signedInPhone(ANA);
+});
+
+const currentTag = async () => String((await phone.catalog()).headers.get('etag'));
+
+test('the catalog lists the stories whose date has come, newest first', async () => {
+  assert.deepEqual((await phone.catalog()).body, { stories: [premium.summary, free.summary] });
+});
+
+test('an empty library is an empty catalog', async () => {
+  await db.deleteFrom('stories').execute();
+  assert.deepEqual((await phone.catalog()).body, { stories: [] });
+});
+
+test('an unchanged catalog is not sent again', async () => {
+  assert.equal((await phone.catalog({ 'if-none-match': await currentTag() })).status, 304);
+});
+
+test('a tag that a proxy weakened still matches', async () => {
+  const tags = `"other", W/${await currentTag()}`;
+  assert.equal((await phone.catalog({ 'if-none-match': tags })).status, 304);
+});
+
+test('the catalog is sent again after a correction', async () => {
+  const tag = await currentTag();
+  await saveStories(db, [aStory('free', { revision: 'second' })]);
+  assert.equal((await phone.catalog({ 'if-none-match': tag })).status, 200);
+});
+
+test("the catalog is sent again when a story's date comes", async () => {
+  const tag = await currentTag();
+  clock.set('2027-03-16T00:00:00Z');
+  const { body } = await (await api.signedInPhone(ANA)).catalog({ 'if-none-match': tag });
+  assert.deepEqual(body.stories[0], tomorrows.summary);
+});
+
+test("a free story's pages are handed out", async () => {
+  assert.deepEqual((await phone.story('free')).body, free.content);
+});
+
+test("a premium story's pages are locked", async () => {
+  assertRefused(await phone.story('premium'), 403, 'story-locked');
+});
+
+test('a story is not found before its date', async () => {
+  assertRefused(await phone.story('tomorrows'), 404, 'not-found');
+});
+
+test('an unknown story is not found', async () => {
+  assertRefused(await phone.story('unknown'), 404, 'not-found');
+});

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import type {
+  Catalog,
+  Child,
+  ErrorCode,
+  Language,
+  MediaPass,
+  SignInReply,
+  StoryContent,
+  SyncReply,
+  Tokens,
+} from '@story/core';
+import { errorReplySchema } from '@story/core/schemas';
+import type { Mailbox } from '../../test/support/mailbox.ts';
+
+export interface Reply<Body = unknown> {
+  status: number;
+  headers: Headers;
+  body: Body;
+}
+
+interface CallOptions {
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+type Call = <Body>(method: string, path: string, options?: CallOptions) => Promise<Reply<Body>>;
+
+export interface Api {
+  call: Call;
+  requestCode(email: string, language?: Language): Promise<Reply>;
+  /** Requests a code and reads it from the mail. */
+  mailedCode(email: string): Promise<string>;
+  signIn(email: string, code: string): Promise<Reply<SignInReply>>;
+  refresh(refreshToken: string): Promise<Reply<Tokens>>;
+  signOut(refreshToken: string): Promise<Reply>;
+  signedInPhone(email: string): Promise<Phone>;
+}
+
+export interface Phone extends SignInReply {
+  call: Call;
+  addChild(child: Child): Promise<Reply<{ children: Child[] }>>;
+  editChild(child: Child): Promise<Reply<{ children: Child[] }>>;
+  deleteChild(childId: string): Promise<Reply<{ children: Child[] }>>;
+  catalog(headers?: Record<string, string>): Promise<Reply<Catalog>>;
+  story(storyId: string): Promise<Reply<StoryContent>>;
+  mediaPass(folder: string): Promise<Reply<MediaPass>>;
+  sync(records?: unknown[], cursor?: number): Promise<Reply<SyncReply>>;
+}
+
+export function createApi(url: string, mailbox: Pick<Mailbox, 'lastCodeFor'>): Api {
+  const call = createCall(url, {});
+  const api: Api = {
+    call,
+    requestCode: (email, language = 'en') =>
+      call('POST', '/auth/codes', { body: { email, language } }),
+    signIn: (email, code) => call('POST', '/auth/sign-in', { body: { email, code } }),
+    refresh: (refreshToken) => call('POST', '/auth/refresh', { body: { refreshToken } }),
+    signOut: (refreshToken) => call('POST', '/auth/sign-out', { body: { refreshToken } }),
+    async mailedCode(email) {
+      assert.equal((await api.requestCode(email)).status, 204);
+      return mailbox.lastCodeFor(email);
+    },
+    async signedInPhone(email) {
+      const reply = await api.signIn(email, await api.mailedCode(email));
+      assert.equal(reply.status, 200);
+      return createPhone(url, reply.body);
+    },
+  };
+  return api;
+}
+
+export function bearer(token: string): Record<string, string> {
+  return { authorization: `Bearer ${token}` };
+}
+
+export async function readReply<Body>(response: Response): Promise<Reply<Body>> {
+  const { status, headers } = response;
+  const isJson = headers.get('content-type')?.startsWith('application/json');
+  return { status, headers, body: (await (isJson ? response.json() : response.text())) as Body };
+}
+
+export function assertRefused(reply: Reply, status: number, code: ErrorCode): void {
+  const refusal = errorReplySchema.strict().safeParse(reply.body).data;
+  assert.deepEqual({ status: reply.status, code: refusal?.code }, { status, code });
+}
+
+function createPhone(url: string, signedIn: SignInReply): Phone {
+  const call = createCall(url, bearer(signedIn.tokens.accessToken));
+  return {
+    ...signedIn,
+    call,
+    addChild: (child) => call('POST', '/children', { body: child }),
+    editChild: ({ id, ...details }) => call('PUT', `/children/${id}`, { body: details }),
+    deleteChild: (childId) => call('DELETE', `/children/${childId}`),
+    catalog: (headers) => call('GET', '/catalog', { headers }),
+    story: (storyId) => call('GET', `/stories/${storyId}`),
+    mediaPass: (folder) => call('GET', `/media-passes/${folder}`),
+    sync: (records = [], cursor = 0) => call('POST', '/sync', { body: { records, cursor } }),
+  };
+}
+
+function createCall(url: string, usualHeaders: Record<string, string>): Call {
+  return async (method, path, { body, headers } = {}) => {
+    const allHeaders = new Headers({ ...usualHeaders, ...headers });
+    if (body !== undefined) allHeaders.set('content-type', 'application/json');
+    return readReply(
+      await fetch(url + path, { method, headers: allHeaders, body: JSON.stringify(body) }),
+    );
+  };
+}
