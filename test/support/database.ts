@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres@localhost:5432/postgres';
 
-export interface TestDatabase {
+interface TestDatabase {
   db: Database;
   url: string;
   drop: () => Promise<void>;
