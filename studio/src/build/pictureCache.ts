@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import writeFileAtomic from 'write-file-atomic';
 import { rasterize, type Picture } from '../art/picture.ts';
 import { hashOf } from '../hash.ts';
 
@@ -18,10 +18,8 @@ export async function cachedWebp(cache: string, picture: Picture, width?: number
   const file = join(cache, `${hashOf(JSON.stringify(recipe))}.webp`);
   if (existsSync(file)) return file;
 
-  // Renaming is atomic, so a build that is stopped, or runs beside this one, never sees half a file.
-  const unfinished = `${file}.${randomUUID()}`;
+  const bytes = await rasterize(picture, width).webp(WEBP_OPTIONS).toBuffer();
   await mkdir(cache, { recursive: true });
-  await rasterize(picture, width).webp(WEBP_OPTIONS).toFile(unfinished);
-  await rename(unfinished, file);
+  await writeFileAtomic(file, bytes);
   return file;
 }

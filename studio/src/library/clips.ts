@@ -1,4 +1,4 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { readNarration, type Clip, type Script, type Voices } from '../narration/manifest.ts';
 import type { Problems } from './problems.ts';
 import { nameOf, type Wording } from './wordings.ts';
@@ -30,10 +30,11 @@ export async function findClips(
 function reportUnspoken(unspoken: Wording[], problems: Problems): void {
   const groups = groupBy(unspoken, ({ language, place }) => `${language} ${place.file}`);
   for (const group of Object.values(groups)) {
-    const [first, ...others] = group.toSorted((one, other) => one.place.line - other.place.line);
+    const inOrder = sortBy(group, [({ place }) => place.line]);
+    const [first] = inOrder;
     if (!first) continue;
-    const otherLines = uniq(others.map(({ place }) => place.line)).join(', ');
-    const where = otherLines ? `here and at ${otherLines}` : 'here';
+    const lines = uniq(inOrder.map(({ place }) => place.line));
+    const where = `on ${lines.length === 1 ? 'line' : 'lines'} ${lines.join(', ')}`;
     problems.add(
       first.place,
       `Run narrate: the ${nameOf(first.language)} narration is missing or stale ${where}.`,

@@ -6,11 +6,15 @@ export function storyFolder(library: string, id: string): string {
   return join(library, 'stories', id);
 }
 
-export function storyIdsIn(library: string): string[] {
-  const folder = join(library, 'stories');
-  if (!existsSync(folder))
+export function requireLibrary(library: string): void {
+  if (!existsSync(join(library, 'stories'))) {
     throw new Error(`${library} is not a library: it has no stories folder.`);
-  return foldersIn(folder);
+  }
+}
+
+export function storyIdsIn(library: string): string[] {
+  requireLibrary(library);
+  return foldersIn(join(library, 'stories'));
 }
 
 export function requireStories(library: string, ids: string[]): void {

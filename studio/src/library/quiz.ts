@@ -3,7 +3,7 @@ import { AGE_BANDS, type AgeBand, type Language } from '@story/core';
 import { difference, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Place, Problems } from './problems.ts';
-import { readWordings, type Wording } from './wordings.ts';
+import { isLanguage, nameOf, readWordings, type Wording } from './wordings.ts';
 import { readYamlFile, type Entry } from './yamlFile.ts';
 
 const FEWEST_QUESTIONS = 3;
@@ -61,6 +61,7 @@ export function readQuestions(
     root.child(DEEPER_BAND).report(`${DEEPER_BAND} needs a question marked "deeper: true".`);
   }
   for (const { answers } of questions) checkAnswersDiffer(answers, problems);
+  checkNoTextIsLost(root, languages);
   return questions;
 }
 
@@ -103,5 +104,16 @@ function checkAnswersDiffer(answers: AnswerSource[], problems: Problems): void {
   const firsts = uniqBy(written, ({ language, text }) => `${language} ${text.toLowerCase()}`);
   for (const { text, place } of difference(written, firsts)) {
     problems.add(place, `"${text}" is already an answer to this question.`);
+  }
+}
+
+/** A story may lack a language, but not one that its quiz was translated into. */
+function checkNoTextIsLost(quiz: Entry, languages: Language[]): void {
+  const questions = quiz.children().flatMap((band) => band.children());
+  const wordings = questions.flatMap((question) => question.child('ask').children());
+  for (const { key, report } of uniqBy(wordings, ({ key }) => key)) {
+    if (isLanguage(key) && !languages.includes(key)) {
+      report(`The quiz is in ${nameOf(key)} too, but the story has no ${key}.md.`);
+    }
   }
 }

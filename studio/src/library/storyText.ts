@@ -5,7 +5,7 @@ import { unknown, type Place, type Problems } from './problems.ts';
 import { readTextFile } from './textFile.ts';
 import { isLanguage, textProblem, tidyText, type Wording } from './wordings.ts';
 
-const TITLE_MARK = /^#(?!#) ?/;
+const TITLE_MARK = /^#(?!#)\s*/;
 const PAGE_MARK = '##';
 const MISSING_LINE_MARK = '-';
 
@@ -50,7 +50,7 @@ function startOfText(folder: string, name: string): Place {
 }
 
 function rowsOf(markdown: string, file: string, language: Language): Wording[] {
-  return markdown.split(/\r\n|\r|\n/).flatMap((row, index) => {
+  return markdown.split('\n').flatMap((row, index) => {
     const text = tidyText(row);
     return text ? { language, text, kind: 'line', place: { file, line: index + 1 } } : [];
   });

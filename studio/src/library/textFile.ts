@@ -12,5 +12,6 @@ export function readTextFile(file: string, problems: Problems): string | null {
     problems.add({ file, line: 1 }, 'Save this file as UTF-8.');
     return null;
   }
-  return new TextDecoder().decode(bytes);
+  // Unlike Buffer's toString, TextDecoder drops a byte-order mark.
+  return new TextDecoder().decode(bytes).replaceAll(/\r\n?/g, '\n');
 }

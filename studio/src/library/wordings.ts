@@ -24,6 +24,7 @@ const ALPHABETS: Record<Language, { name: string; letter: RegExp }> = {
 
 // Digits, punctuation and joiners belong to no script, and any line may quote a Latin word.
 const BEYOND_LATIN = /[^\p{Script=Latin}\p{Script=Common}\p{Script=Inherited}]/gu;
+const CONTROL_CHARACTER = /\p{Control}/u;
 const LETTER_OR_DIGIT = /[\p{Letter}\p{Number}]/u;
 
 const languageNames = new Intl.DisplayNames('en', { type: 'language' });
@@ -34,7 +35,7 @@ export function nameOf(language: Language): string {
   return languageNames.of(language) ?? language;
 }
 
-export function isLanguage(code: string): boolean {
+export function isLanguage(code: string): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 
@@ -48,6 +49,7 @@ export function tidyText(text: string): string {
 
 export function textProblem(text: string, language: Language): string | null {
   if (!LETTER_OR_DIGIT.test(text)) return 'This text has no words to say.';
+  if (CONTROL_CHARACTER.test(text)) return 'Retype this text: it hides a control character.';
   const { name, letter } = ALPHABETS[language];
   const stray = text.match(BEYOND_LATIN)?.find((character) => !letter.test(character));
   const isOnlyLatin = LATIN.letter.test(text) && !letter.test(text);

@@ -8,11 +8,11 @@ export interface Entry {
   key: string;
   value: unknown;
   place: Place;
-  child(key: string): Entry;
-  children(): Entry[];
+  child: (key: string) => Entry;
+  children: () => Entry[];
   /** Null, with the reasons reported, if the value does not fit the schema. */
-  parse<Value>(schema: z.ZodType<Value>): Value | null;
-  report(message: string): void;
+  parse: <Value>(schema: z.ZodType<Value>) => Value | null;
+  report: (message: string) => void;
 }
 
 interface Source {
@@ -36,6 +36,10 @@ export function readYamlFile(file: string, problems: Problems): Entry | null {
     problems.add(placeAt(offset), `This is not valid YAML. ${message}.`);
   }
   if (mistakes.length > 0) return null;
+  if (!document.contents) {
+    problems.add(placeAt(0), 'This file is empty.');
+    return null;
+  }
   return entryAt([], document.toJS(), { document, placeAt, problems });
 }
 
@@ -103,5 +107,5 @@ function describeIssue({ key, value }: Entry, issue: z.core.$ZodIssue): string {
   const subject = isNamed ? `"${key}"` : 'The value here';
   if (value === undefined || value === null) return `${subject} is missing.`;
   if (issue.code === 'invalid_value') return unknown(key, String(value), issue.values.map(String));
-  return `${subject} is wrong. ${issue.message}`;
+  return `${subject} is not valid. ${issue.message}`;
 }

@@ -2,9 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { saveStories } from '@story/server/catalog/queries.ts';
 import type { Database } from '@story/server/database/connection.ts';
 import type { MediaStorage } from '@story/server/media/storage.ts';
-import { buildStories } from '../build/buildStories.ts';
-import { createMediaSet, type MediaSet } from '../build/mediaSet.ts';
-import { readLibraryWithoutDrafts } from '../library/readLibrary.ts';
+import { buildLibrary, type LibraryBuild } from '../build/buildLibrary.ts';
 import type { OnProgress } from '../progress.ts';
 
 interface Publication {
@@ -21,21 +19,19 @@ export async function publishLibrary({
   media,
   onProgress,
 }: Publication): Promise<{ published: number; unchanged: number }> {
-  const source = await readLibraryWithoutDrafts(library);
-  const mediaSet = createMediaSet(source.clips);
-  const stories = await buildStories(source, mediaSet, onProgress);
+  const build = await buildLibrary(library, onProgress);
   // Media goes first, so that no phone is ever told of a file that is not there yet.
-  await storeMedia(mediaSet, media, onProgress);
-  return saveStories(db, stories);
+  await storeMedia(build, media, onProgress);
+  return saveStories(db, build.stories);
 }
 
 async function storeMedia(
-  { files }: MediaSet,
+  { media }: LibraryBuild,
   storage: MediaStorage,
   onProgress: OnProgress,
 ): Promise<void> {
-  for (const [index, [path, file]] of [...files].entries()) {
+  for (const [index, { path, file }] of media.entries()) {
     if (!(await storage.has(path))) await storage.put(path, await readFile(file));
-    onProgress({ label: 'Storing media', done: index + 1, total: files.size });
+    onProgress({ label: 'Storing media', done: index + 1, total: media.length });
   }
 }
