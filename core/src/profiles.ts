@@ -10,7 +10,7 @@ const MAX_CODE_UNITS_PER_LETTER = 12;
 export function tidyName(typed: string): string {
   return typed
     .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
 

@@ -1,24 +1,23 @@
 import { randomBytes } from 'node:crypto';
+import { addressOf, runOnServer } from '@story/dev/server/database.ts';
 import { connectDatabase, type Database } from '@story/server/database/connection.ts';
 import { migrate } from '@story/server/database/migrate.ts';
-import { sql, type RawBuilder } from 'kysely';
-
-const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres@localhost:5432/postgres';
+import { sql } from 'kysely';
 
 interface TestDatabase {
   db: Database;
+  name: string;
   url: string;
   drop: () => Promise<void>;
 }
 
 /** A new, migrated database under a random name, so that parallel test processes never meet. */
-export async function createTestDatabase(): Promise<TestDatabase> {
+export async function createTestDatabase(template = 'template0'): Promise<TestDatabase> {
   const name = `story_test_${randomBytes(8).toString('hex')}`;
-  const url = new URL(SERVER_URL);
-  url.pathname = name;
+  const url = addressOf(name);
 
-  await runOnServer(sql`create database ${sql.id(name)} template template0 encoding 'UTF8'`);
-  const db = connectDatabase(url.href);
+  await runOnServer(sql`create database ${sql.id(name)} template ${sql.id(template)} encoding 'UTF8'`);
+  const db = connectDatabase(url);
 
   async function drop(): Promise<void> {
     await db.destroy();
@@ -31,14 +30,5 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     await drop();
     throw error;
   }
-  return { db, url: url.href, drop };
-}
-
-async function runOnServer(statement: RawBuilder<unknown>): Promise<void> {
-  const server = connectDatabase(SERVER_URL);
-  try {
-    await statement.execute(server);
-  } finally {
-    await server.destroy();
-  }
+  return { db, name, url, drop };
 }

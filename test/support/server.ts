@@ -14,6 +14,9 @@ export interface TestServerOptions {
   logger?: LoggerOption;
   /** Runs before the routes are added, so that it can add hooks or plugins. */
   prepare?: (server: Server) => void;
+  /** A database to start from a copy of, and the folder that holds its media. */
+  template?: string;
+  mediaFolder?: string;
 }
 
 export interface TestServer {
@@ -29,10 +32,12 @@ export interface TestServer {
 export async function startTestServer({
   logger = false,
   prepare,
+  template,
+  mediaFolder,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const { db, drop } = await createTestDatabase();
-  const mediaFolder = await mkdtemp(join(tmpdir(), 'story-media-'));
-  const media = folderMediaStorage(mediaFolder);
+  const { db, drop } = await createTestDatabase(template);
+  const ownFolder = await mkdtemp(join(tmpdir(), 'story-media-'));
+  const media = folderMediaStorage(mediaFolder ?? ownFolder);
   const clock = createTestClock();
   const mailbox = createMailbox();
   const secret = randomBytes(32).toString('base64');
@@ -43,7 +48,7 @@ export async function startTestServer({
     server.server.closeAllConnections();
     await server.close();
     await drop();
-    await rm(mediaFolder, { recursive: true, force: true });
+    await rm(ownFolder, { recursive: true, force: true });
   }
 
   try {

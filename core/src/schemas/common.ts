@@ -5,6 +5,9 @@ import { LANGUAGES } from '../languages.ts';
 export const languageSchema = z.enum(LANGUAGES);
 export const ageBandSchema = z.enum(AGE_BANDS);
 
+/** Ids are compared as text, and PostgreSQL hands them back in lower case. */
+export const idSchema = z.uuid().toLowerCase();
+
 /** An id that an editor chooses, such as "the-thirsty-crow". */
 export const slugSchema = z
   .string()

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { AVATARS } from '../avatars.ts';
 import { MAX_NAME_LENGTH } from '../limits.ts';
 import { nameProblem, repeatsLanguage, tidyName } from '../profiles.ts';
-import { languageSchema } from './common.ts';
+import { idSchema, languageSchema } from './common.ts';
 
 export const childDetailsSchema = z.object({
   name: z
@@ -18,5 +18,8 @@ export const childDetailsSchema = z.object({
 export type ChildDetails = z.infer<typeof childDetailsSchema>;
 
 /** The phone chooses the id, so that saving again after a lost reply makes no twin. */
-export const childSchema = childDetailsSchema.extend({ id: z.uuid() });
+export const childSchema = childDetailsSchema.extend({ id: idSchema });
 export type Child = z.infer<typeof childSchema>;
+
+export const childrenReplySchema = z.object({ children: z.array(childSchema) });
+export type ChildrenReply = z.infer<typeof childrenReplySchema>;

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { MAX_RECORDS_PER_SYNC } from '../limits.ts';
-import { instantSchema, languageSchema, slugSchema } from './common.ts';
+import { idSchema, instantSchema, languageSchema, slugSchema } from './common.ts';
 import { childSchema } from './family.ts';
 
 // A local day has 25 hours when the clocks go back.
 const LONGEST_DAY_SECONDS = 25 * 60 * 60;
 
-const ofChild = z.object({ childId: z.uuid() });
+const ofChild = z.object({ childId: idSchema });
 
 const readingSessionSchema = ofChild.extend({
   kind: z.literal('reading'),
-  id: z.uuid(),
+  id: idSchema,
   storyId: slugSchema,
   mode: z.enum(['read', 'play']),
   languages: z.array(languageSchema).min(1).max(2),
@@ -26,7 +26,7 @@ export type ReadingMode = ReadingSession['mode'];
 const quizAttemptSchema = ofChild
   .extend({
     kind: z.literal('quiz'),
-    id: z.uuid(),
+    id: idSchema,
     quizId: slugSchema,
     score: z.int().min(0),
     total: z.int().min(1),

@@ -46,10 +46,10 @@ const WORDINGS: Record<Language, Wording> = {
     notYou: 'Si no lo has pedido, puedes ignorar este correo.',
   },
   de: {
-    subject: (code) => `${code} ist Ihr Code für Bilingual Kids Story`,
-    enterIt: 'Geben Sie diesen Code in der App ein, um sich anzumelden:',
+    subject: (code) => `${code} ist dein Code für Bilingual Kids Story`,
+    enterIt: 'Gib diesen Code in der App ein, um dich anzumelden:',
     lifetime: (minutes) => `Er ist ${minutes} Minuten lang gültig.`,
-    notYou: 'Wenn Sie ihn nicht angefordert haben, können Sie diese E-Mail ignorieren.',
+    notYou: 'Wenn du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.',
   },
 };
 

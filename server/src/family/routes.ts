@@ -1,19 +1,16 @@
-import { childDetailsSchema, childSchema } from '@story/core/schemas';
+import { childDetailsSchema, childrenReplySchema, childSchema, idSchema } from '@story/core/schemas';
 import { z } from 'zod';
 import type { Server } from '../http/httpServer.ts';
 import type { Services } from '../services.ts';
 import { addChild, editChild, removeChild } from './children.ts';
 
-// PostgreSQL hands UUIDs back in lower case, and they are compared as text.
-const childIdSchema = childSchema.shape.id.toLowerCase();
-
-const params = z.object({ childId: childIdSchema });
-const response = { 200: z.object({ children: z.array(childSchema) }) };
+const params = z.object({ childId: idSchema });
+const response = { 200: childrenReplySchema };
 
 export function addFamilyRoutes(server: Server, services: Services): void {
   server.post(
     '/children',
-    { schema: { body: childSchema.extend({ id: childIdSchema }), response } },
+    { schema: { body: childSchema, response } },
     async ({ accountId, body }) => ({ children: await addChild(services, accountId, body) }),
   );
 

@@ -18,7 +18,7 @@ export function checkRecords(sent: unknown[], children: Child[]): CheckedRecords
       checked.rejected.push({ index, reason: describeProblems(parsed.error) });
       continue;
     }
-    const record = withLowerCaseIds(parsed.data);
+    const record = parsed.data;
     if (children.some(({ id }) => id === record.childId)) checked.accepted.push(record);
     else checked.rejected.push({ index, reason: NO_SUCH_CHILD });
   }
@@ -30,12 +30,4 @@ function describeProblems({ issues }: ZodError): string {
     .slice(0, MAX_PROBLEMS_NAMED)
     .map(({ path, message }) => `${['record', ...path].join('/')}: ${message}`)
     .join(', ');
-}
-
-/** A UUID is the same in either case, but a record's key is text. */
-function withLowerCaseIds(record: ProgressRecord): ProgressRecord {
-  const childId = record.childId.toLowerCase();
-  return 'id' in record
-    ? { ...record, childId, id: record.id.toLowerCase() }
-    : { ...record, childId };
 }

@@ -1,0 +1,94 @@
+import type { Account, CodeRequest, SignInReply, SignInRequest, Tokens } from '@story/core';
+import type { QueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand';
+import type { Database } from '../device/databases.ts';
+import type { Services } from '../device/services.ts';
+import { familyApi } from './api/familyApi.ts';
+import { httpSender } from './api/http.ts';
+import { signedInSender } from './api/signedInSender.ts';
+import { eraseFamily, openFamily, type Family } from './family.ts';
+import { openSavedValue } from './savedValues.ts';
+import { forgetTokens, keepTokens, readTokens, type KeptTokens } from './tokens.ts';
+
+interface SignedIn {
+  family: Family;
+  tokens: KeptTokens;
+}
+
+export interface Session {
+  /** Null while nobody is signed in. */
+  store: StoreApi<SignedIn | null>;
+  requestCode: (request: CodeRequest) => Promise<void>;
+  signIn: (request: SignInRequest) => Promise<void>;
+  /** Also erases the family from this phone. */
+  signOut: () => Promise<void>;
+}
+
+/** Picks up a cached sign-in, if there is one, without asking the server. */
+export async function openSession(
+  services: Services,
+  database: Database,
+  queries: QueryClient,
+): Promise<Session> {
+  const send = httpSender(services);
+  const store = createStore<SignedIn | null>(() => null);
+  // Whose data is on the phone. It outlasts a revoked sign-in, so that unsent progress is not lost.
+  const owner = await openSavedValue<Account | null>(database, 'owner', null);
+
+  async function open(account: Account, first: Tokens): Promise<SignedIn> {
+    const tokens = keepTokens(services.secureStore, first);
+    const api = familyApi(signedInSender(send, tokens, () => close(tokens)));
+    return { tokens, family: await openFamily(account, { services, queries, api }) };
+  }
+
+  async function close(tokens: KeptTokens): Promise<void> {
+    const signedIn = store.getState();
+    if (signedIn?.tokens !== tokens) return;
+    await tokens.forget();
+    store.setState(null, true);
+    queries.clear();
+    await signedIn.family.close();
+  }
+
+  async function changeOwner(next: Account | null): Promise<void> {
+    const last = owner.store.getState();
+    if (last && last.id !== next?.id) await eraseFamily(last, services);
+    await owner.save(next);
+  }
+
+  async function requestCode(body: CodeRequest): Promise<void> {
+    await send({ method: 'POST', path: '/auth/codes', body });
+  }
+
+  async function signIn(body: SignInRequest): Promise<void> {
+    const reply = await send<SignInReply>({ method: 'POST', path: '/auth/sign-in', body });
+    const { account, tokens, children } = reply.body;
+    await changeOwner(account);
+    const signedIn = await open(account, tokens);
+    await signedIn.family.acceptChildren(children);
+    await signedIn.tokens.replace(tokens);
+    store.setState(signedIn, true);
+  }
+
+  async function signOut(): Promise<void> {
+    const tokens = store.getState()?.tokens;
+    if (!tokens) return;
+    const body = { refreshToken: tokens.current().refreshToken };
+    // Signing out works offline too: the token is gone from the phone either way.
+    send({ method: 'POST', path: '/auth/sign-out', body }).catch(noop);
+    await close(tokens);
+    await changeOwner(null);
+  }
+
+  async function restore(): Promise<void> {
+    const account = owner.store.getState();
+    // The iOS keychain outlives an uninstall, so a new install may find the last one's tokens.
+    if (!account) return forgetTokens(services.secureStore);
+    const tokens = await readTokens(services.secureStore);
+    if (tokens) store.setState(await open(account, tokens), true);
+  }
+
+  await restore();
+  return { store, requestCode, signIn, signOut };
+}

@@ -1,0 +1,18 @@
+import { localDayOf, type LocalDay } from '@story/core';
+
+export interface Clock {
+  now: () => Date;
+  timeZone: () => string;
+  /** Counts from no particular moment, and does not move when someone sets the phone's clock. */
+  elapsedMs: () => number;
+}
+
+export const phoneClock: Clock = {
+  now: () => new Date(),
+  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  elapsedMs: () => performance.now(),
+};
+
+export function todayOn(clock: Clock): LocalDay {
+  return localDayOf(clock.now(), clock.timeZone());
+}

@@ -1,0 +1,39 @@
+import { wordsBegun, type Line, type WordTiming } from '@story/core';
+import { useEffect, useState } from 'react';
+import type { Playback, Playhead } from './playback.ts';
+
+/** The word of `line` that the voice has reached during the queue's play `playId`. */
+export function useSpokenWord(
+  playback: Playback,
+  line: Line,
+  playId: number | null,
+): WordTiming | undefined {
+  const [word, setWord] = useState<WordTiming>();
+
+  useEffect(() => {
+    if (playId === null) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function follow(playhead: Playhead | null): void {
+      clearTimeout(timer);
+      if (playhead?.playId !== playId || playback.queue.getState().status !== 'playing') return;
+      const begun = wordsBegun(line, playhead.positionMs);
+      setWord(line.words[begun - 1]);
+      // The audio reports only a few times a second, so the next word is lit by the clock.
+      const next = line.words[begun];
+      if (!next) return;
+      const waitMs = (next.startMs - playhead.positionMs) / playhead.speed;
+      timer = setTimeout(() => follow({ ...playhead, positionMs: next.startMs }), waitMs);
+    }
+
+    follow(playback.playhead.getState());
+    const unsubscribe = playback.playhead.subscribe(follow);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+      setWord(undefined);
+    };
+  }, [playback, line, playId]);
+
+  return word;
+}

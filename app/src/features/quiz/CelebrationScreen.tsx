@@ -1,0 +1,140 @@
+import {
+  milestonesToCelebrate,
+  rankStories,
+  starsFor,
+  storyAccess,
+  type Milestone,
+  type StorySummary,
+} from '@story/core';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReader, useStories } from '../../data/useReader.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { useChildNavigation, type ChildScreenProps } from '../../navigation/routes.ts';
+import { art, Art } from '../../ui/Art.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Column, Row, Screen, Scroller } from '../../ui/Screen.tsx';
+import { Starfield } from '../../ui/Starfield.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
+import { usePhrases } from '../../voice/usePhrases.ts';
+import { useVoice } from '../../voice/useVoice.ts';
+import { Confetti, PopIn, Stars } from './Fanfare.tsx';
+
+const CHEERS = { 1: 'cheer-finished', 2: 'cheer-good', 3: 'cheer-perfect' } as const;
+const BADGE_SIZE = 120;
+const BADGES_DELAY_MS = 1100;
+
+export function CelebrationScreen({ route }: ChildScreenProps<'Celebration'>): ReactNode {
+  const { story, attempt } = route.params;
+  const words = useWords();
+  const phrase = usePhrases();
+  const { progress } = useReader();
+  const [milestones] = useState(() => milestonesToCelebrate(progress, attempt));
+  const stars = starsFor(attempt);
+  const cheer = phrase(CHEERS[stars]);
+  useVoice([
+    cheer,
+    milestones.length > 0 ? phrase('new-badge') : undefined,
+    ...milestones.map(({ id }) => phrase(`milestone-${id}`)),
+  ]);
+
+  return (
+    <Screen ground="sky">
+      <Starfield />
+      <Confetti />
+      <Scroller>
+        <Column style={styles.stage}>
+          <Stars count={stars} />
+          <Text role="heading" kind="title" color="onSky" centered>
+            {cheer.text}
+          </Text>
+          <Text kind="label" color="lamp" centered>
+            {words('quiz.score', { score: attempt.score, total: attempt.total })}
+          </Text>
+          {milestones.length > 0 && <NewBadges milestones={milestones} />}
+        </Column>
+      </Scroller>
+      <WaysOn finished={story} />
+    </Screen>
+  );
+}
+
+function NewBadges({ milestones }: { milestones: Milestone[] }): ReactNode {
+  const words = useWords();
+  const phrase = usePhrases();
+  const { skyCard } = useColors();
+  return (
+    <PopIn delayMs={BADGES_DELAY_MS} style={[styles.badgePanel, { backgroundColor: skyCard }]}>
+      <Text kind="smallLabel" color="onSky" centered>
+        {words('quiz.newBadges', { count: milestones.length })}
+      </Text>
+      <Row style={styles.badges}>
+        {milestones.map(({ id }) => (
+          <View key={id} style={styles.badge}>
+            <Art source={art.badges[id]} width={BADGE_SIZE} />
+            <Text kind="label" color="lamp" centered>
+              {phrase(`milestone-${id}`).text}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </PopIn>
+  );
+}
+
+function WaysOn({ finished }: { finished: StorySummary }): ReactNode {
+  const words = useWords();
+  const navigation = useChildNavigation();
+  const others = useStories().filter(
+    (story) => story.id !== finished.id && storyAccess(story) === 'open',
+  );
+  const [next] = rankStories(others, useReader());
+
+  function open(story: StorySummary): void {
+    navigation.reset({
+      index: 1,
+      routes: [{ name: 'Tabs' }, { name: 'StoryDetail', params: { story } }],
+    });
+  }
+
+  return (
+    <Column style={styles.waysOn}>
+      <Button
+        tone="sky"
+        icon="home"
+        label={words('home.tab')}
+        style={styles.way}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      />
+      {next && (
+        <Button
+          tone="lamp"
+          icon="next"
+          label={words('quiz.nextStory')}
+          style={styles.way}
+          onPress={() => open(next)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: 'center', gap: SPACE.small },
+  badgePanel: {
+    marginTop: SPACE.small,
+    padding: SPACE.medium,
+    gap: SPACE.small,
+    borderRadius: RADIUS.large,
+  },
+  badges: { flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'center' },
+  badge: { flexGrow: 1, flexBasis: BADGE_SIZE, alignItems: 'center' },
+  waysOn: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: SPACE.small,
+    paddingTop: SPACE.small,
+  },
+  way: { flexGrow: 1 },
+});

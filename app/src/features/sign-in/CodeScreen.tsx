@@ -1,0 +1,96 @@
+import { isCode, tidyCode } from '@story/core';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { usePhone } from '../../data/contexts.ts';
+import { describeFailure } from '../../i18n/describeFailure.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import type { SignInScreenProps } from '../../navigation/routes.ts';
+import { art, Art } from '../../ui/Art.tsx';
+import { TitleAwning } from '../../ui/Awning.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Field, TextBox } from '../../ui/Field.tsx';
+import { Problem } from '../../ui/Problem.tsx';
+import { Column, Row, Screen, Scroller } from '../../ui/Screen.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useCodeRequest } from './useCodeRequest.ts';
+
+export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>): ReactNode {
+  const { email } = route.params;
+  const words = useWords();
+  const resend = useCodeRequest();
+  return (
+    <Screen>
+      <TitleAwning title={words('signIn.checkMail')} onBack={() => navigation.goBack()} />
+      <Scroller>
+        <Column>
+          <Row>
+            <Art source={art.illustrations.mail} width={120} height={96} />
+            <Text aria-live="polite">
+              {words(resend.isSuccess ? 'signIn.newCodeSent' : 'signIn.codeSent', { email })}
+            </Text>
+          </Row>
+          {/* A new code starts with an empty field. */}
+          <CodeForm key={resend.submittedAt} email={email} />
+          <Button
+            label={words('signIn.sendNewCode')}
+            isBusy={resend.isPending}
+            onPress={() => resend.mutate(email)}
+          />
+          <Problem message={describeFailure(resend.error, words)} />
+        </Column>
+      </Scroller>
+    </Screen>
+  );
+}
+
+function CodeForm({ email }: { email: string }): ReactNode {
+  const words = useWords();
+  const { session } = usePhone();
+  const signIn = useMutation({ mutationFn: session.signIn });
+  const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'code',
+    rules: { validate: (code) => isCode(code) || words('signIn.codeIncomplete') },
+  });
+  const submit = handleSubmit(({ code }) => {
+    if (!signIn.isPending) signIn.mutate({ email, code });
+  });
+
+  function type(typed: string): void {
+    const code = tidyCode(typed);
+    field.onChange(code);
+    if (isCode(code) && code !== field.value) void submit();
+  }
+
+  return (
+    <>
+      <Field
+        label={words('signIn.code')}
+        problem={fieldState.error?.message ?? describeFailure(signIn.error, words)}
+      >
+        <TextBox
+          label={words('signIn.code')}
+          value={field.value}
+          onChangeText={type}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          style={styles.code}
+        />
+      </Field>
+      <Button
+        tone="lamp"
+        label={words(signIn.isError ? 'common.retry' : 'signIn.signIn')}
+        isBusy={signIn.isPending}
+        onPress={() => void submit()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontSize: 30, letterSpacing: 8, textAlign: 'center' },
+});

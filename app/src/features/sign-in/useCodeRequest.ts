@@ -1,0 +1,10 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { usePhone } from '../../data/contexts.ts';
+import { useLanguage } from '../../i18n/useWords.ts';
+
+/** Has a sign-in code mailed to an address, in the parent's language. */
+export function useCodeRequest(): UseMutationResult<void, Error, string> {
+  const { session } = usePhone();
+  const language = useLanguage();
+  return useMutation({ mutationFn: (email) => session.requestCode({ email, language }) });
+}

@@ -1,0 +1,89 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HomeScreen } from '../features/home/HomeScreen.tsx';
+import { JourneyScreen } from '../features/journey/JourneyScreen.tsx';
+import { LibraryScreen } from '../features/library/LibraryScreen.tsx';
+import { useWords } from '../i18n/useWords.ts';
+import { Icon, type IconName } from '../ui/Icon.tsx';
+import { Text } from '../ui/Text.tsx';
+import { RADIUS, useColors } from '../ui/theme.ts';
+import type { TabRoutes } from './routes.ts';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const TAB_BAR_HEIGHT = 72;
+
+export function TabNavigator(): ReactNode {
+  const words = useWords();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarIconStyle: styles.pill,
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + bottom,
+          backgroundColor: colors.sky,
+          borderTopWidth: 0,
+        },
+      }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} options={tab('home', words('home.tab'))} />
+      <Tabs.Screen
+        name="Library"
+        component={LibraryScreen}
+        options={tab('library', words('library.tab'))}
+      />
+      <Tabs.Screen
+        name="Journey"
+        component={JourneyScreen}
+        options={tab('medal', words('journey.tab'))}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+function tab(icon: IconName, label: string): BottomTabNavigationOptions {
+  return {
+    title: label,
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
+    // As on both platforms' own tab bars, the labels keep their size under large text.
+    tabBarLabel: ({ focused }) => (
+      <Text
+        kind="tab"
+        color={focused ? 'lamp' : 'onSky'}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {label}
+      </Text>
+    ),
+  };
+}
+
+function TabIcon({ icon, isFocused }: { icon: IconName; isFocused: boolean }): ReactNode {
+  const { lamp } = useColors();
+  return (
+    <View style={[styles.pill, isFocused && { backgroundColor: lamp }]}>
+      <Icon name={icon} color={isFocused ? 'onLamp' : 'onSky'} size={26} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    width: 60,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,61 @@
+import { useColorScheme } from 'react-native';
+
+export const DAY = {
+  ground: '#FFF3DC',
+  card: '#FFFDF7',
+  edge: '#E8CFA0',
+  ink: '#2A1830',
+  softInk: '#6B5260',
+  secondInk: '#0B6B60',
+  sky: '#2E2266',
+  skyCard: '#4A3C8C',
+  skyEdge: '#1C1445',
+  onSky: '#FFF3DC',
+  lamp: '#FFC24B',
+  lampEdge: '#D9801F',
+  onLamp: '#2A1830',
+  glow: '#FFE7B3',
+  right: '#1B6B3A',
+  rightCard: '#D5F2D0',
+  wrong: '#B02045',
+  wrongCard: '#FFE0E0',
+};
+
+export type Colors = typeof DAY;
+export type ColorName = keyof Colors;
+
+export const NIGHT: Colors = {
+  ground: '#171B4D',
+  card: '#262A66',
+  edge: '#0E1136',
+  ink: '#FBE8C4',
+  softInk: '#C4BCD9',
+  secondInk: '#8FDCCB',
+  sky: '#0E1136',
+  skyCard: '#2B3078',
+  skyEdge: '#070920',
+  onSky: '#FBE8C4',
+  lamp: '#E9B45A',
+  lampEdge: '#A8682A',
+  onLamp: '#2A1830',
+  glow: '#3B3878',
+  right: '#A5E8B0',
+  rightCard: '#1C4A48',
+  wrong: '#FFB0B8',
+  wrongCard: '#57284F',
+};
+
+export const SCRIM = 'rgba(14, 10, 40, 0.7)';
+export const CONFETTI_COLORS = ['#E8406A', '#F9802B', '#FFC24B', '#16A08F', '#FFF3DC'];
+
+export const SPACE = { tiny: 4, small: 8, medium: 12, large: 16, wide: 24, huge: 32 };
+export const RADIUS = { small: 6, medium: 16, large: 24, round: 999 };
+
+export const SMALLEST_TARGET = 48;
+
+/** On a tablet, forms and running text stop at this width. */
+export const READABLE_WIDTH = 600;
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? NIGHT : DAY;
+}

@@ -1,0 +1,51 @@
+import { useFocusEffect } from '@react-navigation/native';
+import type { MediaPath, Spoken } from '@story/core';
+import { useCallback, useRef, useState } from 'react';
+import { useFamily } from '../data/contexts.ts';
+import type { Utterance } from './narrator.ts';
+
+/** Things to say in a row. One that a language lacks is passed over. */
+export type Speech = (Spoken | undefined)[];
+
+export interface Voice {
+  say: (speech: Speech) => void;
+  /** The clip being heard. */
+  saying: MediaPath | null;
+}
+
+const NORMAL_SPEED = 1;
+
+/** Lets a screen speak while it is in front. It says `opening` when it first appears. */
+export function useVoice(opening: Speech = []): Voice {
+  const { narrator, media } = useFamily();
+  const [saying, setSaying] = useState<MediaPath | null>(null);
+  const utterance = useRef<Utterance | null>(null);
+
+  const say = useCallback(
+    function sayInTurn(speech: Speech): void {
+      const [first, ...rest] = speech.filter((spoken) => spoken !== undefined);
+      utterance.current?.pause();
+      utterance.current = null;
+      setSaying(first?.audio ?? null);
+      if (!first) return;
+      const started = narrator.say(first.audio, NORMAL_SPEED, ({ kind }) => {
+        const isOver = kind === 'ended' || kind === 'failed';
+        if (isOver && utterance.current === started) sayInTurn(rest);
+      });
+      utterance.current = started;
+      media.loadAhead(rest.map((spoken) => spoken.audio));
+    },
+    [narrator, media],
+  );
+
+  const unsaid = useRef(opening);
+  useFocusEffect(
+    useCallback(() => {
+      say(unsaid.current);
+      unsaid.current = [];
+      return () => say([]);
+    }, [say]),
+  );
+
+  return { say, saying };
+}

@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import cors from '@fastify/cors';
+import { systemClock } from '@story/server/clock.ts';
+import type { Database } from '@story/server/database/connection.ts';
+import type { Server } from '@story/server/http/httpServer.ts';
+import type { Mailer } from '@story/server/mail/mailer.ts';
+import { folderMediaStorage, type MediaStorage } from '@story/server/media/storage.ts';
+import { buildServer } from '@story/server/server.ts';
+
+const LOCAL_FOLDER = resolve(import.meta.dirname, '../../.local');
+const SECRET_FILE = resolve(LOCAL_FOLDER, 'secret');
+const SECRET_BYTES = 32;
+
+export const MEDIA_FOLDER = resolve(LOCAL_FOLDER, 'media');
+
+const terminalMailer: Mailer = {
+  async send({ to, subject }) {
+    console.log(`\nMail to ${to}: ${subject}\n`);
+  },
+};
+
+export async function openMediaFolder(): Promise<MediaStorage> {
+  await mkdir(MEDIA_FOLDER, { recursive: true });
+  return folderMediaStorage(MEDIA_FOLDER);
+}
+
+/** The real API with stand-ins for outside services, open to phones on the local network. */
+export async function startApi(db: Database, media: MediaStorage, port: number): Promise<Server> {
+  const server = buildServer({
+    db,
+    media,
+    clock: systemClock,
+    mailer: terminalMailer,
+    secret: await checkoutSecret(),
+    logger: { level: 'warn' },
+  });
+  // Only the browser preview needs this: Expo serves it from another port.
+  await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], exposedHeaders: 'ETag' });
+  await server.listen({ host: '0.0.0.0', port });
+  return server;
+}
+
+/** Random, because others on the network can reach this server. Kept, so that sign-ins last. */
+async function checkoutSecret(): Promise<string> {
+  if (!existsSync(SECRET_FILE)) {
+    await writeFile(SECRET_FILE, randomBytes(SECRET_BYTES).toString('base64'), { mode: 0o600 });
+  }
+  return readFile(SECRET_FILE, 'utf8');
+}

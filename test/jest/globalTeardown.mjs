@@ -1,0 +1,3 @@
+export default function dropPublishedLibrary() {
+  return globalThis.dropTemplate();
+}
