@@ -134,6 +134,30 @@ times-up:
   fr: C’est tout pour aujourd’hui. À demain !
   es: Eso es todo por hoy. ¡Hasta mañana!
   de: Das war alles für heute. Bis morgen!
+sleepy-time:
+  en: It’s bedtime. Let’s choose a sleepy story.
+  hi: सोने का समय हो गया। चलो, नींद वाली कहानी चुनें।
+  ta: தூங்கும் நேரம் வந்துவிட்டது. ஒரு தூக்கக் கதை கேட்கலாம்.
+  kn: ಮಲಗುವ ಸಮಯವಾಯಿತು. ಒಂದು ನಿದ್ದೆಯ ಕಥೆ ಕೇಳೋಣ.
+  fr: C’est l’heure du dodo. Choisissons une histoire toute douce.
+  es: Es hora de dormir. Vamos a elegir un cuento tranquilo.
+  de: Schlafenszeit. Such dir eine Gutenachtgeschichte aus.
+until-morning:
+  en: This story is asleep until the morning.
+  hi: यह कहानी सुबह तक सो रही है।
+  ta: இந்தக் கதை காலை வரை தூங்குகிறது.
+  kn: ಈ ಕಥೆ ಬೆಳಗಿನವರೆಗೆ ಮಲಗಿರುತ್ತದೆ.
+  fr: Cette histoire dort jusqu’à demain matin.
+  es: Este cuento duerme hasta mañana.
+  de: Diese Geschichte schläft bis morgen früh.
+word-game:
+  en: Listen, and tap the right picture!
+  hi: सुनो, और सही तस्वीर को छुओ!
+  ta: கேட்டுவிட்டு, சரியான படத்தைத் தொடு!
+  kn: ಕೇಳಿಸಿಕೊಂಡು, ಸರಿಯಾದ ಚಿತ್ರವನ್ನು ಮುಟ್ಟು!
+  fr: Écoute, et touche la bonne image !
+  es: ¡Escucha y toca el dibujo correcto!
+  de: Hör zu und tippe auf das richtige Bild!
 milestone-first-story:
   en: First Story
   hi: पहली कहानी
