@@ -1,0 +1,6 @@
+theme: fantasy
+ages: 6-8
+access: premium
+draft: true
+published: 2027-01-07
+credits: Model-written, model-translated.
