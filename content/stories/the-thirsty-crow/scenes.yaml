@@ -50,6 +50,23 @@ pages:
           far-wing: -8
           near-leg: 62
           far-leg: 66
+    film:
+      start:
+        shadow: { at: [420, 830] }
+        kala: { at: [-260, 420], show: { beak: shut } }
+        camera: { at: [600, 620], zoom: 1.5 }
+      line 1:
+        - shadow: tremble
+        - shadow: { hop, settle }
+          camera: { at: [700, 620] }
+          length: 2
+        - shadow: pulse
+      line 2:
+        - kala: { fly: [330, 500] }
+          camera: settle
+          length: 2
+        - kala: { fly, settle, talk }
+        - kala: { fly: [470, 510], talk, turn: { head: 4 } }
 
   # 2. She finds Chinni in the dry pond.
   - backdrop: dry-pond
@@ -68,6 +85,22 @@ pages:
         flip: true
         show: { face: thirsty, beak: open, legs: tucked, shadow: none }
         turn: { head: -12, near-wing: -18, tail: -30, crest: -40 }
+    film:
+      start:
+        kala: { at: [-200, 420], show: { near-wing: spread, far-wing: spread, shadow: none }, turn: { body: 30 } }
+        camera: { at: [800, 640], zoom: 1.7 }
+      line 1:
+        - chinni: { turn: { head: 14 } }
+        - chinni: { hop, wave: near-wing, turn: { head: -16 } }
+        - chinni: { wobble, turn: { head: 18 } }
+      line 2:
+        - kala: { fly: [470, 770], turn: { body: 6 } }
+          camera: settle
+        - kala: { settle, talk }
+          chinni: settle
+          length: 2
+        - kala: { nod, talk }
+          chinni: { show: { face: smiling, beak: shut }, turn: { crest: 0 } }
 
   # 3. She spots the pot.
   - backdrop: hut-yard
@@ -103,6 +136,20 @@ pages:
           far-wing: -4
           near-leg: 40
           far-leg: 50
+    film:
+      start:
+        kala: { at: [-120, 380], show: { face: weary, beak: shut } }
+        glints: { hidden: true }
+      line 1:
+        - kala: { fly: [300, 450] }
+          length: 2
+        - kala: { fly, settle }
+          glints: { appear, pulse }
+          camera: { at: [560, 520], zoom: 1.25 }
+      line 2:
+        - kala: { fly: [430, 557], talk, show: { face: kind, beak: shut }, turn: { body: 6, near-leg: 0, far-leg: 0, tail: 0 } }
+          camera: { at: [540, 540], zoom: 1.6 }
+        - kala: { talk, shake, show: { face: worried, near-wing: folded, far-wing: folded }, turn: { near-wing: 0 } }
 
   # 4. Her beak cannot reach the water.
   - backdrop: hut-yard
@@ -127,6 +174,21 @@ pages:
         prop: clay-pot-rim
         at: [640, 800]
         size: 0.8
+    film:
+      start:
+        kala: { at: [450, 566], show: { face: smiling, beak: shut }, turn: { body: 0, head: 0, near-leg: 0 } }
+        camera: { at: [560, 530], zoom: 1.55 }
+      line 1:
+        - kala: { turn: { body: 28, head: 16 } }
+        - kala: { bounce, show: { face: delighted, beak: open }, turn: { body: 10, head: 0 } }
+        - kala: { show: { face: worried, beak: shut }, turn: { body: 32, head: 20 } }
+          camera: { at: [610, 610], zoom: 1.8 }
+          length: 2
+      line 2:
+        - kala: { move: [474, 568], turn: { body: 50, head: 8, near-leg: 30 } }
+          camera: settle
+        - kala: { settle, tremble, wave: near-leg }
+        - kala: { move: [450, 566], shake, show: { face: weary, beak: shut }, turn: { body: 12, near-leg: 0 } }
 
   # 5. She tumbles onto her tail.
   - backdrop: hut-yard
@@ -168,6 +230,36 @@ pages:
         at: [570, 480]
         size: 0.55
         tilt: 40
+    film:
+      start:
+        kala: { at: [560, 810], tilt: 0, show: { face: determined, beak: shut, near-wing: folded }, turn: { head: 0, tail: 0, near-wing: 0, near-leg: 0, far-leg: 0 } }
+        dust: { hidden: true, size: 0.5 }
+        stars: { hidden: true }
+        feather: { hidden: true, at: [560, 700] }
+        second-feather: { hidden: true, at: [580, 680] }
+      line 1:
+        - kala: talk
+          length: 2
+        - kala: { run: [492, 806], show: { near-wing: reaching }, turn: { body: 12, head: -24 } }
+        - kala: { walk, tremble, show: { face: cross } }
+          pot: tremble
+          length: 3
+      line 2:
+        - kala: { run, turn: { body: 20, head: -30 } }
+          length: 3
+        - kala: { jump, settle }
+          length: 1.5
+        - kala: wobble
+          dust: settle
+          stars: appear
+          feather: { jump, settle }
+          second-feather: { jump, settle }
+          camera: tremble
+        - kala: { shake, wave: [near-leg, far-leg] }
+          stars: wobble
+          feather: { move: [450, 800], wobble }
+          second-feather: { move: [610, 590], wobble }
+          length: 3
 
   # 6. She kicks a pebble: plop!
   - backdrop: hut-yard
@@ -211,6 +303,33 @@ pages:
         prop: clay-pot-rim
         at: [640, 800]
         size: 0.8
+    film:
+      start:
+        kala: { at: [190, 800], show: { beak: shut }, turn: { body: 6, head: 0, near-wing: 0, far-leg: 0 } }
+        pebble: { at: [452, 558] }
+        trail: { hidden: true }
+        splash: { hidden: true, size: 0.3 }
+        camera: { at: [440, 580] }
+      line 1:
+        - kala: { talk, wave: near-wing }
+          length: 2
+        - kala: { hop: [390, 555] }
+          camera: settle
+          length: 3
+        - kala: { turn: { far-leg: 40, body: 14 } }
+        - kala: settle
+          pebble: { move: [490, 490] }
+          length: 0.5
+      line 2:
+        - pebble: { move: [580, 330], tilt: 180 }
+          kala: { show: { face: amazed }, turn: { far-leg: 0, near-wing: 0, head: -16 } }
+          length: 2
+        - pebble: { fall: [642, 560], tilt: 360, vanish }
+          kala: { turn: { body: 14, head: 14 } }
+          length: 3
+        - splash: settle
+          kala: bounce
+          length: 1.5
 
   # 7. The water is a tiny bit higher.
   - backdrop: hut-yard
@@ -232,6 +351,22 @@ pages:
         at: [560, 376]
         size: 0.74
         tilt: 14
+    film:
+      start:
+        pot: { show: { water: low } }
+        kala: { show: { face: worried, beak: shut, near-wing: folded, far-wing: folded }, turn: { near-wing: 0 } }
+        idea: { hidden: true, size: 0.2 }
+      line 1:
+        - kala: { walk: [330, 750], turn: { body: 14, head: 8 } }
+        - pot: settle
+          camera: { at: [560, 520], zoom: 1.95 }
+          length: 2
+        - kala: { bounce, show: { face: amazed, beak: open }, turn: { body: 0, head: 0 } }
+      line 2:
+        - kala: { talk, show: { face: smiling, beak: shut }, turn: { body: 10, head: 12 } }
+          camera: settle
+        - kala: { settle, talk, wave: [near-wing, far-wing] }
+          idea: { settle, pulse }
 
   # 8. Pebble after pebble, the water climbs.
   - backdrop: hut-yard
@@ -278,6 +413,31 @@ pages:
         prop: pebble
         at: [642, 552]
         show: { state: falling }
+    film:
+      start:
+        pot: { show: { water: higher } }
+        pebbles: { show: { amount: many } }
+        pebble: { hidden: true, at: [620, 380] }
+        trail: { hidden: true }
+      line 1:
+        - kala: { fly, show: { beak: open } }
+          pebble: { appear, fall: [642, 730] }
+        - kala: { fly: [330, 790], show: { beak: shut } }
+          pebble: vanish
+        - kala: { fly, settle }
+          pebbles: settle
+          pebble: { move: [620, 380] }
+        - kala: { fly, show: { beak: open } }
+          pebble: { appear, fall: [642, 720] }
+        - pot: settle
+          kala: fly
+          pebble: vanish
+      line 2:
+        - kala: { fly: [440, 540], show: { face: weary } }
+        - kala: { fly: [470, 462], show: { face: determined, beak: shut } }
+        - pot: { show: { water: high } }
+          kala: fly
+          camera: { at: [610, 540], zoom: 1.5 }
 
   # 9. Chinni brings the last pebble.
   - backdrop: hut-yard
@@ -319,6 +479,22 @@ pages:
         flip: true
         show: { face: brave, beak: pebble }
         turn: { head: -12, near-leg: 40, near-wing: 24 }
+    film:
+      start:
+        kala: { at: [440, 557], show: { face: smiling, beak: shut }, turn: { body: 20, tail: 0, crest: 0, near-wing: 0, near-leg: 0, far-leg: 0 } }
+        chinni: { at: [1260, 850] }
+        hops: { hidden: true }
+        camera: { at: [540, 540], zoom: 1.55 }
+      line 1:
+        - kala: nod
+        - kala: { flip: true, shake, show: { face: worried } }
+        - kala: settle
+      line 2:
+        - chinni: { hop, settle }
+          camera: settle
+          length: 2
+        - chinni: { talk, wave: near-wing }
+          kala: { show: { face: delighted }, turn: { head: -8, crest: 0 } }
 
   # 10. Chinni drinks first.
   - backdrop: hut-yard
@@ -351,3 +527,25 @@ pages:
         prop: glints
         at: [600, 566]
         size: 0.45
+    film:
+      start:
+        pot: { show: { water: high } }
+        chinni: { show: { face: smiling, beak: pebble }, turn: { body: 10, head: 0 } }
+        kala: { show: { face: smiling, beak: shut, far-wing: folded } }
+        glints: { hidden: true }
+        camera: { at: [640, 520], zoom: 2 }
+      line 1:
+        - chinni: { nod, show: { beak: open } }
+        - pot: settle
+          length: 2
+        - glints: { appear, pulse }
+          chinni: bounce
+          camera: settle
+          length: 2
+      line 2:
+        - kala: { settle, talk }
+        - chinni: { settle, nod }
+        - kala: { hop: [480, 560], show: { far-wing: folded }, turn: { body: 50, head: 10 } }
+        - kala: { settle, bounce }
+          chinni: { bounce, turn: { body: 0 } }
+          camera: { zoom: 1.4 }

@@ -10,7 +10,8 @@ const CANVAS_ATTRIBUTES = ['id', 'viewBox', 'width', 'height', 'xmlns'];
 export function composeScene(scene: Scene): string {
   const behind = groupOf(scene.backdrop, 'backdrop');
   const inFront = takeFrontLayers(behind);
-  const cast = scene.cast.map((member, index) => {
+  const seen = scene.cast.filter(({ hidden }) => !hidden);
+  const cast = seen.map((member, index) => {
     const group = groupOf(member, `cast${index}`);
     group.setAttribute('transform', placingOf(member));
     return group;

@@ -40,6 +40,9 @@ export function poseDrawing(drawing: Drawing, { show, turn }: Pose): Element {
   for (const [element, eyes] of markedWith(elements, 'data-eyes')) {
     if (eyes === 'blink') setDisplay(element, 'none');
   }
+  for (const [element, mouth] of markedWith(elements, 'data-mouth')) {
+    if (mouth === 'talk') setDisplay(element, 'none');
+  }
   for (const [element, part] of partsAmong(elements)) {
     const degrees = turn[part];
     if (degrees) turnPart(element, degrees);

@@ -2,17 +2,23 @@ import type { Drawing, Pose } from './drawing.ts';
 
 export const STAGE = { width: 1200, height: 900 };
 
-type Point = [x: number, y: number];
+export type Point = [x: number, y: number];
 
 export interface Figure extends Pose {
   drawing: Drawing;
 }
 
 export interface CastMember extends Figure {
+  name: string;
+  kind: 'puppet' | 'prop';
   at: Point;
   size: number;
   flip: boolean;
   tilt: number;
+  /** Left out of the still picture, to appear in the film. */
+  hidden: boolean;
+  /** Whom it moves with in the film. */
+  carrier?: { name: string; part?: string };
 }
 
 export interface Scene {

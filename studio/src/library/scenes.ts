@@ -1,17 +1,15 @@
 import { join } from 'node:path';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
-import type { Drawing, Pose } from '../art/drawing.ts';
+import type { Pose } from '../art/drawing.ts';
 import { pictureOfScene, type Picture } from '../art/picture.ts';
-import { STAGE, type CastMember, type Figure } from '../art/scene.ts';
+import { STAGE, type CastMember, type Figure, type Scene } from '../art/scene.ts';
+import type { Script } from '../film/script.ts';
 import type { Art, DrawingKind } from './art.ts';
+import { readFilmScript, RESERVED_NAMES } from './filmScript.ts';
+import { checkPose, pointSchema, showSchema, turnSchema, zoomSchema } from './poses.ts';
 import { unknown, type Place, type Problems } from './problems.ts';
 import { readYamlFile, type Entry } from './yamlFile.ts';
-
-const pointSchema = z.tuple([z.number(), z.number()], 'Write a point as [x, y].');
-
-// YAML reads `pebbles: 3` and `lit: true` as a number and a boolean, but a drawing's values are text.
-const showSchema = z.record(z.string(), z.coerce.string()).default({});
 
 const castMemberSchema = z
   .strictObject({
@@ -21,30 +19,40 @@ const castMemberSchema = z
     size: z.number().positive().default(1),
     flip: z.boolean().default(false),
     tilt: z.number().default(0),
-    show: showSchema,
-    turn: z.record(z.string(), z.number()).default({}),
+    show: showSchema.default({}),
+    turn: turnSchema.default({}),
+    hidden: z.boolean().default(false),
+    on: z.string().transform(parseCarrier).optional(),
   })
   .refine(({ puppet, prop }) => Boolean(puppet) !== Boolean(prop), 'Name one puppet or one prop.');
 
 const sceneSchema = z.strictObject({
   backdrop: z.string(),
-  show: showSchema,
+  show: showSchema.default({}),
   camera: z
     .strictObject({
       at: pointSchema.default([STAGE.width / 2, STAGE.height / 2]),
-      zoom: z.number().min(1, 'The least zoom is 1, the whole stage.').default(1),
+      zoom: zoomSchema.default(1),
     })
     .prefault({}),
   // JavaScript sorts keys that are numbers, which would change who is drawn in front.
   cast: z.record(z.string().regex(/\D/), z.unknown(), 'Name each member with a word.').nullish(),
+  film: z.unknown().optional(),
 });
 
 const scenesSchema = z.looseObject({ pages: z.array(z.unknown()) });
 
+export interface PageScene {
+  picture: Picture;
+  /** Null for a page without a `film`. */
+  script: Script | null;
+  scriptPlace: Place;
+}
+
 /** A null keeps the place of a scene that has problems. */
 export interface Scenes {
   cover: Picture | null;
-  pages: (Picture | null)[];
+  pages: (PageScene | null)[];
   pagesPlace: Place;
 }
 
@@ -53,27 +61,46 @@ export function readScenes(folder: string, art: Art, problems: Problems): Scenes
   if (!root?.parse(scenesSchema)) return null;
   const pages = root.child('pages');
   return {
-    cover: readScene(root.child('cover'), art),
-    pages: pages.children().map((page) => readScene(page, art)),
+    cover: readCover(root.child('cover'), art),
+    pages: pages.children().map((page) => readPage(page, art)),
     pagesPlace: pages.place,
   };
 }
 
-function readScene(entry: Entry, art: Art): Picture | null {
+function readCover(entry: Entry, art: Art): Picture | null {
+  if (entry.child('film').value !== undefined) entry.child('film').report('A cover has no film.');
+  const scene = readScene(entry, art);
+  return scene && pictureOfScene(scene);
+}
+
+function readPage(entry: Entry, art: Art): PageScene | null {
+  const scene = readScene(entry, art);
+  if (!scene) return null;
+  const film = entry.child('film');
+  const script = film.value === undefined ? null : readFilmScript(film, scene);
+  return { picture: pictureOfScene(scene), script, scriptPlace: film.place };
+}
+
+function readScene(entry: Entry, art: Art): Scene | null {
   const members = entry.child('cast').children();
   const cast = compact(members.map((member) => readCastMember(member, art)));
   const scene = entry.parse(sceneSchema);
   if (!scene) return null;
   const backdrop = readFigure(entry, 'backdrop', { show: scene.show, turn: {} }, art);
-  return backdrop && pictureOfScene({ backdrop, camera: scene.camera, cast });
+  if (!backdrop || cast.length < members.length) return null;
+  for (const member of cast) checkCarrier(entry.child('cast').child(member.name), member, cast);
+  return { backdrop, camera: scene.camera, cast };
 }
 
 function readCastMember(entry: Entry, art: Art): CastMember | null {
+  const name = entry.key;
+  if (RESERVED_NAMES.includes(name)) entry.report(`"${name}" is reserved. Choose another name.`);
   const member = entry.parse(castMemberSchema);
   if (!member) return null;
-  const { puppet, show, turn, at, size, flip, tilt } = member;
-  const figure = readFigure(entry, puppet ? 'puppet' : 'prop', { show, turn }, art);
-  return figure && { ...figure, at, size, flip, tilt };
+  const { puppet, show, turn, at, size, flip, tilt, hidden, on: carrier } = member;
+  const kind = puppet ? 'puppet' : 'prop';
+  const figure = readFigure(entry, kind, { show, turn }, art);
+  return figure && { ...figure, name, kind, at, size, flip, tilt, hidden, carrier };
 }
 
 function readFigure(entry: Entry, kind: DrawingKind, pose: Pose, art: Art): Figure | null {
@@ -88,14 +115,19 @@ function readFigure(entry: Entry, kind: DrawingKind, pose: Pose, art: Art): Figu
   return { drawing, ...pose };
 }
 
-function checkPose(entry: Entry, name: string, { variants, parts }: Drawing): void {
-  for (const shown of entry.child('show').children()) {
-    const value = String(shown.value);
-    const values = variants.get(shown.key);
-    if (!values) shown.report(unknown(`${name} variant`, shown.key, variants.keys()));
-    else if (!values.includes(value)) shown.report(unknown(`${name} ${shown.key}`, value, values));
-  }
-  for (const turned of entry.child('turn').children()) {
-    if (!parts.includes(turned.key)) turned.report(unknown(`${name} part`, turned.key, parts));
+/** "meera" or "meera.near-hand". */
+function parseCarrier(text: string): CastMember['carrier'] {
+  const [name = '', part] = text.split('.');
+  return { name, part };
+}
+
+function checkCarrier(entry: Entry, { carrier }: CastMember, cast: CastMember[]): void {
+  if (!carrier) return;
+  const { report } = entry.child('on');
+  const free = new Map(cast.filter((other) => !other.carrier).map((other) => [other.name, other]));
+  const parts = free.get(carrier.name)?.drawing.parts;
+  if (!parts) report(unknown('carrier', carrier.name, free.keys()));
+  else if (carrier.part && !parts.includes(carrier.part)) {
+    report(unknown(`${carrier.name} part`, carrier.part, parts));
   }
 }

@@ -4,6 +4,7 @@ import { slugSchema } from '@story/core/schemas';
 import { compact } from 'es-toolkit';
 import type { Picture } from '../art/picture.ts';
 import { counted } from '../counted.ts';
+import type { Script } from '../film/script.ts';
 import type { Art } from './art.ts';
 import { factsFile, readFacts, type Facts } from './facts.ts';
 import { unknown, type Problems } from './problems.ts';
@@ -27,6 +28,8 @@ export interface StorySource extends StoryWords {
   facts: Facts;
   cover: Picture;
   scenes: Picture[];
+  /** One for each page, or none in a story without Magic Mode. */
+  filmScripts: Script[];
 }
 
 /** Reads the rest of a story, and checks that it fits the story's words. */
@@ -42,7 +45,11 @@ export function completeStory(
   checkPageCounts(words.texts, scenes, problems);
   checkPictureAnswers(words.questions, pictureIds, problems);
   if (!facts || !scenes?.cover) return null;
-  return { ...words, id, facts, cover: scenes.cover, scenes: compact(scenes.pages) };
+  checkFilmLines(words.texts[0], scenes, problems);
+  const pages = compact(scenes.pages);
+  const pictures = pages.map(({ picture }) => picture);
+  const filmScripts = compact(pages.map(({ script }) => script));
+  return { ...words, id, facts, cover: scenes.cover, scenes: pictures, filmScripts };
 }
 
 function readId(folder: string, problems: Problems): string {
@@ -66,6 +73,19 @@ function checkPageCounts(texts: StoryText[], scenes: Scenes | null, problems: Pr
     problems.add(
       place,
       `This has ${counted(count, 'page')}, but ${first.language}.md has ${expected}.`,
+    );
+  }
+}
+
+function checkFilmLines(text: StoryText | undefined, { pages }: Scenes, problems: Problems): void {
+  if (!text || !pages.some((page) => page?.script)) return;
+  for (const [index, page] of pages.entries()) {
+    const told = text.pages[index]?.lines.length;
+    const acted = page?.script?.lines.length ?? 0;
+    if (!page || !told || acted === told) continue;
+    problems.add(
+      page.scriptPlace,
+      `This page's film has ${counted(acted, 'line')}, but ${text.language}.md has ${told}.`,
     );
   }
 }

@@ -32,7 +32,7 @@ function readTiles(library: string, id: string): Tile[] {
   const problems = new Problems();
   const art = openArt(library, problems);
   const { cover, pages } = problems.refuseOr(readScenes(storyFolder(library, id), art, problems));
-  return [cover, ...pages].flatMap((picture, index) =>
+  return [cover, ...pages.map((page) => page?.picture)].flatMap((picture, index) =>
     picture ? { caption: index === 0 ? 'cover' : String(index), picture } : [],
   );
 }
