@@ -1,9 +1,13 @@
-import { DateTime } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 
 /** A date on the family's own calendar: "2027-01-07". */
 export type LocalDay = string;
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+export const MS_PER_DAY = 24 * 60 * 60 * 1000;
+
+export function isTimeZone(name: string): boolean {
+  return IANAZone.isValidZone(name);
+}
 
 export function localDayOf(instant: Date, timeZone: string): LocalDay {
   const day = DateTime.fromJSDate(instant, { zone: timeZone }).toISODate();

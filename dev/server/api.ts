@@ -38,7 +38,10 @@ export async function startApi(db: Database, media: MediaStorage, port: number):
     logger: { level: 'warn' },
   });
   // Only the browser preview needs this: Expo serves it from another port.
-  await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], exposedHeaders: 'ETag' });
+  await server.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: 'ETag',
+  });
   await server.listen({ host: '0.0.0.0', port });
   return server;
 }

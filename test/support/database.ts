@@ -16,7 +16,9 @@ export async function createTestDatabase(template = 'template0'): Promise<TestDa
   const name = `story_test_${randomBytes(8).toString('hex')}`;
   const url = addressOf(name);
 
-  await runOnServer(sql`create database ${sql.id(name)} template ${sql.id(template)} encoding 'UTF8'`);
+  await runOnServer(
+    sql`create database ${sql.id(name)} template ${sql.id(template)} encoding 'UTF8'`,
+  );
   const db = connectDatabase(url);
 
   async function drop(): Promise<void> {

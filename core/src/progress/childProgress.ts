@@ -1,9 +1,11 @@
 import type {
   EarnedMilestone,
+  ExtraTime,
   ProgressRecord,
   QuizAttempt,
   ReadingPosition,
   ReadingSession,
+  WordAnswer,
 } from '../schemas/progress.ts';
 
 /** One child's records, by kind. Every total is worked out from these and never stored. */
@@ -12,6 +14,8 @@ export interface ChildProgress {
   attempts: QuizAttempt[];
   milestones: EarnedMilestone[];
   positions: ReadingPosition[];
+  extraTimes: ExtraTime[];
+  wordAnswers: WordAnswer[];
 }
 
 export function progressOf(childId: string, records: Iterable<ProgressRecord>): ChildProgress {
@@ -21,6 +25,8 @@ export function progressOf(childId: string, records: Iterable<ProgressRecord>): 
     attempts: own.filter((record) => record.kind === 'quiz'),
     milestones: own.filter((record) => record.kind === 'milestone'),
     positions: own.filter((record) => record.kind === 'position'),
+    extraTimes: own.filter((record) => record.kind === 'extra-time'),
+    wordAnswers: own.filter((record) => record.kind === 'word'),
   };
 }
 

@@ -9,6 +9,8 @@ function subjectOf(record: ProgressRecord): string {
   switch (record.kind) {
     case 'reading':
     case 'quiz':
+    case 'extra-time':
+    case 'word':
       return record.id;
     case 'milestone':
       return record.milestoneId;
@@ -42,4 +44,27 @@ function isNewer(one: ReadingPosition, other: ReadingPosition): boolean {
   if (one.updatedAt !== other.updatedAt) return one.updatedAt > other.updatedAt;
   // In a tie the further page wins, so that every phone picks the same copy.
   return (one.pageIndex ?? Infinity) > (other.pageIndex ?? Infinity);
+}
+
+/**
+ * Moves a time that lies ahead of the server's back to it. A position from a phone whose clock is
+ * years ahead would otherwise stay the newest for years. The server bounds what arrives, and a phone
+ * bounds its own copy before it merges the server's. A local day stays as the phone stamped it.
+ */
+export function boundRecord(record: ProgressRecord, serverTime: string): ProgressRecord {
+  const bound = (instant: string): string => (instant > serverTime ? serverTime : instant);
+  switch (record.kind) {
+    case 'reading':
+      return { ...record, startedAt: bound(record.startedAt) };
+    case 'quiz':
+      return { ...record, finishedAt: bound(record.finishedAt) };
+    case 'milestone':
+      return { ...record, earnedAt: bound(record.earnedAt) };
+    case 'position':
+      return { ...record, updatedAt: bound(record.updatedAt) };
+    case 'word':
+      return { ...record, answeredAt: bound(record.answeredAt) };
+    case 'extra-time':
+      return record;
+  }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_EMAIL_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits.ts';
+import { MAX_EMAIL_LENGTH, MAX_TOKEN_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits.ts';
 import { isCode, isEmail, tidyCode, tidyEmail } from '../signIn.ts';
 import { languageSchema } from './common.ts';
 import { childSchema } from './family.ts';
@@ -17,6 +17,8 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export const signInRequestSchema = z.object({
   email: emailSchema,
   code: z.string().overwrite(tidyCode).refine(isCode, `A code has ${SIGN_IN_CODE_LENGTH} digits.`),
+  /** From a provider sign-in that answered 'needs-code'. It links that provider to the account. */
+  linkTicket: z.string().max(MAX_TOKEN_LENGTH).optional(),
 });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
@@ -36,3 +38,25 @@ export const signInReplySchema = z.object({
   children: z.array(childSchema),
 });
 export type SignInReply = z.infer<typeof signInReplySchema>;
+
+export const providerSchema = z.enum(['apple', 'google']);
+export type Provider = z.infer<typeof providerSchema>;
+
+/** Hand it to the provider unchanged. It works once, for ten minutes. */
+export const nonceReplySchema = z.object({ nonce: z.string() });
+export type NonceReply = z.infer<typeof nonceReplySchema>;
+
+export const providerSignInRequestSchema = z.object({
+  provider: providerSchema,
+  identityToken: z.string().max(MAX_TOKEN_LENGTH),
+  /** Apple gives one. The server needs it to revoke the sign-in when the account is deleted. */
+  authorizationCode: z.string().max(MAX_TOKEN_LENGTH).nullish(),
+});
+export type ProviderSignInRequest = z.infer<typeof providerSignInRequestSchema>;
+
+/** After 'needs-code', sign in by a code mailed to `email`, and send the ticket with that code. */
+export const providerSignInReplySchema = z.discriminatedUnion('kind', [
+  signInReplySchema.extend({ kind: z.literal('signed-in') }),
+  z.object({ kind: z.literal('needs-code'), email: z.string(), linkTicket: z.string() }),
+]);
+export type ProviderSignInReply = z.infer<typeof providerSignInReplySchema>;

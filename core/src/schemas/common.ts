@@ -29,6 +29,15 @@ export const errorCodeSchema = z.enum([
   'story-locked',
   'media-pass-invalid',
   'too-many-children',
+  'premium-required',
+  'purchase-invalid',
+  'purchase-taken',
+  'store-unavailable',
+  'not-audio',
+  'clip-missing',
+  'recordings-full',
+  'identity-invalid',
+  'provider-unavailable',
   'server-error',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;

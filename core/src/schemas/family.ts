@@ -1,19 +1,38 @@
 import { z } from 'zod';
 import { AVATARS } from '../avatars.ts';
-import { MAX_NAME_LENGTH } from '../limits.ts';
+import { DAILY_LIMIT_STEP_MINUTES, MAX_DAILY_LIMIT_MINUTES, MAX_NAME_LENGTH } from '../limits.ts';
 import { nameProblem, repeatsLanguage, tidyName } from '../profiles.ts';
 import { idSchema, languageSchema } from './common.ts';
 
+export const nameSchema = z
+  .string()
+  .overwrite(tidyName)
+  .refine((name) => !nameProblem(name), `A name has 1 to ${MAX_NAME_LENGTH} characters.`);
+
+/** `start` is "HH:mm" on the phone's own clock. */
+const bedtimeSchema = z.object({
+  start: z.iso.time({ precision: z.TimePrecision.Minute }),
+  windDown: z.boolean(),
+});
+export type Bedtime = z.infer<typeof bedtimeSchema>;
+
 export const childDetailsSchema = z.object({
-  name: z
-    .string()
-    .overwrite(tidyName)
-    .refine((name) => !nameProblem(name), `A name has 1 to ${MAX_NAME_LENGTH} characters.`),
+  name: nameSchema,
   birthYear: z.int(),
   avatar: z.enum(AVATARS),
   languages: z
     .object({ primary: languageSchema, second: languageSchema.nullable() })
     .refine((pair) => !repeatsLanguage(pair), 'The two languages must differ.'),
+  dailyLimitMinutes: z
+    .int()
+    .min(DAILY_LIMIT_STEP_MINUTES)
+    .max(MAX_DAILY_LIMIT_MINUTES)
+    .multipleOf(DAILY_LIMIT_STEP_MINUTES)
+    .nullable()
+    .default(null),
+  bedtime: bedtimeSchema.nullable().default(null),
+  growsSecondLanguage: z.boolean().default(false),
+  showsLatinSpelling: z.boolean().default(false),
 });
 export type ChildDetails = z.infer<typeof childDetailsSchema>;
 

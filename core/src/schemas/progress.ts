@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { MAX_RECORDS_PER_SYNC } from '../limits.ts';
+import { MAX_DAILY_LIMIT_MINUTES } from '../limits.ts';
 import { idSchema, instantSchema, languageSchema, slugSchema } from './common.ts';
-import { childSchema } from './family.ts';
 
 // A local day has 25 hours when the clocks go back.
 const LONGEST_DAY_SECONDS = 25 * 60 * 60;
@@ -12,7 +11,7 @@ const readingSessionSchema = ofChild.extend({
   kind: z.literal('reading'),
   id: idSchema,
   storyId: slugSchema,
-  mode: z.enum(['read', 'play']),
+  mode: z.enum(['read', 'play', 'magic']),
   languages: z.array(languageSchema).min(1).max(2),
   startedAt: instantSchema,
   /** Stamped on the phone and never worked out again, so that travel cannot break a streak. */
@@ -52,31 +51,32 @@ const readingPositionSchema = ofChild.extend({
 });
 export type ReadingPosition = z.infer<typeof readingPositionSchema>;
 
+/** Minutes that a parent added to one day's limit. */
+const extraTimeSchema = ofChild.extend({
+  kind: z.literal('extra-time'),
+  id: idSchema,
+  localDay: z.iso.date(),
+  minutes: z.int().min(1).max(MAX_DAILY_LIMIT_MINUTES),
+});
+export type ExtraTime = z.infer<typeof extraTimeSchema>;
+
+/** Whether the child knew a picture's word in a language. */
+const wordAnswerSchema = ofChild.extend({
+  kind: z.literal('word'),
+  id: idSchema,
+  pictureId: slugSchema,
+  language: languageSchema,
+  right: z.boolean(),
+  answeredAt: instantSchema,
+});
+export type WordAnswer = z.infer<typeof wordAnswerSchema>;
+
 export const progressRecordSchema = z.discriminatedUnion('kind', [
   readingSessionSchema,
   quizAttemptSchema,
   earnedMilestoneSchema,
   readingPositionSchema,
+  extraTimeSchema,
+  wordAnswerSchema,
 ]);
 export type ProgressRecord = z.infer<typeof progressRecordSchema>;
-
-export const syncRequestSchema = z.object({
-  /** The cursor of the last reply, or 0 on a new phone. */
-  cursor: z.int().min(0),
-  // Each record is checked on its own, so that one invalid record does not block the rest.
-  records: z
-    .array(z.unknown())
-    .max(MAX_RECORDS_PER_SYNC, `Send at most ${MAX_RECORDS_PER_SYNC} records in one call.`),
-});
-export type SyncRequest = z.infer<typeof syncRequestSchema>;
-
-export const syncReplySchema = z.object({
-  /** Records of the request that will never be accepted, by their place in it. */
-  rejected: z.array(z.object({ index: z.int(), reason: z.string() })),
-  /** What changed since the request's cursor, oldest change first. */
-  records: z.array(progressRecordSchema),
-  cursor: z.int(),
-  hasMore: z.boolean(),
-  children: z.array(childSchema),
-});
-export type SyncReply = z.infer<typeof syncReplySchema>;

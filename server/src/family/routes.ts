@@ -1,4 +1,9 @@
-import { childDetailsSchema, childrenReplySchema, childSchema, idSchema } from '@story/core/schemas';
+import {
+  childDetailsSchema,
+  childrenReplySchema,
+  childSchema,
+  idSchema,
+} from '@story/core/schemas';
 import { z } from 'zod';
 import type { Server } from '../http/httpServer.ts';
 import type { Services } from '../services.ts';

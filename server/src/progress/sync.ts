@@ -1,5 +1,6 @@
 import {
   mergeRecords,
+  NO_ENTITLEMENT,
   recordKey,
   type ProgressRecord,
   type SyncReply,
@@ -20,7 +21,7 @@ const RECORDS_PER_PAGE = 500;
  * a phone that has seen one number can never have missed a smaller one.
  */
 export function sync(
-  { db }: Services,
+  { db, clock }: Services,
   accountId: string,
   request: SyncRequest,
 ): Promise<SyncReply> {
@@ -33,7 +34,16 @@ export function sync(
 
     // After a restore from a backup, a phone's cursor can be ahead of ours. It then starts again.
     const cursor = request.cursor > lastChangeNumber ? 0 : request.cursor;
-    return { ...(await pageAfter(transaction, accountId, cursor)), rejected, children };
+    return {
+      ...(await pageAfter(transaction, accountId, cursor)),
+      rejected,
+      children,
+      settings: { timeZone: 'UTC', language: null, announcements: false, consent: null },
+      entitlement: NO_ENTITLEMENT,
+      dailyStories: [],
+      recordings: [],
+      serverTime: clock.now().toISOString(),
+    };
   });
 }
 
