@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { THEMES } from '../themes.ts';
 import { ageBandSchema, languageSchema, slugSchema } from './common.ts';
+import type { Film } from './magic.ts';
+
+export * from './magic.ts';
 
 const mediaPathSchema = z.string();
 
@@ -63,6 +66,7 @@ export const storySummarySchema = z.object({
   theme: z.enum(THEMES),
   ageBand: ageBandSchema,
   isFree: z.boolean(),
+  hasMagic: z.boolean(),
   languages: z.array(languageSchema),
   pageCount: z.int(),
   durationMs: z.partialRecord(languageSchema, z.int()),
@@ -83,6 +87,8 @@ export type StoryContent = z.infer<typeof storyContentSchema>;
 export interface Story {
   summary: StorySummary;
   content: StoryContent;
+  /** Null in a story without Magic Mode, and in the app's bundle, since films are premium. */
+  film: Film | null;
 }
 
 export const catalogSchema = z.object({ stories: z.array(storySummarySchema) });

@@ -1,0 +1,3 @@
+export { parallaxOf, STAGE, viewAt, type Size } from './camera.ts';
+export { mediaOfFilm, mediaOfFilmPage } from './media.ts';
+export { atRest, placingAt, type Moment, type Placing } from './motion.ts';
