@@ -318,7 +318,7 @@
       de: Alle anderen zogen mit
     wrong:
       - en: Rain had softened the soil
-        hi: बारिश से मिट्टी नरम थी
+        hi: बारिश से मिट्टी नरम हो गई थी
         ta: மழையில் மண் இளகியது
         kn: ಮಳೆಗೆ ಮಣ್ಣು ಮೆತ್ತಗಾಗಿತ್ತು
         fr: La pluie avait ramolli la terre
