@@ -8,7 +8,7 @@ import { readLibrary } from './library/readLibrary.ts';
 import { narrowToLanguages, readScripts } from './library/readScripts.ts';
 import { readVoices } from './narration/manifest.ts';
 import { APP_ASSETS, PREVIEWS, REPOSITORY_LIBRARY } from './paths.ts';
-import { previewStory } from './preview/previewStory.ts';
+import { previewStory, type PreviewOptions } from './preview/previewStory.ts';
 import { showProgress } from './progress.ts';
 import { publishToServer } from './publish/publishToServer.ts';
 
@@ -42,8 +42,8 @@ export async function narrate(
   console.log('The narration is up to date.');
 }
 
-export async function preview(library: string, id: string, page?: string): Promise<void> {
-  console.log(await previewStory({ library, id, page, outputFolder: PREVIEWS }));
+export async function preview(library: string, id: string, options: PreviewOptions): Promise<void> {
+  console.log(await previewStory({ library, id, ...options, outputFolder: PREVIEWS }));
 }
 
 export async function publish(library: string): Promise<void> {

@@ -3,6 +3,7 @@ import { LANGUAGES, type Language } from '@story/core';
 import { Command, Option } from 'commander';
 import { bundle, check, narrate, preview, publish } from './commands.ts';
 import { REPOSITORY_LIBRARY } from './paths.ts';
+import type { PreviewOptions } from './preview/previewStory.ts';
 
 const program = new Command('npm run content --')
   .description('Checks, narrates, previews and publishes stories.')
@@ -29,7 +30,8 @@ program
   .description("draw a story's cover and pages on one sheet")
   .argument('<story>', 'a story id')
   .option('--page <page>', 'draw one page at full size: its number, or "cover"')
-  .action((id: string, options: { page?: string }) => preview(library(), id, options.page));
+  .option('--film', 'draw frames of the film: a few of every page, or many of one')
+  .action((id: string, options: PreviewOptions) => preview(library(), id, options));
 
 program
   .command('publish')

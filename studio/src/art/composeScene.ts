@@ -1,11 +1,9 @@
+import { STAGE } from '@story/core/magic';
 import { NAMESPACE, type Element } from '@xmldom/xmldom';
-import { clamp, invariant } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { poseDrawing } from './drawing.ts';
-import { STAGE, type CastMember, type Figure, type Scene } from './scene.ts';
-import { descendantsOf, markedWith, serializeSvg } from './svg.ts';
-
-const FRONT_LAYERS = ['glow', 'foreground'];
-const CANVAS_ATTRIBUTES = ['id', 'viewBox', 'width', 'height', 'xmlns'];
+import { FRONT_LAYERS, type CastMember, type Figure, type Scene } from './scene.ts';
+import { descendantsOf, emptyGroupLike, markedWith, serializeSvg } from './svg.ts';
 
 export function composeScene(scene: Scene): string {
   const behind = groupOf(scene.backdrop, 'backdrop');
@@ -29,16 +27,6 @@ function groupOf(figure: Figure, idPrefix: string): Element {
   prefixIds(root, idPrefix);
   const group = emptyGroupLike(root);
   for (const child of Array.from(root.childNodes)) group.appendChild(child);
-  return group;
-}
-
-/** Keeps what the children inherit, such as a stroke-linecap set once for the whole file. */
-function emptyGroupLike(element: Element): Element {
-  invariant(element.ownerDocument, 'A parsed element belongs to a document.');
-  const group = element.ownerDocument.createElementNS(NAMESPACE.SVG, 'g');
-  for (const { name, value } of element.attributes) {
-    if (!CANVAS_ATTRIBUTES.includes(name)) group.setAttribute(name, value);
-  }
   return group;
 }
 

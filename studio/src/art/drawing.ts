@@ -1,11 +1,23 @@
+import type { Box } from '@story/core';
+import { STAGE } from '@story/core/magic';
 import type { Element } from '@xmldom/xmldom';
 import { union, uniq } from 'es-toolkit';
 import { hashOf } from '../hash.ts';
-import { descendantsOf, markedWith, parseSvg } from './svg.ts';
+import { unknown } from '../library/problems.ts';
+import { descendantsOf, markedWith, parseSvg, SvgError } from './svg.ts';
+
+const SELF_MOTIONS = ['sway', 'flicker', 'twinkle', 'drift', 'flap', 'pour'] as const;
+export type SelfMotion = (typeof SELF_MOTIONS)[number];
+
+export interface Condition {
+  variant: string;
+  values: string[];
+}
 
 export interface Drawing {
   source: string;
   sourceHash: string;
+  viewBox: Box;
   /** The parts that have a pivot to turn about. */
   parts: string[];
   /** Each variant's values. The first applies where a scene says nothing. */
@@ -18,14 +30,38 @@ export interface Pose {
 }
 
 export function parseDrawing(source: string): Drawing {
-  const elements = descendantsOf(parseSvg(source));
+  const root = parseSvg(source);
+  const elements = descendantsOf(root);
+  checkSelfMotions(elements);
   const variants = new Map<string, string[]>();
   for (const [, condition] of markedWith(elements, 'data-when')) {
     const { variant, values } = parseCondition(condition);
     variants.set(variant, union(variants.get(variant) ?? [], values));
   }
   const parts = uniq(partsAmong(elements).map(([, part]) => part));
-  return { source, sourceHash: hashOf(source), variants, parts };
+  return { source, sourceHash: hashOf(source), viewBox: viewBoxOf(root), variants, parts };
+}
+
+export function selfMotionOf(part: Element): SelfMotion | undefined {
+  return SELF_MOTIONS.find((motion) => motion === part.getAttribute('data-motion'));
+}
+
+function checkSelfMotions(elements: Element[]): void {
+  for (const [part, motion] of markedWith(elements, 'data-motion')) {
+    if (!selfMotionOf(part))
+      throw new SvgError(unknown('motion', motion, SELF_MOTIONS), part.lineNumber);
+  }
+}
+
+function viewBoxOf(root: Element): Box {
+  const numbers =
+    root
+      .getAttribute('viewBox')
+      ?.trim()
+      .split(/[\s,]+/)
+      .map(Number) ?? [];
+  const [left = 0, top = 0, width = STAGE.width, height = STAGE.height] = numbers;
+  return { left, top, width, height };
 }
 
 /** A fresh copy of the drawing with its variants chosen, its eyes open and its parts turned. */
@@ -54,14 +90,14 @@ function partsAmong(elements: Element[]): [Element, string][] {
   return markedWith(elements, 'data-part').filter(([part]) => part.hasAttribute('data-pivot'));
 }
 
-function parseCondition(condition: string): { variant: string; values: string[] } {
+export function parseCondition(condition: string): Condition {
   const [variant = '', ...values] = condition.trim().split(/[:\s]+/);
   return { variant, values };
 }
 
 // A style wins over however the artist hid the group while drawing, and a hidden group's gradients
 // stay in reach of the others.
-function setDisplay(element: Element, display: 'inline' | 'none'): void {
+export function setDisplay(element: Element, display: 'inline' | 'none'): void {
   element.setAttribute('style', `${element.getAttribute('style') ?? ''};display:${display}`);
 }
 

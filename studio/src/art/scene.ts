@@ -1,6 +1,7 @@
 import type { Drawing, Pose } from './drawing.ts';
 
-export const STAGE = { width: 1200, height: 900 };
+/** The layers of a backdrop that lie in front of the cast. */
+export const FRONT_LAYERS = ['glow', 'foreground'];
 
 export type Point = [x: number, y: number];
 

@@ -1,4 +1,7 @@
-import { DOMParser, ParseError, XMLSerializer, type Element } from '@xmldom/xmldom';
+import { DOMParser, NAMESPACE, ParseError, XMLSerializer, type Element } from '@xmldom/xmldom';
+import { invariant } from 'es-toolkit';
+
+const CANVAS_ATTRIBUTES = ['id', 'viewBox', 'width', 'height', 'xmlns'];
 
 export class SvgError extends Error {
   constructor(
@@ -34,6 +37,20 @@ export function serializeSvg(element: Element): string {
 
 export function descendantsOf(root: Element): Element[] {
   return Array.from(root.getElementsByTagName('*'));
+}
+
+export function childrenOf(parent: Element): Element[] {
+  return Array.from(parent.children);
+}
+
+/** Keeps what the children inherit, such as a stroke-linecap set once for the whole file. */
+export function emptyGroupLike(element: Element): Element {
+  invariant(element.ownerDocument, 'A parsed element belongs to a document.');
+  const group = element.ownerDocument.createElementNS(NAMESPACE.SVG, 'g');
+  for (const { name, value } of element.attributes) {
+    if (!CANVAS_ATTRIBUTES.includes(name)) group.setAttribute(name, value);
+  }
+  return group;
 }
 
 /** Each of the elements that carries the attribute, with its value. */

@@ -10,6 +10,7 @@ import type { Picture } from '../art/picture.ts';
 import type { Library } from '../library/readLibrary.ts';
 import type { OnProgress } from '../progress.ts';
 import { hashOf } from '../hash.ts';
+import { buildFilmPages } from './buildFilm.ts';
 import { buildQuiz, type StoryBuild } from './buildQuiz.ts';
 import type { MediaSet } from './mediaSet.ts';
 
@@ -32,15 +33,22 @@ export async function buildStories(
 
 async function buildStory(build: StoryBuild): Promise<Story> {
   const { id, scenes } = build.story;
-  const pages = await Promise.all(scenes.map((scene, index) => buildPage(scene, index, build)));
+  const [pages, filmPages] = await Promise.all([
+    Promise.all(scenes.map((scene, index) => buildPage(scene, index, build))),
+    buildFilmPages(build),
+  ]);
   const quizzes = {
     '3-5': await buildQuiz('3-5', build),
     '6-8': await buildQuiz('6-8', build),
     '9-12': await buildQuiz('9-12', build),
   };
   const summary = await buildSummary(pages, build);
-  const revision = hashOf(JSON.stringify([summary, pages, quizzes]));
-  return { summary: { ...summary, revision }, content: { id, revision, pages, quizzes } };
+  const revision = hashOf(JSON.stringify([summary, pages, quizzes, filmPages]));
+  return {
+    summary: { ...summary, revision },
+    content: { id, revision, pages, quizzes },
+    film: summary.hasMagic ? { id, revision, pages: filmPages } : null,
+  };
 }
 
 async function buildPage(
@@ -59,7 +67,7 @@ async function buildSummary(
   pages: Page[],
   { story, media }: StoryBuild,
 ): Promise<Omit<StorySummary, 'revision'>> {
-  const { id, facts, texts, cover } = story;
+  const { id, facts, texts, cover, filmScripts } = story;
   const titles = texts.map(({ title }) => title);
   const languages = texts.map(({ language }) => language);
   return {
@@ -69,6 +77,7 @@ async function buildSummary(
     theme: facts.theme,
     ageBand: facts.ages,
     isFree: facts.access === 'free',
+    hasMagic: filmScripts.length > 0,
     languages,
     pageCount: pages.length,
     durationMs: Object.fromEntries(

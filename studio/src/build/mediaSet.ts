@@ -1,18 +1,25 @@
 import { readFileSync } from 'node:fs';
 import { extname } from 'node:path';
-import type { Line, Localized, MediaPath, Spoken } from '@story/core';
+import type { Cutout, Line, Localized, MediaPath, Spoken } from '@story/core';
 import { invariant, memoize } from 'es-toolkit';
 import type { Picture } from '../art/picture.ts';
+import { pictureOfScrap, type Scrap } from '../film/scrap.ts';
 import { hashOf } from '../hash.ts';
 import type { Library } from '../library/readLibrary.ts';
 import type { Wording } from '../library/wordings.ts';
 import { PICTURE_CACHE } from '../paths.ts';
-import { cachedWebp } from './pictureCache.ts';
+import { cachedBox, cachedWebp } from './pictureCache.ts';
+
+const SCRAP_OPTIONS = { quality: 78, alphaQuality: 100, effort: 2 };
+
+type ScrapImage = Pick<Cutout, 'image' | 'box'>;
 
 /** Names each picture and clip that a build uses by its hash, and remembers where its file is. */
 export interface MediaSet {
   files: Map<MediaPath, string>;
   addPicture(folder: string, picture: Picture, width: number): Promise<MediaPath>;
+  /** Null for a blank scrap. */
+  addScrap(folder: string, scrap: Scrap, pixelsPerUnit: number): Promise<ScrapImage | null>;
   addLine(folder: string, wording: Wording): Line;
   addPhrase(folder: string, wordings: Wording[]): Localized<Spoken>;
 }
@@ -31,6 +38,20 @@ export function createMediaSet(clips: Library['clips']): MediaSet {
     return addFile(folder, await cachedWebp(PICTURE_CACHE, picture, width));
   }
 
+  async function addScrap(
+    folder: string,
+    scrap: Scrap,
+    pixelsPerUnit: number,
+  ): Promise<ScrapImage | null> {
+    const box = await cachedBox(PICTURE_CACHE, scrap);
+    if (!box) return null;
+    const picture = pictureOfScrap(scrap.markup, box, pixelsPerUnit);
+    return {
+      box,
+      image: addFile(folder, await cachedWebp(PICTURE_CACHE, picture, undefined, SCRAP_OPTIONS)),
+    };
+  }
+
   function addLine(folder: string, wording: Wording): Line {
     const clip = clips.get(wording);
     invariant(clip, `"${wording.text}" has no narration.`);
@@ -47,5 +68,5 @@ export function createMediaSet(clips: Library['clips']): MediaSet {
     return phrase;
   }
 
-  return { files, addPicture, addLine, addPhrase };
+  return { files, addPicture, addScrap, addLine, addPhrase };
 }

@@ -1,5 +1,6 @@
 import { join, relative, sep } from 'node:path';
 import {
+  filmFolderOf,
   OPEN_MEDIA_FOLDER,
   splitMediaPath,
   type Localized,
@@ -30,8 +31,14 @@ export async function bundleStories(
   );
 
   const bundle = join(assets, 'bundle');
-  await writeMedia(media, library, bundle);
-  await writeModule(join(bundle, 'stories.ts'), storiesModule(stories));
+  // Films are premium, so they stay on the server.
+  const filmFolders = bundled.map(({ id }) => filmFolderOf(id));
+  const files = [...media.files].filter(
+    ([path]) => !filmFolders.includes(splitMediaPath(path).folder),
+  );
+  const withoutFilms = stories.map((story) => ({ ...story, film: null }));
+  await writeMedia(new Map(files), library, bundle);
+  await writeModule(join(bundle, 'stories.ts'), storiesModule(withoutFilms));
   await writeModule(join(bundle, 'phrases.ts'), phrasesModule(phrases));
   return stories.length;
 }
@@ -53,7 +60,11 @@ function phrasesModule(phrases: Record<string, Localized<Spoken>>): string[] {
 }
 
 /** Pictures are copied out of the cache. Clips are committed already, and stay where they are. */
-async function writeMedia({ files }: MediaSet, library: string, bundle: string): Promise<void> {
+async function writeMedia(
+  files: MediaSet['files'],
+  library: string,
+  bundle: string,
+): Promise<void> {
   const pictures = new Map<string, string>();
   const modulePaths = new Map<string, string>();
   for (const [path, file] of files) {

@@ -1,9 +1,10 @@
 import { join } from 'node:path';
+import { STAGE } from '@story/core/magic';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Pose } from '../art/drawing.ts';
 import { pictureOfScene, type Picture } from '../art/picture.ts';
-import { STAGE, type CastMember, type Figure, type Scene } from '../art/scene.ts';
+import type { CastMember, Figure, Scene } from '../art/scene.ts';
 import type { Script } from '../film/script.ts';
 import type { Art, DrawingKind } from './art.ts';
 import { readFilmScript, RESERVED_NAMES } from './filmScript.ts';

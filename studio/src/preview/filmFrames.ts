@@ -1,0 +1,45 @@
+import type { FilmPage } from '@story/core';
+import { parallaxOf, STAGE, viewAt, type Moment, type Size } from '@story/core/magic';
+import { compose, scale, toSVG, translate } from 'transformation-matrix';
+import type { Picture } from '../art/picture.ts';
+import { cachedBox } from '../build/pictureCache.ts';
+import type { Scissors } from '../film/cutOut.ts';
+import { cutFilmPage } from '../film/filmPage.ts';
+import { placedCutouts } from '../film/placedCutouts.ts';
+import { pictureOfScrap } from '../film/scrap.ts';
+import type { Script } from '../film/script.ts';
+import { hashOf } from '../hash.ts';
+import { PICTURE_CACHE } from '../paths.ts';
+
+const ID_OR_REFERENCE = /\sid="|url\(\s*(?:'|&quot;)?#|href="#/g;
+
+/** Encoding images is slow, so a sketch keeps each piece's markup in the place of its file. */
+const keepMarkup: Scissors = async (scrap) => {
+  const box = await cachedBox(PICTURE_CACHE, scrap);
+  // Two drawings may both call a gradient "fur".
+  return (
+    box && {
+      box,
+      image: scrap.markup.replaceAll(ID_OR_REFERENCE, `$&scrap${hashOf(scrap.markup)}-`),
+    }
+  );
+};
+
+export function sketchFilmPage(script: Script): Promise<FilmPage> {
+  return cutFilmPage(script, keepMarkup);
+}
+
+/** What a phone shows of a sketched page. */
+export function pictureOfFrame(sketch: FilmPage, moment: Moment, frame: Size): Picture {
+  const view = viewAt(sketch, moment, frame);
+  const cutouts = sketch.layers.flatMap(({ depth, pieces }) => {
+    const { x, across } = parallaxOf(depth, view);
+    const matrix = compose(translate(x, 0), scale(across, 1, STAGE.width / 2, 0));
+    return placedCutouts(pieces, moment, { matrix, opacity: 1 });
+  });
+  const groups = cutouts.map(
+    ({ image, matrix, opacity }) =>
+      `<g transform="${toSVG(matrix)}" opacity="${opacity}">${image}</g>`,
+  );
+  return pictureOfScrap(groups.join(''), view, frame.width / view.width);
+}
