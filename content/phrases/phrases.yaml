@@ -137,7 +137,7 @@ times-up:
 sleepy-time:
   en: It’s bedtime. Let’s choose a sleepy story.
   hi: सोने का समय हो गया। चलो, नींद वाली कहानी चुनें।
-  ta: தூங்கும் நேரம் வந்துவிட்டது. ஒரு தூக்கக் கதை கேட்கலாம்.
+  ta: தூங்கும் நேரம் வந்துவிட்டது. இதமான ஒரு கதை கேட்கலாம்.
   kn: ಮಲಗುವ ಸಮಯವಾಯಿತು. ಒಂದು ನಿದ್ದೆಯ ಕಥೆ ಕೇಳೋಣ.
   fr: C’est l’heure du dodo. Choisissons une histoire toute douce.
   es: Es hora de dormir. Vamos a elegir un cuento tranquilo.

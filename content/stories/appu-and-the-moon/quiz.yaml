@@ -315,7 +315,7 @@
       kn: ತನಗೆ ಕಂಬಳಿ ಸಿಕ್ಕಿದ್ದರಿಂದ
       fr: Maman venait de le couvrir
       es: Mamá acababa de taparlo
-      de: Er bekam gerade seine
+      de: Er wurde gerade zugedeckt
     wrong:
       - en: He noticed the moon shivering
         hi: चंदा मामा काँप रहे थे

@@ -52,7 +52,7 @@
 6-8:
   - ask:
       en: Who asked to colour Rumi first?
-      hi: रूमी से रंग लगाने को सबसे पहले किसने पूछा?
+      hi: सबसे पहले किसने रूमी को रंग लगाना चाहा?
       ta: வண்ணம் பூசட்டுமா என்று ரூமியிடம் முதலில் கேட்டது யார்?
       kn: ಬಣ್ಣ ಹಚ್ಚಲಾ ಎಂದು ರೂಮಿಯನ್ನು ಮೊದಲು ಕೇಳಿದ್ದು ಯಾರು?
       fr: Qui a proposé de la couleur à Roumi en premier ?
@@ -87,7 +87,7 @@
       ta: தொட்டபோது பொடி ரூமிக்கு எப்படி இருந்தது?
       kn: ಮುಟ್ಟಿದಾಗ ಬಣ್ಣ ರೂಮಿಗೆ ಹೇಗೆ ಅನಿಸಿತು?
       fr: Comment Roumi a-t-elle trouvé la poudre ?
-      es: ¿Cómo le pareció el polvo a Rumi?
+      es: ¿Qué le pareció el polvo a Rumi?
       de: Wie fühlte sich das Pulver für Rumi an?
     right:
       en: Very soft
@@ -100,7 +100,7 @@
     wrong:
       - en: Very cold
         hi: बहुत ठंडा
-        ta: மிகவும் குளிராக
+        ta: மிகவும் குளிர்ச்சியாக
         kn: ತುಂಬಾ ತಣ್ಣಗೆ
         fr: Très froide
         es: Muy frío
@@ -138,7 +138,7 @@
         de: Auf die Trommel des Bären
       - en: On the tree trunk
         hi: पेड़ के तने पर
-        ta: மரத்தின் தண்டில்
+        ta: அடிமரத்தின் மேல்
         kn: ಮರದ ಕಾಂಡದ ಮೇಲೆ
         fr: Sur le tronc
         es: En el tronco
@@ -357,7 +357,7 @@
         es: Aún sentía timidez
         de: Sie war noch schüchtern
       - en: She was afraid of water
-        hi: उसे पानी से डर था
+        hi: उसे पानी से डर लगता था
         ta: தண்ணீர் என்றால் பயம்
         kn: ನೀರೆಂದರೆ ಭಯ ಇತ್ತು
         fr: Elle avait peur de l’eau

@@ -3,7 +3,7 @@
       en: Who did not want to brush his teeth?
       hi: कौन दाँत साफ़ नहीं करना चाहता था?
       ta: பல் துலக்க மறுத்தது யார்?
-      kn: ಹಲ್ಲುಜ್ಜಲು ಬೇಡ ಎಂದದ್ದು ಯಾರು?
+      kn: ಹಲ್ಲುಜ್ಜುವುದು ಬೇಡ ಎಂದದ್ದು ಯಾರು?
       fr: Qui ne voulait pas se brosser les dents ?
       es: ¿Quién no quería cepillarse los dientes?
       de: Wer wollte sich nicht die Zähne putzen?
@@ -99,7 +99,7 @@
       de: Sie zog den Kopf ein
     wrong:
       - en: She swam away
-        hi: तैरकर दूर गया
+        hi: तैरकर दूर चला गया
         ta: தூரமாக நீந்திப் போய்விட்டது
         kn: ಈಜಿ ದೂರ ಹೋಯಿತು
         fr: Elle a plongé
@@ -217,7 +217,7 @@
     right:
       en: The back ones
       hi: पीछे के दाँत
-      ta: பின் பற்கள்
+      ta: கடைவாய்ப் பற்கள்
       kn: ಹಿಂದಿನ ಹಲ್ಲುಗಳು
       fr: Celles du fond
       es: Las muelas
@@ -247,7 +247,7 @@
       de: Warum weinte Bruno?
     right:
       en: Nobody wanted to listen
-      hi: कोई गाना नहीं सुनता था
+      hi: कोई सुनना नहीं चाहता था
       ta: யாரும் பாட்டைக் கேட்கவில்லை
       kn: ಯಾರೂ ಅವನ ಹಾಡು ಕೇಳಲಿಲ್ಲ
       fr: Personne ne voulait l’écouter

@@ -3,10 +3,10 @@
       en: What was Pilu’s boat made of?
       hi: पीलू की नाव किस चीज़ की थी?
       ta: பீலுவின் படகு எதனால் ஆனது?
-      kn: ಪೀಲುವಿನ ದೋಣಿ ಯಾವುದರಿಂದ ಆಗಿತ್ತು?
+      kn: ಪೀಲು ಯಾವುದನ್ನು ದೋಣಿ ಮಾಡಿಕೊಂಡಳು?
       fr: Qu’est-ce qui servait de bateau à Pilou ?
       es: ¿Qué usó Pilu como barquito?
-      de: Was war Pilus Boot?
+      de: Was nahm Pilu als Boot?
     right: leaf
     wrong: [basket, drum]
   - ask:
@@ -61,7 +61,7 @@
     right:
       en: To see round the bend
       hi: मोड़ के आगे देखने
-      ta: வளைவுக்கு அப்பால் பார்க்க
+      ta: வளைவைத் தாண்டிப் பார்க்க
       kn: ತಿರುವಿನ ಆಚೆ ನೋಡಲು
       fr: Pour voir après le tournant
       es: Para ver tras la curva
@@ -83,7 +83,7 @@
         de: Um eine Freundin zu besuchen
   - ask:
       en: What did the buffalo look like at first?
-      hi: भैंस पहले किस जैसी लगी?
+      hi: भैंस पहले किसके जैसी लगी?
       ta: எருமை முதலில் எதைப் போலத் தெரிந்தது?
       kn: ಎಮ್ಮೆ ಮೊದಲು ಯಾವುದರಂತೆ ಕಂಡಿತು?
       fr: À quoi le buffle ressemblait-il d’abord ?
@@ -169,7 +169,7 @@
         de: Sie hatte Hunger
       - en: She felt cold
         hi: बहुत ठंड लगी
-        ta: மிகவும் குளிர்ந்தது
+        ta: மிகவும் குளிராக இருந்தது
         kn: ತುಂಬಾ ಚಳಿಯಾಯಿತು
         fr: Elle avait froid
         es: Tenía frío
@@ -270,7 +270,7 @@
         de: Sie ritt auf dem Büffel
   - ask:
       en: What did the jumping fish look like?
-      hi: उछलती मछली किस जैसी लगी?
+      hi: उछलती मछली किसके जैसी लगी?
       ta: துள்ளிய மீன் எதைப் போலத் தெரிந்தது?
       kn: ನೆಗೆದ ಮೀನು ಯಾವುದರಂತೆ ಕಂಡಿತು?
       fr: À quoi ressemblait le poisson qui sautait ?

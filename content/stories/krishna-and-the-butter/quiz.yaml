@@ -12,7 +12,7 @@
   - ask:
       en: Who was Krishna’s hungry friend?
       hi: कृष्ण का भूखा दोस्त कौन था?
-      ta: பசியோடு இருந்த கிருஷ்ணனின் நண்பன் யார்?
+      ta: கிருஷ்ணனின் எந்த நண்பனுக்குப் பசித்தது?
       kn: ಕೃಷ್ಣನ ಹಸಿದ ಗೆಳೆಯ ಯಾರು?
       fr: Quel ami de Krishna avait faim ?
       es: ¿Qué amigo de Krishna tenía hambre?
@@ -63,7 +63,7 @@
       hi: पंजों पर खड़े हुए
       ta: எக்கி நின்றான்
       kn: ತುದಿಗಾಲಲ್ಲಿ ನಿಂತನು
-      fr: Se dresser sur ses orteils
+      fr: Se dresser sur la pointe des pieds
       es: Ponerse de puntillas
       de: Auf Zehenspitzen
     wrong:

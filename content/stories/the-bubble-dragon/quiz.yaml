@@ -41,7 +41,7 @@
     wrong: [drum, ball]
   - ask:
       en: What did Papa’s puff of smoke look like?
-      hi: पापा की फूँक का धुआँ किस जैसा दिखा?
+      hi: पापा की फूँक का धुआँ किसके जैसा दिखा?
       ta: அப்பா ஊதிய புகை எதைப் போல இருந்தது?
       kn: ಅಪ್ಪ ಊದಿದ ಹೊಗೆ ಯಾವುದರಂತೆ ಕಂಡಿತು?
       fr: À quoi ressemblait la fumée de Papa ?
@@ -146,7 +146,7 @@
   - ask:
       en: Where did a bubble land?
       hi: एक बुलबुला कहाँ जा बैठा?
-      ta: ஒரு குமிழி எங்கே அமர்ந்தது?
+      ta: ஒரு குமிழி எங்கே உட்கார்ந்தது?
       kn: ತೇಲಿ ಬಂದ ಗುಳ್ಳೆ ಎಲ್ಲಿಗೆ ತಾಗಿತು?
       fr: Où une bulle s’est-elle posée ?
       es: ¿Dónde se posó una burbuja?
@@ -219,7 +219,7 @@
       hi: ताकि गरम होकर आग निकाले
       ta: சூடாகி நெருப்பு ஊத
       kn: ಬಿಸಿಯಾಗಿ ಬೆಂಕಿ ಊದಲು
-      fr: Pour chauffer et faire du feu
+      fr: Pour se réchauffer et faire du feu
       es: Para calentarse y echar fuego
       de: Um heiß genug für Feuer zu werden
     wrong:
@@ -318,7 +318,7 @@
       de: Sie halfen besser als Feuer
     wrong:
       - en: They finally turned into flames
-        hi: वे आख़िर आग बन गए
+        hi: वे आख़िर में आग बन गए
         ta: அவை கடைசியில் நெருப்பாக மாறின
         kn: ಅವು ಕೊನೆಗೆ ಬೆಂಕಿಯಾದವು
         fr: Elles sont enfin devenues des flammes

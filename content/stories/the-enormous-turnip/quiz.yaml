@@ -271,7 +271,7 @@
   - ask:
       en: What were the others doing when Snail arrived?
       hi: घोंघा पहुँचा, तब बाकी सब क्या कर रहे थे?
-      ta: நத்தை வந்தபோது மற்றவர்கள் என்ன செய்தார்கள்?
+      ta: நத்தை வந்தபோது மற்றவர்கள் என்ன செய்துகொண்டிருந்தார்கள்?
       kn: ಬಸವನಹುಳು ಬಂದಾಗ ಉಳಿದವರು ಏನು ಮಾಡುತ್ತಿದ್ದರು?
       fr: Que faisaient les autres quand Escargot est arrivé ?
       es: ¿Qué hacían los demás cuando llegó Caracol?

@@ -123,8 +123,8 @@
     right:
       en: The next day
       hi: अगले ही दिन
-      ta: அடுத்த நாள்
-      kn: ಮಾರನೆಯ ದಿನ
+      ta: மறுநாள்
+      kn: ಮರುದಿನ
       fr: Le lendemain
       es: Al día siguiente
       de: Am nächsten Tag
