@@ -278,7 +278,7 @@
       de: Wie konnten die Brüder die Mango teilen und Naradas Regel einhalten?
     right:
       en: By taking bites
-      hi: बारी बारी चूसकर
+      hi: बारी बारी चखकर
       ta: மாறி மாறிக் கடித்து
       kn: ಸರದಿಯಲ್ಲಿ ಕಚ್ಚಿ ತಿಂದು
       fr: En croquant dedans

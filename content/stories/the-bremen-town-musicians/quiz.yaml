@@ -122,24 +122,24 @@
       de: Wer stand ganz oben, als die Freunde aufeinanderstiegen?
     right:
       en: The rooster
-      hi: वह मुर्गा
-      ta: அந்தச் சேவல்
-      kn: ಆ ಹುಂಜ
+      hi: मुर्गा था
+      ta: சேவல் இருந்தது
+      kn: ಹುಂಜ ಇತ್ತು
       fr: Le coq
       es: El gallo
       de: Der Hahn
     wrong:
       - en: The cat
-        hi: वह बिल्ली
-        ta: அந்தப் பூனை
-        kn: ಆ ಬೆಕ್ಕು
+        hi: बिल्ली थी
+        ta: பூனை இருந்தது
+        kn: ಬೆಕ್ಕು ಇತ್ತು
         fr: La chatte
         es: La gata
         de: Die Katze
       - en: The dog
-        hi: वह कुत्ता
-        ta: அந்த நாய்
-        kn: ಆ ನಾಯಿ
+        hi: कुत्ता था
+        ta: நாய் இருந்தது
+        kn: ನಾಯಿ ಇತ್ತು
         fr: Le chien
         es: El perro
         de: Der Hund
@@ -327,7 +327,7 @@
       - en: He had taken the wrong road
         hi: वह ग़लत रास्ते पर आ गया था
         ta: தான் வந்த வழி தவறானது
-        kn: ತಾನು ದಾರಿ ತಪ್ಪಿ ಬಂದಿತ್ತು
+        kn: ತಾನು ಬಂದ ದಾರಿ ತಪ್ಪಾಗಿತ್ತು
         fr: Il s’était trompé de route
         es: Se había equivocado de camino
         de: Er hatte sich verlaufen

@@ -130,7 +130,7 @@
       de: Sie fiel in eine Pfütze
     wrong:
       - en: The wind blew it out
-        hi: तेज़ हवा चल पड़ी
+        hi: अचानक बहुत तेज़ हवा चल पड़ी
         ta: காற்று பலமாக அடித்தது
         kn: ಜೋರಾಗಿ ಗಾಳಿ ಬೀಸಿತು
         fr: Le vent a soufflé dessus
@@ -255,7 +255,7 @@
       de: Auf ihren Platz ganz vorn
     wrong:
       - en: Her ride on the horse
-        hi: घोड़े की सवारी
+        hi: सफ़ेद घोड़े पर अपनी सवारी
         ta: தன் குதிரைச் சவாரியை
         kn: ತನ್ನ ಕುದುರೆ ಸವಾರಿ
         fr: À son tour à cheval
@@ -286,7 +286,7 @@
       de: Greta hatte zwei Lämpchen hineingesetzt
     wrong:
       - en: Mama had brought a spare light
-        hi: माँ एक और बत्ती लाई थीं
+        hi: माँ अपने साथ दूसरी बत्ती लाई थीं
         ta: அம்மாவிடம் இன்னொரு பல்பு இருந்தது
         kn: ಅಮ್ಮ ಇನ್ನೊಂದು ದೀಪ ತಂದಿದ್ದರು
         fr: Maman avait une lumière de rechange
@@ -318,7 +318,7 @@
       de: Beide hatten mit jemandem geteilt
     wrong:
       - en: Both lost something on the way
-        hi: दोनों का रास्ते में कुछ खो गया
+        hi: दोनों का रास्ते में सामान खो गया
         ta: இருவரும் வழியில் எதையோ தொலைத்தார்கள்
         kn: ಇಬ್ಬರೂ ದಾರಿಯಲ್ಲಿ ಏನೋ ಕಳೆದುಕೊಂಡರು
         fr: Tous deux avaient perdu quelque chose

@@ -171,7 +171,7 @@
         hi: चूल्हे के धुएँ की
         ta: அடுப்புப் புகை
         kn: ಉರಿವ ಒಲೆಯ ಹೊಗೆ
-        fr: La fumée du poêle
+        fr: La fumée du vieux poêle
         es: Humo de la estufa
         de: Rauch aus dem Ofen
   - ask:

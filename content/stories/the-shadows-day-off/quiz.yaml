@@ -71,7 +71,7 @@
         hi: उसे नाचने से डर लगता था
         ta: நடனம் ஆடப் பயமாக இருந்தது
         kn: ಕುಣಿಯಲು ಭಯವಾಗಿತ್ತು
-        fr: Elle avait peur de danser
+        fr: Elle avait bien trop peur de danser
         es: Le daba miedo bailar
         de: Er hatte Angst vorm Tanzen
       - en: Her feet were sore
@@ -259,7 +259,7 @@
         ta: ஞாயிற்றுக்கிழமை மட்டும்
         kn: ಭಾನುವಾರ ಮಾತ್ರ
         fr: Seulement le dimanche
-        es: Solo los domingos
+        es: Solamente los domingos
         de: Nur am Sonntag
       - en: Once every year
         hi: साल में एक बार
@@ -291,7 +291,7 @@
         ta: நீரூற்றின் அருகே அழுதது
         kn: ಕಾರಂಜಿಯ ಬಳಿ ಕುಳಿತು ಅತ್ತಿತು
         fr: Elle a pleuré près de la fontaine
-        es: Lloró junto a la fuente
+        es: Lloró sola junto a la fuente
         de: Er weinte am Brunnen
       - en: She ran home at noon
         hi: वह दोपहर में घर लौट गई
@@ -323,7 +323,7 @@
         ta: இருட்டைக் கண்டு பயந்தது
         kn: ಅದು ಕತ್ತಲಿಗೆ ಹೆದರಿತು
         fr: Elle avait peur du noir
-        es: Temía la oscuridad
+        es: Le daba miedo la oscuridad
         de: Er fürchtete die Nacht
       - en: Pilar ordered her back
         hi: पिलार ने उसे डाँटकर बुलाया
