@@ -39,7 +39,7 @@ export async function startApi(db: Database, media: MediaStorage, port: number):
   });
   // Only the browser preview needs this: Expo serves it from another port.
   await server.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: 'ETag',
   });
   await server.listen({ host: '0.0.0.0', port });

@@ -1,3 +1,4 @@
+import { addAccountRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/requireSignIn.ts';
 import { addAuthRoutes } from './auth/routes.ts';
 import { addCatalogRoutes } from './catalog/routes.ts';
@@ -28,6 +29,7 @@ export function buildServer({ secret, logger, ...given }: ServerOptions): Server
 
   server.register((signedIn: Server, _options, done) => {
     requireSignIn(signedIn, services);
+    addAccountRoutes(signedIn, services);
     addFamilyRoutes(signedIn, services);
     addCatalogRoutes(signedIn, services);
     addMediaPassRoutes(signedIn, services);

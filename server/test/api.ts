@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import type {
+  AccountSettings,
   Catalog,
   Child,
   ErrorCode,
   Language,
   MediaPass,
+  SettingsChange,
   SignInReply,
   StoryContent,
   SyncReply,
@@ -46,6 +48,11 @@ export interface Phone extends SignInReply {
   story(storyId: string): Promise<Reply<StoryContent>>;
   mediaPass(folder: string): Promise<Reply<MediaPass>>;
   sync(records?: unknown[], cursor?: number): Promise<Reply<SyncReply>>;
+  /** Syncs from that time zone. */
+  moveTo(timeZone: string): Promise<Reply<SyncReply>>;
+  changeSettings(change: SettingsChange): Promise<Reply<AccountSettings>>;
+  consent(policyVersion: string): Promise<Reply<AccountSettings>>;
+  deleteAccount(): Promise<Reply>;
 }
 
 export function createApi(url: string, mailbox: Pick<Mailbox, 'lastCodeFor'>): Api {
@@ -97,6 +104,10 @@ function createPhone(url: string, signedIn: SignInReply): Phone {
     story: (storyId) => call('GET', `/stories/${storyId}`),
     mediaPass: (folder) => call('GET', `/media-passes/${folder}`),
     sync: (records = [], cursor = 0) => call('POST', '/sync', { body: { records, cursor } }),
+    moveTo: (timeZone) => call('POST', '/sync', { body: { records: [], cursor: 0, timeZone } }),
+    changeSettings: (body) => call('PATCH', '/account/settings', { body }),
+    consent: (policyVersion) => call('PUT', '/account/consent', { body: { policyVersion } }),
+    deleteAccount: () => call('DELETE', '/account'),
   };
 }
 

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Child, ReadingSession, Story, StorySummary } from '@story/core';
+import {
+  filmFolderOf,
+  type Child,
+  type Film,
+  type ReadingSession,
+  type Story,
+  type StorySummary,
+} from '@story/core';
 
 export const ANA = 'ana@example.com';
 export const BEN = 'ben@example.com';
@@ -15,6 +22,10 @@ export function aChild(changes: Partial<Child> = {}): Child {
     birthYear: 2020,
     avatar: 'peacock',
     languages: { primary: 'ta', second: 'en' },
+    dailyLimitMinutes: null,
+    bedtime: null,
+    growsSecondLanguage: false,
+    showsLatinSpelling: false,
     ...changes,
   };
 }
@@ -44,6 +55,7 @@ export function aStory(id: string, changes: Partial<StorySummary> = {}): Story {
     theme: 'moral',
     ageBand: '6-8',
     isFree: true,
+    hasMagic: false,
     languages: ['en'],
     pageCount: 1,
     durationMs: { en: 900 },
@@ -54,6 +66,7 @@ export function aStory(id: string, changes: Partial<StorySummary> = {}): Story {
   const line = { text: 'Caw!', audio: `${id}/c3.m4a`, durationMs: 900, words: [] };
   return {
     summary,
+    film: summary.hasMagic ? aFilm(summary) : null,
     content: {
       id,
       revision: summary.revision,
@@ -65,4 +78,11 @@ export function aStory(id: string, changes: Partial<StorySummary> = {}): Story {
       },
     },
   };
+}
+
+function aFilm({ id, revision }: StorySummary): Film {
+  const box = { left: 0, top: 0, width: 1, height: 1 };
+  const wing = { motion: {}, image: `${filmFolderOf(id)}/e5.webp`, box };
+  const layers = [{ depth: 0, pieces: [{ motion: {}, pieces: [wing] }] }];
+  return { id, revision, pages: [{ lineCount: 2, shot: {}, subject: {}, layers }] };
 }

@@ -1,25 +1,26 @@
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { later, MINUTE_MS } from '../clock.ts';
 import type { Keys } from '../keys.ts';
+import type { Device } from './queries.ts';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const ALGORITHM = 'HS256';
 
-export function createAccessToken(keys: Keys, accountId: string, now: Date): Promise<string> {
-  return new SignJWT()
+export function createAccessToken(keys: Keys, device: Device, now: Date): Promise<string> {
+  return new SignJWT({ sid: device.id })
     .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(accountId)
+    .setSubject(device.accountId)
     .setIssuedAt(now)
     .setExpirationTime(later(now, ACCESS_TOKEN_LIFETIME_MS))
     .sign(keys.accessTokens);
 }
 
 /** Null unless the token is ours and still valid. */
-export async function accountIdOf(keys: Keys, token: string, now: Date): Promise<string | null> {
+export async function deviceIdOf(keys: Keys, token: string, now: Date): Promise<string | null> {
   try {
     const options = { algorithms: [ALGORITHM], currentDate: now };
-    const { payload } = await jwtVerify(token, keys.accessTokens, options);
-    return payload.sub ?? null;
+    const { payload } = await jwtVerify<{ sid: string }>(token, keys.accessTokens, options);
+    return payload.sid;
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

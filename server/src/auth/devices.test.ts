@@ -32,9 +32,20 @@ test('an access token expires after fifteen minutes', async () => {
 });
 
 test('an access token made with another secret is refused', async () => {
-  const { account } = await api.signedInPhone(ANA);
-  const token = await createAccessToken(deriveKeys('another secret'), account.id, clock.now());
-  assertRefused(await callWith(token), 401, 'not-signed-in');
+  await api.signedInPhone(ANA);
+  const device = await db.selectFrom('devices').selectAll().executeTakeFirstOrThrow();
+  const forged = await createAccessToken(deriveKeys('another secret'), device, clock.now());
+  assertRefused(
+    await api.call('GET', '/catalog', { headers: bearer(forged) }),
+    401,
+    'not-signed-in',
+  );
+});
+
+test('signing out ends the access token at once', async () => {
+  const phone = await api.signedInPhone(ANA);
+  await api.signOut(phone.tokens.refreshToken);
+  assertRefused(await phone.catalog(), 401, 'not-signed-in');
 });
 
 test('an unsigned access token is refused', async () => {

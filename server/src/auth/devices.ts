@@ -1,6 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { Tokens } from '@story/core';
+import type { SignInReply, Tokens } from '@story/core';
 import { DAY_MS, later } from '../clock.ts';
+import { withAccountLock } from '../family/accountLock.ts';
+import { listChildren } from '../family/queries.ts';
 import { Refusal } from '../http/refusal.ts';
 import { signatureOf } from '../keys.ts';
 import type { Services } from '../services.ts';
@@ -10,18 +12,25 @@ import { deleteDevice, insertDevice, rotateDeviceToken } from './queries.ts';
 const REFRESH_TOKEN_BYTES = 32;
 const IDLE_DEVICE_LIFETIME_MS = 2 * 365 * DAY_MS;
 
-export async function signInDevice(
+export function signInDevice(
   { db, clock, keys }: Services,
   accountId: string,
-): Promise<Tokens> {
+): Promise<SignInReply> {
   const now = clock.now();
   const refreshToken = randomBytes(REFRESH_TOKEN_BYTES).toString('base64url');
-  await insertDevice(db, {
-    accountId,
-    tokenHash: hashToken(refreshToken),
-    expiresAt: later(now, IDLE_DEVICE_LIFETIME_MS),
+  return withAccountLock(db, accountId, async (transaction, { email, timeZone }) => {
+    const device = await insertDevice(transaction, {
+      accountId,
+      timeZone,
+      tokenHash: hashToken(refreshToken),
+      expiresAt: later(now, IDLE_DEVICE_LIFETIME_MS),
+    });
+    return {
+      account: { id: accountId, email },
+      tokens: { accessToken: await createAccessToken(keys, device, now), refreshToken },
+      children: await listChildren(transaction, accountId),
+    };
   });
-  return { accessToken: await createAccessToken(keys, accountId, now), refreshToken };
 }
 
 /**
@@ -38,7 +47,7 @@ export async function refreshDevice({ db, clock, keys }: Services, token: string
   };
   const device = await rotateDeviceToken(db, rotation, now);
   if (!device) throw new Refusal('not-signed-in', 'The refresh token is unknown or has expired.');
-  return { accessToken: await createAccessToken(keys, device.accountId, now), refreshToken };
+  return { accessToken: await createAccessToken(keys, device, now), refreshToken };
 }
 
 export function signOutDevice({ db }: Services, token: string): Promise<void> {

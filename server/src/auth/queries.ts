@@ -11,6 +11,15 @@ import type { Tables } from '../database/tables.ts';
 
 type SignInCode = Selectable<Tables['signInCodes']>;
 
+/** A phone that is signed in. */
+export interface Device {
+  id: string;
+  accountId: string;
+  timeZone: string;
+}
+
+const DEVICE_COLUMNS = ['id', 'accountId', 'timeZone'] as const;
+
 export function lockSignInCode(
   transaction: DatabaseTransaction,
   email: string,
@@ -48,11 +57,28 @@ export async function deleteSignInCodesRequestedBefore(db: Database, time: Date)
   await db.deleteFrom('signInCodes').where('requestedAt', '<', time).execute();
 }
 
-export async function insertDevice(
+export function insertDevice(db: Database, device: Insertable<Tables['devices']>): Promise<Device> {
+  return db
+    .insertInto('devices')
+    .values(device)
+    .returning(DEVICE_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export function findDevice(db: Database, deviceId: string): Promise<Device | undefined> {
+  return db
+    .selectFrom('devices')
+    .select(DEVICE_COLUMNS)
+    .where('id', '=', deviceId)
+    .executeTakeFirst();
+}
+
+export async function saveDeviceTimeZone(
   db: Database,
-  device: Insertable<Tables['devices']>,
+  deviceId: string,
+  timeZone: string,
 ): Promise<void> {
-  await db.insertInto('devices').values(device).execute();
+  await db.updateTable('devices').set({ timeZone }).where('id', '=', deviceId).execute();
 }
 
 interface Rotation {
@@ -65,13 +91,13 @@ export function rotateDeviceToken(
   db: Database,
   { tokenHash, nextTokenHash, expiresAt }: Rotation,
   now: Date,
-): Promise<{ accountId: string } | undefined> {
+): Promise<Device | undefined> {
   return db
     .updateTable('devices')
     .set({ previousTokenHash: tokenHash, tokenHash: nextTokenHash, expiresAt })
     .where((device) => holdsToken(device, tokenHash))
     .where('expiresAt', '>', now)
-    .returning('accountId')
+    .returning(DEVICE_COLUMNS)
     .executeTakeFirst();
 }
 

@@ -5,20 +5,23 @@ import {
   signInRequestSchema,
   tokensSchema,
 } from '@story/core/schemas';
-import { findOrCreateAccount, listChildren } from '../family/queries.ts';
-import type { Server } from '../http/httpServer.ts';
+import { findOrCreateAccount } from '../family/queries.ts';
+import { NO_CONTENT, type Server } from '../http/httpServer.ts';
 import type { Services } from '../services.ts';
 import { redeemCode, sendCode } from './codes.ts';
 import { refreshDevice, signInDevice, signOutDevice } from './devices.ts';
-import { updateSignInCode } from './queries.ts';
 
 export function addAuthRoutes(server: Server, services: Services): void {
   const { db, clock } = services;
 
-  server.post('/auth/codes', { schema: { body: codeRequestSchema } }, async ({ body }, reply) => {
-    await sendCode(services, body);
-    return reply.code(204).send();
-  });
+  server.post(
+    '/auth/codes',
+    { schema: { body: codeRequestSchema, response: NO_CONTENT } },
+    async ({ body }, reply) => {
+      await sendCode(services, body);
+      return reply.code(204).send();
+    },
+  );
 
   server.post(
     '/auth/sign-in',
@@ -26,12 +29,7 @@ export function addAuthRoutes(server: Server, services: Services): void {
     async ({ body }) => {
       await redeemCode(services, body);
       const account = await findOrCreateAccount(db, body.email, clock.now());
-      await updateSignInCode(db, body.email, { accountId: account.id });
-      return {
-        account,
-        tokens: await signInDevice(services, account.id),
-        children: await listChildren(db, account.id),
-      };
+      return signInDevice(services, account.id);
     },
   );
 
@@ -43,7 +41,7 @@ export function addAuthRoutes(server: Server, services: Services): void {
 
   server.post(
     '/auth/sign-out',
-    { schema: { body: refreshRequestSchema } },
+    { schema: { body: refreshRequestSchema, response: NO_CONTENT } },
     async ({ body }, reply) => {
       await signOutDevice(services, body.refreshToken);
       return reply.code(204).send();

@@ -3,7 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { OPEN_MEDIA_FOLDER } from '@story/core';
 import { createTestDatabase } from '../../../test/support/database.ts';
 import { aStory } from '../../test/examples.ts';
-import { getContent, saveStories } from './queries.ts';
+import { getContent, saveStories, withdrawStory } from './queries.ts';
 
 const { db, drop } = await createTestDatabase();
 after(drop);
@@ -37,4 +37,14 @@ test('if one story cannot be saved, none is', async () => {
 
 test('no story can be named after the open media folder', async () => {
   await assert.rejects(saveStories(db, [aStory(OPEN_MEDIA_FOLDER)]), /open to all/);
+});
+
+test('a correction that changes the number of pages is refused', async () => {
+  await saveStories(db, [crow]);
+  const longer = aStory('crow', { revision: 'second', pageCount: 2 });
+  await assert.rejects(saveStories(db, [longer]), /"crow" was published with a page count of 1/);
+});
+
+test('withdrawing an unknown story names it', async () => {
+  await assert.rejects(withdrawStory(db, 'crwo'), /"crwo"/);
 });

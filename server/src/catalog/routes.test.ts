@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { assertRefused, type Phone } from '../../test/api.ts';
 import { ANA, aStory } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
-import { saveStories } from './queries.ts';
+import { reinstateStory, saveStories, withdrawStory } from './queries.ts';
 
 const { api, clock, db } = await serveThisFile();
 const free = aStory('free', { publishedOn: '2027-01-01' });
@@ -63,4 +63,22 @@ test('a story is not found before its date', async () => {
 
 test('an unknown story is not found', async () => {
   assertRefused(await phone.story('unknown'), 404, 'not-found');
+});
+
+test('a withdrawn story leaves the catalog', async () => {
+  const tag = await currentTag();
+  await withdrawStory(db, 'free');
+  assert.deepEqual((await phone.catalog({ 'if-none-match': tag })).body.stories, [premium.summary]);
+});
+
+test('a withdrawn story stays hidden when it is published again', async () => {
+  await withdrawStory(db, 'free');
+  await saveStories(db, [aStory('free', { revision: 'second' })]);
+  assertRefused(await phone.story('free'), 404, 'not-found');
+});
+
+test('a reinstated story opens again', async () => {
+  await withdrawStory(db, 'free');
+  await reinstateStory(db, 'free');
+  assert.equal((await phone.story('free')).status, 200);
 });

@@ -26,8 +26,8 @@ export function addCatalogRoutes(server: Server, services: Services): void {
     {
       schema: { params: z.object({ storyId: slugSchema }), response: { 200: storyContentSchema } },
     },
-    async ({ params: { storyId } }) => {
-      await requireOpenStory(services, storyId);
+    async ({ device, params: { storyId } }) => {
+      await requireOpenStory(services, device, storyId);
       return getContent(db, storyId);
     },
   );

@@ -1,9 +1,11 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Database } from './connection.ts';
 import * as firstTables from './migrations/001-first-tables.ts';
+import * as parentsAndDailyStories from './migrations/002-parents-and-daily-stories.ts';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-first-tables': firstTables,
+  '002-parents-and-daily-stories': parentsAndDailyStories,
 };
 
 /** Safe when two processes start together: Kysely migrates in one transaction, under a lock. */

@@ -1,4 +1,14 @@
-import type { Avatar, Language, ProgressRecord, StoryContent, StorySummary } from '@story/core';
+import type {
+  AgeBand,
+  Avatar,
+  Bedtime,
+  Film,
+  Language,
+  LocalDay,
+  ProgressRecord,
+  StoryContent,
+  StorySummary,
+} from '@story/core';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 /** The schema that the migrations build, with its names in camel case. */
@@ -8,7 +18,9 @@ export interface Tables {
   devices: DevicesTable;
   children: ChildrenTable;
   progressRecords: ProgressRecordsTable;
+  consents: ConsentsTable;
   stories: StoriesTable;
+  dailyPicks: DailyPicksTable;
 }
 
 interface AccountsTable {
@@ -17,13 +29,14 @@ interface AccountsTable {
   createdAt: Date;
   /** The number of the newest change to the family's progress. */
   lastChangeNumber: Generated<number>;
+  timeZone: Generated<string>;
+  language: Language | null;
+  announcements: Generated<boolean>;
 }
 
 /** One row for each address that lately asked for a code: its newest code and its limits. */
 interface SignInCodesTable {
   email: string;
-  /** Set at sign-in, so that deleting the account deletes this row too. */
-  accountId: string | null;
   /** Null until a code has been mailed, and again once it is used. */
   codeHash: string | null;
   expiresAt: Date;
@@ -40,6 +53,8 @@ interface DevicesTable {
   tokenHash: string;
   previousTokenHash: string | null;
   expiresAt: Date;
+  /** A parent who travels must not move the daily window of the tablet at home. */
+  timeZone: string;
 }
 
 interface ChildrenTable {
@@ -51,6 +66,10 @@ interface ChildrenTable {
   avatar: Avatar;
   primaryLanguage: Language;
   secondLanguage: Language | null;
+  dailyLimitMinutes: number | null;
+  bedtime: Bedtime | null;
+  growsSecondLanguage: boolean;
+  showsLatinSpelling: boolean;
 }
 
 interface ProgressRecordsTable {
@@ -62,10 +81,28 @@ interface ProgressRecordsTable {
   record: JSONColumnType<ProgressRecord>;
 }
 
+interface ConsentsTable {
+  accountId: string;
+  policyVersion: string;
+  givenAt: Date;
+}
+
 interface StoriesTable {
   id: string;
   revision: string;
   publishedOn: string;
   summary: JSONColumnType<StorySummary>;
   content: JSONColumnType<StoryContent>;
+  film: Film | null;
+  isWithdrawn: Generated<boolean>;
+  ageBand: GeneratedAlways<AgeBand>;
+  isFree: GeneratedAlways<boolean>;
+  pageCount: GeneratedAlways<number>;
+}
+
+interface DailyPicksTable {
+  /** The day at whose 19:00 the window opens. */
+  day: LocalDay;
+  ageBand: AgeBand;
+  storyId: string;
 }

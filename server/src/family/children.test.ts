@@ -127,3 +127,26 @@ for (const save of ['addChild', 'editChild'] as const) {
     assert.equal((await phone[save]({ ...meera, name: 'Mira' })).status, 200);
   });
 }
+
+test("a parent's controls are saved with the child", async () => {
+  const child = aChild({
+    dailyLimitMinutes: 45,
+    bedtime: { start: '19:30', windDown: true },
+    growsSecondLanguage: true,
+    showsLatinSpelling: true,
+  });
+  assert.deepEqual((await phone.addChild(child)).body.children.at(-1), child);
+});
+
+for (const dailyLimitMinutes of [0, 20, 195]) {
+  test(`a daily limit of ${dailyLimitMinutes} minutes is refused`, async () => {
+    assertRefused(await phone.addChild(aChild({ dailyLimitMinutes })), 400, 'invalid-request');
+  });
+}
+
+for (const start of ['24:00', '7:30', '19:30:00']) {
+  test(`a bedtime of ${start} is refused`, async () => {
+    const child = aChild({ bedtime: { start, windDown: false } });
+    assertRefused(await phone.addChild(child), 400, 'invalid-request');
+  });
+}

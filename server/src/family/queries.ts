@@ -2,6 +2,8 @@ import type { Account, Child } from '@story/core';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
 
 export interface LockedAccount {
+  email: string;
+  timeZone: string;
   lastChangeNumber: number;
 }
 
@@ -23,7 +25,7 @@ export function lockAccount(
 ): Promise<LockedAccount | undefined> {
   return transaction
     .selectFrom('accounts')
-    .select('lastChangeNumber')
+    .select(['email', 'timeZone', 'lastChangeNumber'])
     .where('id', '=', accountId)
     .forUpdate()
     .executeTakeFirst();
@@ -34,6 +36,7 @@ export async function listChildren(db: Database, accountId: string): Promise<Chi
   const rows = await db
     .selectFrom('children')
     .select(['id', 'name', 'birthYear', 'avatar', 'primaryLanguage', 'secondLanguage'])
+    .select(['dailyLimitMinutes', 'bedtime', 'growsSecondLanguage', 'showsLatinSpelling'])
     .where('accountId', '=', accountId)
     .orderBy('creationOrder')
     .execute();
@@ -49,16 +52,11 @@ export async function saveChild(
   accountId: string,
   child: Child,
 ): Promise<{ saved: boolean }> {
-  const details = {
-    name: child.name,
-    birthYear: child.birthYear,
-    avatar: child.avatar,
-    primaryLanguage: child.languages.primary,
-    secondLanguage: child.languages.second,
-  };
+  const { id, languages, ...rest } = child;
+  const details = { ...rest, primaryLanguage: languages.primary, secondLanguage: languages.second };
   const row = await db
     .insertInto('children')
-    .values({ id: child.id, accountId, ...details })
+    .values({ id, accountId, ...details })
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet(details).where('children.accountId', '=', accountId),
     )

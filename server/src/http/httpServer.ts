@@ -10,8 +10,12 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { createRequestLogger, RouteLogController } from './logging.ts';
 import { Refusal, replyToError } from './refusal.ts';
+
+/** The `response` of a route that answers with no body. */
+export const NO_CONTENT = { 204: z.undefined() };
 
 export type LoggerOption = NonNullable<FastifyServerOptions['logger']>;
 

@@ -20,8 +20,8 @@ export function addMediaPassRoutes(server: Server, services: Services): void {
   server.get(
     '/media-passes/:folder',
     { schema: { params: z.object({ folder: slugSchema }), response: { 200: mediaPassSchema } } },
-    async ({ params: { folder } }) => {
-      if (folder !== OPEN_MEDIA_FOLDER) await requireOpenStory(services, folder);
+    async ({ device, params: { folder } }) => {
+      if (folder !== OPEN_MEDIA_FOLDER) await requireOpenStory(services, device, folder);
       const { expires, signature } = createPass(services.keys, folder, services.clock.now());
       return { folderAddress: `/media/${expires}/${signature}/${folder}` };
     },

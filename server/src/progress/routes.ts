@@ -7,6 +7,6 @@ export function addProgressRoutes(server: Server, services: Services): void {
   server.post(
     '/sync',
     { schema: { body: syncRequestSchema, response: { 200: syncReplySchema } } },
-    ({ accountId, body }) => sync(services, accountId, body),
+    ({ device, body }) => sync(services, device, body),
   );
 }

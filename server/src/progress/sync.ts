@@ -1,4 +1,6 @@
 import {
+  boundRecord,
+  isTimeZone,
   mergeRecords,
   NO_ENTITLEMENT,
   recordKey,
@@ -7,6 +9,9 @@ import {
   type SyncRequest,
 } from '@story/core';
 import { isEqual } from 'es-toolkit';
+import { getSettings, updateAccount } from '../account/queries.ts';
+import { saveDeviceTimeZone, type Device } from '../auth/queries.ts';
+import { dailyStoriesAt } from '../catalog/dailyStories.ts';
 import type { Database } from '../database/connection.ts';
 import { withAccountLock } from '../family/accountLock.ts';
 import { listChildren } from '../family/queries.ts';
@@ -20,29 +25,40 @@ const RECORDS_PER_PAGE = 500;
  * Changes are numbered under the account's lock, so they commit in the order of their numbers, and
  * a phone that has seen one number can never have missed a smaller one.
  */
-export function sync(
+export async function sync(
   { db, clock }: Services,
-  accountId: string,
+  device: Device,
   request: SyncRequest,
 ): Promise<SyncReply> {
-  return withAccountLock(db, accountId, async (transaction, { lastChangeNumber }) => {
+  const { accountId } = device;
+  const now = clock.now();
+  const serverTime = now.toISOString();
+  const timeZone =
+    request.timeZone && isTimeZone(request.timeZone) ? request.timeZone : device.timeZone;
+  const dailyStories = await dailyStoriesAt(db, now, timeZone);
+
+  return withAccountLock(db, accountId, async (transaction, account) => {
+    if (timeZone !== device.timeZone) await saveDeviceTimeZone(transaction, device.id, timeZone);
+    if (timeZone !== account.timeZone) await updateAccount(transaction, accountId, { timeZone });
+
     const children = await listChildren(transaction, accountId);
     const { accepted, rejected } = checkRecords(request.records, children);
-
-    const stored = await findRecords(transaction, accountId, accepted.map(recordKey));
-    await saveChanges(transaction, accountId, changedRecords(stored, accepted), lastChangeNumber);
+    const arrivals = accepted.map((record) => boundRecord(record, serverTime));
+    const stored = await findRecords(transaction, accountId, arrivals.map(recordKey));
+    const changed = changedRecords(stored, arrivals);
+    await saveChanges(transaction, accountId, changed, account.lastChangeNumber);
 
     // After a restore from a backup, a phone's cursor can be ahead of ours. It then starts again.
-    const cursor = request.cursor > lastChangeNumber ? 0 : request.cursor;
+    const cursor = request.cursor > account.lastChangeNumber ? 0 : request.cursor;
     return {
       ...(await pageAfter(transaction, accountId, cursor)),
       rejected,
       children,
-      settings: { timeZone: 'UTC', language: null, announcements: false, consent: null },
+      settings: await getSettings(transaction, accountId),
       entitlement: NO_ENTITLEMENT,
-      dailyStories: [],
+      dailyStories,
       recordings: [],
-      serverTime: clock.now().toISOString(),
+      serverTime,
     };
   });
 }

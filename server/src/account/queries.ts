@@ -1,0 +1,61 @@
+import type { AccountSettings, Consent } from '@story/core';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Database } from '../database/connection.ts';
+import type { Tables } from '../database/tables.ts';
+
+export function getAccount(
+  db: Database,
+  accountId: string,
+): Promise<Selectable<Tables['accounts']>> {
+  return db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function getSettings(db: Database, accountId: string): Promise<AccountSettings> {
+  const { timeZone, language, announcements } = await getAccount(db, accountId);
+  const consents = await listConsents(db, accountId);
+  return { timeZone, language, announcements, consent: consents.at(-1) ?? null };
+}
+
+export async function updateAccount(
+  db: Database,
+  accountId: string,
+  changes: Updateable<Tables['accounts']>,
+): Promise<void> {
+  if (Object.keys(changes).length === 0) return;
+  await db.updateTable('accounts').set(changes).where('id', '=', accountId).execute();
+}
+
+/** Oldest first. */
+export async function listConsents(db: Database, accountId: string): Promise<Consent[]> {
+  const rows = await db
+    .selectFrom('consents')
+    .select(['policyVersion', 'givenAt'])
+    .where('accountId', '=', accountId)
+    .orderBy('givenAt')
+    .orderBy('policyVersion')
+    .execute();
+  return rows.map((row) => ({ ...row, givenAt: row.givenAt.toISOString() }));
+}
+
+/** Agreeing to a version again keeps the first time. */
+export async function saveConsent(
+  db: Database,
+  consent: Insertable<Tables['consents']>,
+): Promise<void> {
+  await db
+    .insertInto('consents')
+    .values(consent)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** The family's other rows go with the account's, by cascade. */
+export async function deleteAccountRows(db: Database, accountId: string): Promise<void> {
+  const { email } = await getAccount(db, accountId);
+  await db.deleteFrom('accounts').where('id', '=', accountId).execute();
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+}
