@@ -26,7 +26,7 @@ export const WHOLE = 'whole';
 const AIRBORNE_VALUES = ['spread', 'flying'];
 
 /** How one part of an actor, or the whole of it, swings with what the actor does. */
-export function swingsOf(actor: Actor, part: string): Swing[] {
+export function swingsOf(actor: Actor, part: string, direction = 1): Swing[] {
   const limb = part.split('-').at(-1) ?? part;
   const gestureSwings = actor.drawing.parts.includes('head') ? GESTURE_SWINGS : HEADLESS_SWINGS;
   const strides = GAITS.flatMap((gait) =>
@@ -40,7 +40,10 @@ export function swingsOf(actor: Actor, part: string): Swing[] {
   );
   return [
     ...(actor.kind === 'puppet' ? outOfStep(actor.name, LIVING[limb] ?? []) : []),
-    ...strides.map((swing) => ({ ...swing, by: swing.by * sideOf(part) })),
+    ...strides.map((swing) => ({
+      ...swing,
+      by: swing.by * (limb === 'wing' ? direction : sideOf(part)),
+    })),
     ...gestures,
     ...during(
       gestureWindows(actor, (cue) => cue.wavedParts.includes(part)),
@@ -64,9 +67,8 @@ export function outOfStep(name: string, swings: Swing[]): Swing[] {
   return swings.map((swing) => ({ ...swing, phase }));
 }
 
-/** Legs stride in diagonal pairs, but wings beat together. */
+/** Legs stride in diagonal pairs. */
 function sideOf(part: string): number {
-  if (part.endsWith('wing')) return 1;
   return /far|right/.test(part) === /back|hind/.test(part) ? 1 : -1;
 }
 

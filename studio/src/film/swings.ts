@@ -77,6 +77,6 @@ export function swingsByItself(motion: SelfMotion, reach: number): Swing[] {
     case 'flap':
       return [swing('turn', Math.min(20, degreesFor(40)), 0.46)];
     case 'pour':
-      return [swing('x', -28, 0.18, 'loop'), swing('y', 70, 0.18, 'loop')];
+      return [swing('x', -50, 0.18, 'loop'), swing('y', 70, 0.18, 'loop')];
   }
 }

@@ -54,13 +54,7 @@ function turned(group: RigGroup, actor: Actor, pieces: Markups): Markups {
   if (!part) return wrapped(pieces, group.wrap);
   const turnIn = ({ turn }: State): number => turn[part.name] ?? 0;
   const motion = combined(
-    {
-      pivot: part.pivot,
-      swings: swingsOf(actor, part.name).map((swing) => ({
-        ...swing,
-        by: swing.by * part.direction,
-      })),
-    },
+    { pivot: part.pivot, swings: swingsOf(actor, part.name, part.direction) },
     track(actor, 'turn', (state) => turnIn(state) * part.direction),
   );
   const moves = part.selfMotion || motion.moves?.length || motion.swings?.length;

@@ -1,0 +1,65 @@
+import { atRest, type Size, type Telling } from '@story/core/magic';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useDerivedValue,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Scenery } from './Scenery.tsx';
+import { useMoment, type FilmClock } from './useMoment.ts';
+import type { Take } from './useTake.ts';
+
+// Fades are what is left of the film with reduced motion, so that setting must not skip them.
+const FADE = { duration: 500, reduceMotion: ReduceMotion.Never };
+
+/** How long a finished take stays while the next one's images are on their way. */
+const LINGER_MS = 2000;
+
+interface TakeViewProps {
+  take: Take;
+  /** Null once the take is over. */
+  telling: Telling | null;
+  clock: FilmClock;
+  size: Size;
+  onShown: (take: Take) => void;
+}
+
+/** Fades in once all its images are there, so that no one is seen without a head. */
+export function TakeView({ take, telling, clock, size, onShown }: TakeViewProps): ReactNode {
+  const { page, restsAfter } = take;
+  const playing = useMoment(telling, page.lineCount, clock);
+  const resting = useDerivedValue(() => atRest(restsAfter ?? 0));
+  const opacity = useSharedValue(0);
+  const [isLoaded, setLoaded] = useState(false);
+  const onLoaded = useCallback(() => setLoaded(true), []);
+  const isOver = telling === null;
+
+  useEffect(() => {
+    const reportShown = (): void => onShown(take);
+    if (isOver) {
+      opacity.set(withDelay(LINGER_MS, withTiming(0, FADE), FADE.reduceMotion));
+    } else if (isLoaded) {
+      opacity.set(
+        withTiming(1, FADE, (finished) => {
+          if (finished) scheduleOnRN(reportShown);
+        }),
+      );
+    }
+  }, [isOver, isLoaded, opacity, onShown, take]);
+
+  return (
+    // Without it, Android fades each piece by itself, and the backdrop shows through the cast.
+    <Animated.View needsOffscreenAlphaCompositing style={[StyleSheet.absoluteFill, { opacity }]}>
+      <Scenery
+        page={page}
+        moment={restsAfter === null ? playing : resting}
+        size={size}
+        onLoaded={onLoaded}
+      />
+    </Animated.View>
+  );
+}
