@@ -71,7 +71,7 @@
         hi: वह दीवार फाँद गई
         ta: சுவரைத் தாண்டிக் குதித்தது
         kn: ಗೋಡೆಯನ್ನು ಹಾರಿತು
-        fr: Elle a sauté le mur
+        fr: Elle a sauté par-dessus le grand mur
         es: Saltó por encima del muro
         de: Sie sprang über die Mauer
       - en: A storm broke the fence
@@ -133,7 +133,7 @@
         hi: पीतल की छोटी घंटी
         ta: சின்னப் பித்தளை மணி
         kn: ಹಿತ್ತಾಳೆಯ ಗಂಟೆ
-        fr: Une clochette en cuivre
+        fr: Une petite clochette en laiton
         es: Un pequeño cencerro
         de: Ein Glöckchen aus Messing
       - en: A piece of rope
@@ -265,7 +265,7 @@
         hi: लंबी जम्हाई से
         ta: அதன் பெரிய கொட்டாவி
         kn: ಅದರ ದೊಡ್ಡ ಆಕಳಿಕೆ
-        fr: À son grand bâillement
+        fr: À son très long bâillement
         es: En su gran bostezo
         de: An ihrem Gähnen
   - deeper: true
