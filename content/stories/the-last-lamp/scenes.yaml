@@ -32,6 +32,21 @@ pages:
         flip: true
         show: { face: eager, far-hand: pointing }
         turn: { body: 7, head: 6, near-arm: 56, near-forearm: -91, near-hand: -15, far-arm: -32, far-forearm: -28, far-hand: 25 }
+    film:
+      start:
+        meera: { at: [1300, 730], show: { face: smiling, far-hand: open }, turn: { body: 0, head: 0, far-arm: 0, far-forearm: -10 } }
+      line 1:
+        - grandmother: nod
+        - meera: { walk: [968, 730] }
+        - meera: { bounce, show: { face: eager }, turn: { head: -8, far-arm: -70, far-forearm: -50 } }
+      line 2:
+        - meera: settle
+        - ring: pulse
+          camera: { at: [700, 560], zoom: 1.25 }
+        - meera: nod
+      line 3:
+        - meera: { talk, wave: far-forearm, turn: { body: 12 } }
+          grandmother: { shake, show: { face: knowing } }
 
   - backdrop: doorstep
     show: { light: dusk }
@@ -55,6 +70,25 @@ pages:
         at: [510, 752]
         size: 0.88
         show: { flames: half-lit, ring: unfinished }
+    film:
+      start:
+        grandmother: { show: { face: gentle, far-hand: cupped }, turn: { near-arm: -20, near-forearm: -64 } }
+        camera: { at: [470, 420], zoom: 1.65 }
+        meera: { show: { face: smiling }, turn: { body: 4, braid: 0, far-arm: -10 } }
+      line 1:
+        - grandmother: nod
+        - grandmother: { turn: { near-arm: -55, near-forearm: -29 } }
+        - grandmother: { show: { far-hand: turned-lamp } }
+          length: 0.6
+      line 2:
+        - grandmother: { settle, talk, turn: { head: -4 } }
+          camera: settle
+        - grandmother: { talk, turn: { head: 6, near-arm: -44, near-forearm: -48 } }
+          length: 2
+      line 3:
+        - meera: { talk, nod }
+        - meera: { settle, talk, wave: far-hand }
+          grandmother: { shake, show: { face: knowing } }
 
   - backdrop: town-lane
     show: { light: lit }
@@ -71,6 +105,20 @@ pages:
         flip: true
         show: { face: puzzled, far-hand: open }
         turn: { head: -7, near-arm: 56, near-forearm: -91, near-hand: -8, far-arm: -14, far-forearm: -59, far-hand: -3 }
+    film:
+      start:
+        meera: { at: [660, 846], show: { face: eager }, turn: { body: 10, head: 8 } }
+        camera: { at: [480, 640], zoom: 1.5 }
+      line 1:
+        - ring: pulse
+          meera: bounce
+        - meera: { walk: [960, 856], turn: { body: 0, head: -6 } }
+          camera: settle
+        - meera: shake
+      line 2:
+        - meera: { wave: far-forearm, turn: { far-arm: -50 } }
+        - meera: { settle, walk: [900, 850] }
+          camera: { at: [760, 520], zoom: 1.55 }
 
   - backdrop: potters-door
     show: { light: dark }
@@ -98,6 +146,29 @@ pages:
         size: 1.02
         show: { face: concerned }
         turn: { head: 5, near-arm: 7, near-forearm: -113, near-hand: -16, far-arm: 28, far-forearm: -31, far-hand: 21 }
+    film:
+      start:
+        meera: { at: [60, 830], show: { face: puzzled } }
+        velu: { show: { face: gentle }, turn: { head: 10, far-arm: -6, far-forearm: -40 } }
+      line 1:
+        - meera: { walk: [262, 830] }
+        - velu: { turn: { head: -3 } }
+          camera: { at: [640, 500], zoom: 1.15 }
+        - velu: { wave: far-forearm, turn: { far-arm: -44, far-forearm: -60 } }
+          wheel: wobble
+      line 2:
+        - velu: { talk, show: { face: talking, far-hand: pointing }, turn: { head: -12, far-arm: -84, far-forearm: -62 } }
+          meera: { turn: { head: -12 } }
+          camera: { at: [640, 380] }
+        - velu: { settle, talk }
+          meera: settle
+          camera: { at: [540, 520], zoom: 1.3 }
+      line 3:
+        - meera: { turn: { head: 14 } }
+          velu: { talk, shake }
+        - velu: { talk, show: { face: laughing }, turn: { far-arm: -62, far-forearm: -24 } }
+          camera: settle
+          length: 2
 
   - backdrop: doorstep
     show: { light: lit }
@@ -125,6 +196,24 @@ pages:
         flip: true
         show: { face: thinking, near-hand: cupped }
         turn: { body: 4, head: 7, braid: -10, near-arm: -18, near-forearm: -123, near-hand: 33, far-arm: 31, far-forearm: -32, far-hand: 16 }
+    film:
+      start:
+        thought: { hidden: true, size: 0.2 }
+        meera: { show: { face: concerned }, turn: { head: 14, near-arm: 4, near-forearm: -50 } }
+        grandmother: { show: { face: gentle } }
+      line 1:
+        - ring: pulse
+        - meera: settle
+        - thought: { settle, wobble }
+          length: 2
+      line 2:
+        - meera: { talk, nod, show: { face: puzzled }, turn: { head: -4, near-arm: -20, near-forearm: -70 } }
+          thought: vanish
+        - meera: { talk, show: { face: concerned }, turn: { head: 10, near-arm: 4, near-forearm: -50 } }
+      line 3:
+        - grandmother: { turn: { head: 8 } }
+          camera: { at: [470, 420], zoom: 1.6 }
+        - grandmother: { settle, nod }
 
   - backdrop: town-lane
     show: { light: lit, focus: near }
@@ -136,6 +225,27 @@ pages:
         size: 1.14
         show: { pose: walking, face: tender, near-hand: lamp, far-hand: shielding }
         turn: { body: 4, head: 2, braid: 14, near-arm: -39, near-forearm: -49, near-hand: 3, far-arm: -52, far-hand: -76 }
+    film:
+      start:
+        meera:
+          at: [330, 836]
+          show: { pose: standing, face: puzzled, near-hand: cupped, far-hand: open }
+          turn: { braid: 0, near-arm: 10, near-forearm: -30, far-arm: 0, far-hand: 0 }
+        camera: { at: [480, 560] }
+      line 1:
+        - meera: { talk, shake }
+          length: 2
+        - meera: { turn: { body: 34, near-arm: -40, near-forearm: -20 } }
+        - meera: { settle, move: [330, 836], show: { pose: standing } }
+          length: 1.5
+      line 2:
+        - meera: { walk, settle }
+          camera: settle
+          length: 5
+        - meera: { flip: true, show: { face: concerned } }
+        - meera: { walk: [580, 806], size: 1.08, flip: false }
+        - meera: { flip: true }
+        - meera: { walk: [640, 786], size: 1.02, flip: false, nod, show: { face: tender } }
 
   - backdrop: potters-door
     show: { light: lit }
@@ -159,6 +269,28 @@ pages:
         size: 1.04
         show: { face: puzzled, far-hand: open }
         turn: { head: -6, near-arm: 56, near-forearm: -91, near-hand: -8, far-arm: -13, far-forearm: -71, far-hand: -2 }
+    film:
+      start:
+        lamp: { at: [652, 560] }
+        velu: { turn: { head: 10, far-arm: 4, far-forearm: -62, far-hand: -22 } }
+        meera: { show: { face: tender }, turn: { head: 0, far-arm: 6, far-forearm: -30 } }
+        camera: { at: [690, 450], zoom: 1.8 }
+      line 1:
+        - velu: talk
+        - velu: { talk, shake, turn: { head: 3 } }
+          meera: nod
+      line 2:
+        - lamp: settle
+          velu: settle
+          camera: settle
+        - meera: { settle, talk, wave: far-hand }
+          velu: { turn: { far-arm: 0, far-forearm: -24, far-hand: 0 } }
+      line 3:
+        - velu: { nod, show: { face: gentle } }
+        - velu: { talk, show: { face: talking, far-hand: pointing }, turn: { far-arm: -10, far-forearm: -100 } }
+          lamp: pulse
+          meera: { turn: { head: 6, far-arm: 6, far-forearm: -30 } }
+          length: 2.5
 
   - backdrop: town-lane
     show: { light: stormy }
@@ -175,6 +307,26 @@ pages:
         size: 1.08
         show: { pose: windblown, face: wincing, near-hand: waving, far-hand: open }
         turn: { body: -6, head: -4, braid: 72, near-arm: 34, near-forearm: 71, near-hand: -5, far-arm: -80, far-forearm: -40, far-hand: -13 }
+    film:
+      start:
+        backdrop: { show: { light: lit } }
+        ring: { show: { flames: lit } }
+        meera:
+          at: [940, 830]
+          flip: true
+          show: { pose: walking, face: smiling }
+          turn: { body: 0, braid: 0, near-arm: 6, near-forearm: 0, far-arm: 0, far-forearm: -10 }
+      line 1:
+        - meera: { walk: [760, 850] }
+        - meera: { flip: false, show: { face: puzzled }, turn: { head: -14, braid: 30 } }
+          backdrop: settle
+        - meera: { settle, wobble, wave: braid }
+          camera: tremble
+      line 2:
+        - ring: settle
+          meera: { wobble, wave: braid }
+        - meera: { tremble, move: [680, 850], wave: [braid, far-forearm] }
+          backdrop: { show: { light: dark } }
 
   - backdrop: doorstep
     show: { light: dark }
@@ -198,6 +350,24 @@ pages:
         flip: true
         show: { face: tearful }
         turn: { body: 3, head: 7, braid: -12, near-arm: 4, near-forearm: -53, near-hand: 14, far-arm: 39, far-forearm: -43, far-hand: 39 }
+    film:
+      start:
+        meera: { show: { face: concerned }, turn: { head: -12 } }
+        grandmother: { turn: { head: -6, far-arm: 10, far-forearm: -50 } }
+        camera: { zoom: 1.1 }
+      line 1:
+        - meera: { show: { far-hand: open }, turn: { far-arm: -20, far-forearm: -70, far-hand: 0 } }
+        - meera: { settle, shake, show: { face: concerned } }
+          camera: settle
+      line 2:
+        - grandmother: { settle, wave: far-forearm }
+          camera: { at: [480, 420], zoom: 1.65 }
+        - grandmother: shake
+      line 3:
+        - meera: { settle, tremble, turn: { head: 14, near-arm: -20, near-forearm: -120 } }
+          camera: { at: [640, 480] }
+        - meera: { settle, talk }
+          length: 1.6
 
   - backdrop: town-lane
     show: { light: dark }
@@ -209,6 +379,29 @@ pages:
         size: 1.3
         show: { face: amazed, far-hand: pointing }
         turn: { body: 3, head: -9, braid: 8, near-arm: 7, near-forearm: -113, near-hand: -19, far-arm: -83, far-forearm: -8, far-hand: -7 }
+      speck:
+        prop: clay-lamp
+        at: [764, 452]
+        size: 0.42
+        hidden: true
+    film:
+      start:
+        meera: { show: { face: tearful, far-hand: open }, turn: { head: 14, far-arm: 10, far-forearm: -30 } }
+        camera: { at: [500, 540], zoom: 1.3 }
+      line 1:
+        - meera: { show: { face: puzzled }, turn: { head: -9 } }
+        - speck: { appear, pulse }
+          camera: { at: [680, 470], zoom: 1.7 }
+      line 2:
+        - speck: { tremble, wobble }
+          camera: { at: [740, 450], zoom: 2 }
+        - speck: { turn: { flame: 70 } }
+        - speck: { pulse, turn: { flame: 0 } }
+          length: 1.5
+      line 3:
+        - meera: { settle, talk, bounce }
+          camera: settle
+        - meera: { talk, wave: far-hand, show: { face: eager } }
 
   - backdrop: town-lane
     show: { light: returning }
@@ -234,6 +427,27 @@ pages:
         flip: true
         show: { face: glancing, far-hand: lamp }
         turn: { body: 3, head: -7, near-arm: 56, near-forearm: -91, near-hand: -11, far-arm: -17, far-forearm: -42, far-hand: -1 }
+    film:
+      start:
+        backdrop: { show: { light: dark } }
+        meera: { at: [730, 850], flip: false, show: { face: tender, far-hand: unlit-lamp } }
+        neighbour: { at: [160, 868], show: { face: smiling, far-hand: unlit-lamp } }
+        velu: { show: { face: gentle } }
+        camera: { at: [820, 560], zoom: 1.5 }
+      line 1:
+        - meera: { turn: { far-arm: -44, far-hand: 24 } }
+          velu: nod
+        - meera: { bounce, show: { face: eager, far-hand: lamp } }
+      line 2:
+        - meera: { walk, settle, show: { face: eager } }
+          neighbour: { walk: [340, 868] }
+          camera: settle
+        - neighbour: { bounce, show: { face: delighted, far-hand: lamp } }
+          backdrop: settle
+      line 3:
+        - meera: settle
+        - velu: { settle, nod }
+          camera: { at: [820, 540], zoom: 1.45 }
 
   - backdrop: doorstep
     show: { light: lit, fireworks: bursting }
@@ -266,3 +480,23 @@ pages:
         flip: true
         show: { pose: standing, face: talking, near-hand: sweet, far-hand: pointing }
         turn: { head: 4, near-arm: -19, near-forearm: -69, near-hand: -1, far-arm: -8, far-forearm: -12, far-hand: -6 }
+    film:
+      start:
+        velu: { at: [1320, 800], show: { face: gentle }, turn: { far-arm: 6 } }
+        grandmother: { show: { face: gentle }, turn: { far-arm: 14, far-forearm: -80 } }
+        meera: { show: { face: smiling }, turn: { body: 0, head: 0, braid: 0, near-arm: 6, near-forearm: 0, far-arm: 0, far-forearm: -20 } }
+      line 1:
+        - ring: pulse
+        - velu: { walk: [1044, 800] }
+          meera: bounce
+        - grandmother: { settle, nod }
+      line 2:
+        - velu: { talk, show: { face: talking } }
+          camera: { at: [780, 520], zoom: 1.3 }
+        - velu: { settle, talk, turn: { head: 10, far-arm: -30 } }
+          meera: { turn: { head: 12 } }
+      line 3:
+        - meera: { talk, nod, turn: { head: 0 } }
+        - meera: { settle, talk, bounce, wave: near-forearm }
+          velu: { settle, nod, show: { face: laughing } }
+          camera: settle
