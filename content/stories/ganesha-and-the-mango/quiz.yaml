@@ -139,7 +139,7 @@
       - en: To the desert
         hi: दूर रेगिस्तान तक
         ta: பாலைவனம் வரை
-        kn: ಆ ಮರುಭೂಮಿಯವರೆಗೆ
+        kn: ದೂರದ ಮರುಭೂಮಿಯವರೆಗೆ
         fr: Jusqu’au désert
         es: Hasta el desierto
         de: Bis in die Wüste
@@ -157,7 +157,7 @@
       ta: பெற்றோரைச் சுற்றி வந்தார்
       kn: ಅಮ್ಮ ಅಪ್ಪನನ್ನು ಸುತ್ತಿದನು
       fr: Le tour de ses parents
-      es: Rodeó a sus padres
+      es: Caminó alrededor de sus padres
       de: Er umrundete seine Eltern
     wrong:
       - en: He circled the mountain
@@ -165,7 +165,7 @@
         ta: கயிலை மலையைச் சுற்றி வந்தார்
         kn: ಕೈಲಾಸ ಪರ್ವತವನ್ನು ಸುತ್ತಿದನು
         fr: Le tour de la montagne
-        es: Rodeó la montaña
+        es: Caminó alrededor de la montaña
         de: Er umrundete den Berg
       - en: He borrowed the peacock
         hi: भाई का मोर माँग लिया
@@ -208,7 +208,7 @@
 9-12:
   - ask:
       en: What did Parvati call the mango?
-      hi: पार्वती ने आम को क्या कहा?
+      hi: पार्वती ने आम को कैसा फल बताया?
       ta: பார்வதி மாம்பழத்தை என்னவென்று சொன்னார்?
       kn: ಪಾರ್ವತಿ ಮಾವಿನಹಣ್ಣನ್ನು ಏನೆಂದು ಕರೆದಳು?
       fr: Comment Parvati a-t-elle appelé la mangue ?
@@ -240,7 +240,7 @@
   - ask:
       en: Why did Ganesha climb down from the mouse?
       hi: गणेश चूहे से क्यों उतर गए?
-      ta: பிள்ளையார் ஏன் எலியிலிருந்து இறங்கினார்?
+      ta: பிள்ளையார் ஏன் எலியின் மேலிருந்து இறங்கினார்?
       kn: ಗಣೇಶ ಇಲಿಯ ಮೇಲಿಂದ ಏಕೆ ಇಳಿದನು?
       fr: Pourquoi Ganesh est-il descendu de sa souris ?
       es: ¿Por qué se bajó Ganesha del ratón?
@@ -291,7 +291,7 @@
         kn: ತೆಳುವಾದ ಹೋಳು ಮಾಡಿ
         fr: En faisant de fines tranches
         es: Haciendo rodajas finas
-        de: Mit dünnen Scheiben
+        de: Indem sie dünne Scheiben machten
       - en: With a golden knife
         hi: सोने के चाकू से
         ta: தங்கக் கத்தியால்
@@ -337,7 +337,7 @@
       hi: गणेश ने कार्तिकेय से समुद्रों के बारे में क्यों पूछा?
       ta: பிள்ளையார் ஏன் முருகனிடம் கடல்களைப் பற்றிக் கேட்டார்?
       kn: ಗಣೇಶ ಕಾರ್ತಿಕೇಯನನ್ನು ಸಮುದ್ರಗಳ ಬಗ್ಗೆ ಏಕೆ ಕೇಳಿದನು?
-      fr: Pourquoi Ganesh a-t-il demandé à Kartikéya de raconter les mers ?
+      fr: Pourquoi Ganesh a-t-il demandé à Kartikéya de parler des mers ?
       es: ¿Por qué le preguntó Ganesha a Kartikeya por los mares?
       de: Warum fragte Ganesha Kartikeya nach den Meeren?
     right:

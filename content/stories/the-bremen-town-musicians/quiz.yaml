@@ -70,7 +70,7 @@
       - en: A cook
         hi: एक रसोइया
         ta: ஒரு சமையல்காரன்
-        kn: ಒಬ್ಬ ಬಾಣಸಿಗ
+        kn: ಒಬ್ಬ ಅಡುಗೆಯವನು
         fr: Un cuisinier
         es: Un cocinero
         de: Ein Koch
@@ -133,7 +133,7 @@
         hi: बिल्ली थी
         ta: பூனை இருந்தது
         kn: ಬೆಕ್ಕು ಇತ್ತು
-        fr: La chatte
+        fr: Le chat
         es: La gata
         de: Die Katze
       - en: The dog
@@ -242,15 +242,15 @@
       hi: आधी रात को बिल्ली ने सबसे ऊँचा सुर क्यों लगाया?
       ta: நள்ளிரவில் பூனை ஏன் உச்சக் குரலில் பாடியது?
       kn: ನಡುರಾತ್ರಿ ಬೆಕ್ಕು ಏಕೆ ಎತ್ತರದ ಸ್ವರ ತೆಗೆಯಿತು?
-      fr: Pourquoi la chatte a-t-elle poussé sa note la plus aiguë ?
+      fr: Pourquoi le chat a-t-il poussé sa note la plus aiguë ?
       es: ¿Por qué soltó la gata su nota más aguda?
       de: Warum sang die Katze um Mitternacht ihren höchsten Ton?
     right:
       en: A robber tripped over her
       hi: एक चोर उससे टकरा गया
-      ta: திருடன் அதன் மேல் தடுக்கினான்
+      ta: திருடன் அதன் மேல் தடுக்கி விழுந்தான்
       kn: ಕಳ್ಳ ಅದನ್ನು ಎಡವಿದನು
-      fr: Un brigand a trébuché sur elle
+      fr: Un brigand a trébuché sur lui
       es: Un ladrón tropezó con ella
       de: Ein Räuber stolperte über sie
     wrong:
@@ -258,20 +258,20 @@
         hi: उसे एक चूहा दिख गया
         ta: அது ஓர் எலியைப் பார்த்தது
         kn: ಅದಕ್ಕೆ ಒಂದು ಇಲಿ ಕಂಡಿತು
-        fr: Elle avait vu une souris
+        fr: Il avait vu une souris
         es: Había visto un ratón
         de: Sie hatte eine Maus entdeckt
       - en: She was practising for Bremen
         hi: वह गाने का अभ्यास कर रही थी
         ta: அது பாட்டுப் பயிற்சி செய்தது
         kn: ಅದು ಹಾಡಿನ ಅಭ್ಯಾಸ ಮಾಡುತ್ತಿತ್ತು
-        fr: Elle répétait pour Brême
+        fr: Il répétait pour Brême
         es: Estaba ensayando para Bremen
         de: Sie übte für den Auftritt in Bremen
   - ask:
       en: Where did the four friends live in the end?
       hi: आख़िर में चारों दोस्त कहाँ रहने लगे?
-      ta: கடைசியில் நான்கு நண்பர்களும் எங்கே வாழ்ந்தன?
+      ta: கடைசியில் நான்கு நண்பர்களும் எங்கே வாழ்ந்தார்கள்?
       kn: ಕೊನೆಗೆ ನಾಲ್ವರು ಗೆಳೆಯರು ಎಲ್ಲಿ ವಾಸಿಸಿದರು?
       fr: Où les quatre amis se sont-ils installés à la fin ?
       es: ¿Dónde se quedaron a vivir los cuatro amigos?

@@ -46,7 +46,7 @@
       kn: ಗ್ರೇಟಾ ಮತ್ತು ಎಮಿಲ್ ಸೇರಿ ಏನು ತಿಂದರು?
       fr: Qu’ont mangé Greta et Émile ensemble ?
       es: ¿Qué comieron juntos Greta y Emil?
-      de: Woraus war der süße Weckmann, den Greta teilte?
+      de: Was aßen Greta und Emil zusammen?
     right: bread
     wrong: [banana, carrot]
 6-8:
@@ -200,7 +200,7 @@
         de: Den Vollmond
       - en: A shooting star
         hi: टूटता तारा
-        ta: வால் நட்சத்திரம்
+        ta: எரி நட்சத்திரம்
         kn: ಬೀಳುವ ತಾರೆ
         fr: Une étoile filante
         es: Una estrella fugaz
@@ -362,4 +362,4 @@
         kn: ಅಮ್ಮ ನಿಲ್ಲಲು ಹೇಳಿದರು
         fr: Maman lui avait dit d’attendre
         es: Mamá le mandó esperar
-        de: Mama rief sie zurück
+        de: Mama sagte, sie soll warten

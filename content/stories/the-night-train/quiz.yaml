@@ -76,7 +76,7 @@
         de: Zur Hochzeit einer Tante
       - en: To the seaside
         hi: समुद्र किनारे
-        ta: கடற்கரைப் பக்கம்
+        ta: கடற்கரைக்கு
         kn: ಕಡಲ ತೀರಕ್ಕೆ
         fr: À la mer
         es: A la playa
@@ -95,7 +95,7 @@
       ta: கண்களைத் திறந்து பிடித்தாள்
       kn: ಕಣ್ಣುಗಳನ್ನು ಅಗಲಿಸಿ ಹಿಡಿದಳು
       fr: Elle a tenu ses yeux ouverts
-      es: Se sujetó los párpados
+      es: Se abrió bien los ojos
       de: Sie hielt sich die Augen auf
     wrong:
       - en: She washed her face
@@ -145,7 +145,7 @@
         de: Kleine Affen
   - ask:
       en: Who fell asleep first on the train?
-      hi: रेल में सबसे पहले किसे नींद आई?
+      hi: रेल में सबसे पहले कौन सो गया?
       ta: ரயிலில் முதலில் தூங்கியது யார்?
       kn: ರೈಲಿನಲ್ಲಿ ಮೊದಲು ನಿದ್ದೆ ಹೋದದ್ದು ಯಾರು?
       fr: Qui s’est endormi en premier dans le train ?
@@ -153,7 +153,7 @@
       de: Wer schlief im Zug zuerst ein?
     right:
       en: Charu’s father
-      hi: चारु के पापा को
+      hi: चारु के पापा
       ta: சாருவின் அப்பா
       kn: ಚಾರುವಿನ ಅಪ್ಪ
       fr: Le papa de Tcharou
@@ -161,14 +161,14 @@
       de: Tscharus Papa
     wrong:
       - en: Little Charu
-        hi: नन्ही चारु को
+        hi: नन्ही चारु
         ta: குட்டி சாரு
         kn: ಪುಟ್ಟ ಚಾರು
         fr: La petite Tcharou
         es: La pequeña Charu
         de: Die kleine Tscharu
       - en: The ticket collector
-        hi: टिकट वाली आंटी को
+        hi: टिकट वाली आंटी
         ta: டிக்கெட் பரிசோதகர்
         kn: ಟಿಕೆಟ್ ಆಂಟಿ
         fr: La contrôleuse
@@ -208,7 +208,7 @@
 9-12:
   - ask:
       en: Why did Charu want to stay awake?
-      hi: चारु जागती क्यों रहना चाहती थी?
+      hi: चारु क्यों जागते रहना चाहती थी?
       ta: சாரு ஏன் விழித்திருக்க விரும்பினாள்?
       kn: ಚಾರು ಏಕೆ ಎಚ್ಚರವಾಗಿರಲು ಬಯಸಿದಳು?
       fr: Pourquoi Tcharou voulait-elle rester éveillée ?
@@ -244,7 +244,7 @@
       kn: ಟಿಕೆಟ್ ಆಂಟಿ ಚಾರುವಿಗೆ ಯಾವುದರ ಬಗ್ಗೆ ಹೇಳಿದರು?
       fr: Qu’est-ce que la contrôleuse a décrit à Tcharou ?
       es: ¿Qué le describió la revisora a Charu?
-      de: Was beschrieb die Schaffnerin für Tscharu?
+      de: Wovon erzählte die Schaffnerin Tscharu?
     right:
       en: A river with boats
       hi: नदी और नावें
@@ -312,7 +312,7 @@
       en: Someone took over her job
       hi: किसी ने उसका काम सँभाल लिया
       ta: அவள் வேலையை வேறொருவர் ஏற்றார்
-      kn: ಅವಳ ಕೆಲಸ ಬೇರೆಯವರು ವಹಿಸಿಕೊಂಡರು
+      kn: ಅವಳ ಕೆಲಸವನ್ನು ಬೇರೆಯವರು ವಹಿಸಿಕೊಂಡರು
       fr: Quelqu’un prenait le relais
       es: Alguien se ocupó de su tarea
       de: Jemand übernahm ihre Aufgabe

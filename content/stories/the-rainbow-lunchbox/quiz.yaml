@@ -41,7 +41,7 @@
     wrong: [banana, rice]
   - ask:
       en: What was so sweet that Nakul took eleven bites?
-      hi: क्या इतना मीठा था कि नकुल ग्यारह कौर खा गया?
+      hi: कौन सी चीज़ इतनी मीठी थी कि नकुल ग्यारह कौर खा गया?
       ta: இனிப்பாக இருந்ததால் நகுல் எதைப் பதினொரு முறை கடித்தான்?
       kn: ಸಿಹಿಯಾಗಿದೆ ಎಂದು ನಕುಲ ಯಾವುದನ್ನು ಹನ್ನೊಂದು ತುತ್ತು ತಿಂದನು?
       fr: Qu’est-ce qui était si sucré que Nakoul a pris onze bouchées ?
@@ -57,7 +57,7 @@
       kn: ಬಣ್ಣಗಳು ಇರುವುದು ಯಾವುದಕ್ಕೆ ಎಂದು ನಕುಲ ಹೇಳಿದನು?
       fr: D’après Nakoul, à quoi servaient les couleurs ?
       es: ¿Para qué decía Nakul que eran los colores?
-      de: Wozu sind Farben da, fand Nakul?
+      de: Wozu waren Farben für Nakul da?
     right:
       en: For painting pictures
       hi: चित्र बनाने के लिए
@@ -65,22 +65,22 @@
       kn: ಚಿತ್ರ ಬಿಡಿಸಲು
       fr: À peindre des images
       es: Para pintar dibujos
-      de: Zum Malen
+      de: Zum Malen von Bildern
     wrong:
       - en: For dyeing clothes
         hi: कपड़े रँगने के लिए
         ta: துணிக்குச் சாயம் போட
-        kn: ಬಟ್ಟೆಗೆ ಹಾಕಲು
-        fr: À se déguiser
-        es: Para disfrazarse
-        de: Zum Verkleiden
+        kn: ಬಟ್ಟೆಗೆ ಬಣ್ಣ ಹಾಕಲು
+        fr: À teindre les habits
+        es: Para teñir la ropa
+        de: Zum Färben von Kleidern
       - en: For decorating cakes
         hi: केक सजाने के लिए
         ta: கேக்கை அலங்கரிக்க
         kn: ಕೇಕ್ ಅಲಂಕರಿಸಲು
         fr: À décorer les gâteaux
         es: Para decorar tartas
-        de: Zum Backen
+        de: Zum Verzieren von Kuchen
   - ask:
       en: Which food did Nakul not like?
       hi: नकुल को क्या पसंद नहीं आया?
@@ -138,7 +138,7 @@
         de: Eine Krähe stahl es
       - en: She left it at home
         hi: वह घर पर छूट गया
-        ta: வீட்டிலேயே தங்கிவிட்டது
+        ta: வீட்டிலேயே மறந்து வைத்துவிட்டாள்
         kn: ಮನೆಯಲ್ಲೇ ಉಳಿಯಿತು
         fr: Il est resté à la maison
         es: Se quedó en casa
@@ -176,7 +176,7 @@
         de: Zu Zoya
   - ask:
       en: What were the two idlis meant to be?
-      hi: नकुल ने दो इडलियों को क्या बताया?
+      hi: नकुल के हिसाब से दो इडलियाँ क्या थीं?
       ta: இரண்டு இட்லிகளையும் நகுல் என்னவென்று சொன்னான்?
       kn: ಎರಡು ಇಡ್ಲಿಗಳನ್ನು ನಕುಲ ಏನೆಂದು ಕರೆದನು?
       fr: Que représentaient les deux idlis ?
@@ -296,7 +296,7 @@
         hi: सूखे पत्तों जैसी
         ta: காய்ந்த இலை போல
         kn: ಒಣಗಿದ ಎಲೆಯಂತೆ
-        fr: Comme du bois
+        fr: Comme des feuilles sèches
         es: Como hojas secas
         de: Wie trockenes Laub
   - deeper: true

@@ -26,7 +26,7 @@
       kn: ಬಿಸಿಲು ತಡೆಯಲು ನೆರಳು ಏನಾಯಿತು?
       fr: En quoi Ombre s’est-elle changée pour protéger du soleil ?
       es: ¿En qué se convirtió Sombra para tapar el sol?
-      de: Was wurde der Schatten, um die Sonne abzuhalten?
+      de: In was verwandelte sich der Schatten, um die Sonne abzuhalten?
     right: umbrella
     wrong: [boat, kite]
   - ask:
@@ -36,7 +36,7 @@
       kn: ಕುಣಿತಕ್ಕೆ ಯಾವ ವಾದ್ಯ ನುಡಿಯಿತು?
       fr: Quel instrument jouait pour la danse ?
       es: ¿Qué instrumento sonó para el baile?
-      de: Was spielte die Musik zum Tanz?
+      de: Welches Instrument spielte zum Tanz?
     right: guitar
     wrong: [drum, bell]
   - ask:
@@ -61,7 +61,7 @@
     right:
       en: She was tired of copying
       hi: वह नकल करके थक गई थी
-      ta: பார்த்துச் செய்து சலித்துவிட்டது
+      ta: அவளைப் போலவே செய்து சலித்துவிட்டது
       kn: ನಕಲು ಮಾಡಿ ಸಾಕಾಗಿತ್ತು
       fr: Elle en avait assez d’imiter
       es: Estaba cansada de copiar
@@ -138,7 +138,7 @@
         de: Ein Löffel mit Flügeln
       - en: A chair with horns
         hi: सींगों वाली कुर्सी
-        ta: கொம்பு முளைத்த மேசை
+        ta: கொம்பு முளைத்த நாற்காலி
         kn: ಕೊಂಬಿರುವ ಕುರ್ಚಿ
         fr: Une chaise à cornes
         es: Una silla con cuernos
@@ -279,8 +279,8 @@
       de: Woran merkt man, dass der Schatten Pilar vermisste?
     right:
       en: She wanted Pilar to watch
-      hi: उसने पिलार को देखने बुलाया
-      ta: பிலாரைப் பார்க்கச் சொன்னது
+      hi: वह चाहती थी कि पिलार देखे
+      ta: தன்னைப் பார்க்கப் பிலாரை அழைத்தது
       kn: ನೋಡು ಎಂದು ಪಿಲಾರಳನ್ನು ಕರೆಯಿತು
       fr: Elle voulait que Pilar la regarde
       es: Quería que Pilar la mirara
