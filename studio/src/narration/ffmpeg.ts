@@ -3,9 +3,9 @@ import { mkdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import type { Speech } from './engines/engine.ts';
 
-const BIT_RATE = '28k';
-/** Holds down the few peaks that levelling pushes past full scale, without delaying the sound. */
-const LIMITER = 'alimiter=limit=0.85:level=false:latency=true';
+const BIT_RATE = '24k';
+/** Holds down the few highest peaks, with room for the encoder to overshoot and no delay. */
+const LIMITER = 'alimiter=limit=0.75:level=false:latency=true';
 
 export function requireFfmpeg(): void {
   try {

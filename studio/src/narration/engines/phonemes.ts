@@ -21,8 +21,8 @@ export function selectVoice(espeak: EspeakWorker, name: string): void {
  * A zero-width space stops eSpeak from merging "in the" or "gar nicht" into one word.
  * Other scripts go without, because it would swallow the first letter of a word such as "ज़रा".
  */
-export function keptApart({ text }: Word): string {
-  return /^\p{Script=Latin}/u.test(text) ? `\u200b${text}` : text;
+export function keptApart({ spoken }: Word): string {
+  return /^\p{Script=Latin}/u.test(spoken) ? `\u200b${spoken}` : spoken;
 }
 
 export async function pronounce(words: Word[], espeakVoice: string): Promise<Pronunciation[]> {
@@ -42,11 +42,11 @@ function splitClauses(words: Word[]): Word[][] {
  */
 function pronounceClause(espeak: EspeakWorker, clause: Word[]): Pronunciation[] {
   const together = spokenWords(espeak, clause.map(keptApart).join(' '));
-  const alone = clause.map((word) => ({ word, spoken: spokenWords(espeak, word.text) }));
-  const linesUp = sumBy(alone, ({ spoken }) => spoken.length) === together.length;
-  return alone.map(({ word, spoken }) => ({
+  const alone = clause.map((word) => ({ word, parts: spokenWords(espeak, word.spoken) }));
+  const linesUp = sumBy(alone, ({ parts }) => parts.length) === together.length;
+  return alone.map(({ word, parts }) => ({
     word,
-    ipa: (linesUp ? together.splice(0, spoken.length) : spoken).join(' '),
+    ipa: (linesUp ? together.splice(0, parts.length) : parts).join(' '),
   }));
 }
 
