@@ -158,7 +158,7 @@
       kn: ಐದು ಸಲ
       fr: Cinq fois
       es: Cinco veces
-      de: Fünf Mal
+      de: Fünfmal
     wrong:
       - en: Three times
         hi: तीन बार
@@ -166,14 +166,14 @@
         kn: ಮೂರು ಸಲ
         fr: Trois fois
         es: Tres veces
-        de: Drei Mal
+        de: Dreimal
       - en: Seven times
         hi: सात बार
         ta: ஏழு முறை
         kn: ಏಳು ಸಲ
         fr: Sept fois
         es: Siete veces
-        de: Sieben Mal
+        de: Siebenmal
   - ask:
       en: Why would the khichdi not cook?
       hi: खिचड़ी पक क्यों नहीं रही थी?
@@ -343,7 +343,7 @@
       de: Was meinte Birbal damit, dass Akbar das Essen nur anschauen solle?
     right:
       en: Looking neither feeds nor warms
-      hi: देखने से न गरमी मिले, न खाना
+      hi: देखने से न ठंड मिटे, न भूख
       ta: பார்த்தால் பசியும் குளிரும் போகாது
       kn: ನೋಡಿದರೆ ಹಸಿವೂ ಚಳಿಯೂ ಹೋಗದು
       fr: Regarder ne nourrit ni ne réchauffe

@@ -135,14 +135,14 @@
         kn: ಕೆಳಗಿನಿಂದ ಈಜಿ
         fr: Il a nagé par-dessous
         es: Nadó por debajo
-        de: Er tauchte unter
+        de: Er tauchte unter ihr durch
       - en: He sang a lullaby
         hi: लोरी सुनाकर
         ta: தாலாட்டுப் பாடி
         kn: ಜೋಗುಳ ಹಾಡಿ
         fr: Il a chanté une berceuse
         es: Le cantó una nana
-        de: Er sang ein Lied
+        de: Er sang ein Schlaflied
   - ask:
       en: Where did Hanuman find Sita?
       hi: हनुमान को सीता जी कहाँ मिलीं?
@@ -239,7 +239,7 @@
         de: Gesehen zu werden
   - ask:
       en: Why had the sages made Hanuman forget his strength?
-      hi: ऋषियों ने हनुमान का बल क्यों भुलवा दिया था?
+      hi: ऋषियों ने क्यों कहा कि हनुमान अपना बल भूले रहेंगे?
       ta: முனிவர்கள் ஏன் அனுமன் தன் பலத்தை மறக்கும்படி செய்தார்கள்?
       kn: ಹನುಮಂತ ತನ್ನ ಶಕ್ತಿ ಮರೆಯುವಂತೆ ಋಷಿಗಳು ಏಕೆ ಮಾಡಿದರು?
       fr: Pourquoi les sages avaient-ils fait oublier sa force à Hanuman ?
@@ -255,7 +255,7 @@
       de: Er spielte zu viele Streiche
     wrong:
       - en: He had asked them to
-        hi: उन्होंने ख़ुद कहा था
+        hi: उन्होंने ख़ुद यह माँगा था
         ta: அவரே கேட்டுக்கொண்டார்
         kn: ಅವನೇ ಕೇಳಿಕೊಂಡಿದ್ದನು
         fr: Il le leur avait demandé

@@ -267,7 +267,7 @@
         kn: ನಿದ್ದೆ ಬರುತ್ತಿತ್ತು
         fr: Il avait sommeil
         es: Tenía mucho sueño
-        de: Er wollte ein Nickerchen
+        de: Er wollte ein Nickerchen machen
   - deeper: true
     ask:
       en: Why was the dove a gift that was no gift?
@@ -303,7 +303,7 @@
   - deeper: true
     ask:
       en: What was Katrin showing by fishing on the stones?
-      hi: पत्थरों पर बंसी डालकर कैटरिन क्या दिखा रही थी?
+      hi: पत्थरों पर मछली पकड़ने के बहाने कैटरिन क्या दिखा रही थी?
       ta: கல்தரையில் தூண்டில் போட்டு காத்ரின் எதை உணர்த்தினாள்?
       kn: ಕಲ್ಲಿನ ಮೇಲೆ ಗಾಳ ಹಾಕಿ ಕಾತ್ರಿನ್ ಏನು ತೋರಿಸಿದಳು?
       fr: Que montrait Catherine en pêchant sur les pavés ?
@@ -328,7 +328,7 @@
       - en: The town was short of food
         hi: नगर में खाने की कमी थी
         ta: ஊரில் உணவு போதவில்லை
-        kn: ಊರಿನಲ್ಲಿ ಆಹಾರ ಸಾಲದಿತ್ತು
+        kn: ಊರಿನಲ್ಲಿ ಆಹಾರದ ಕೊರತೆಯಿತ್ತು
         fr: La ville manquait de vivres
         es: El pueblo pasaba hambre
         de: Der Stadt fehlte es an Essen

@@ -26,12 +26,12 @@
       kn: ಫರ್ಹಾನನ ಅಮ್ಮ ಏನನ್ನು ಓಡಿಸುತ್ತಾರೆ?
       fr: Que conduit la maman de Farhan ?
       es: ¿Qué conduce la mamá de Farhan?
-      de: Was lenkt Farhans Mama?
+      de: Was fährt Farhans Mama?
     right: train
     wrong: [elephant, donkey]
   - ask:
       en: What did sleepy Farhan wear on his hand?
-      hi: उनींदे फ़रहान ने हाथ में क्या पहन लिया?
+      hi: नींद के मारे फ़रहान ने हाथ में क्या पहन लिया?
       ta: தூக்கக் கலக்கத்தில் ஃபர்ஹான் கையில் எதை மாட்டினான்?
       kn: ನಿದ್ದೆಗಣ್ಣಿನಲ್ಲಿ ಫರ್ಹಾನ್ ಕೈಗೆ ಏನು ಹಾಕಿಕೊಂಡನು?
       fr: Qu’est-ce que Farhan, tout endormi, a enfilé sur sa main ?
@@ -154,8 +154,8 @@
     right:
       en: To the kitchen
       hi: रसोई में
-      ta: சமையல் அறைக்கு
-      kn: ಅಡುಗೆ ಮನೆಗೆ
+      ta: சமையலறைக்கு
+      kn: ಅಡುಗೆಮನೆಗೆ
       fr: Dans la cuisine
       es: A la cocina
       de: In die Küche
@@ -217,8 +217,8 @@
     right:
       en: It replays every save
       hi: हर बचाव दोहराता है
-      ta: தடுப்புகளைத் திரும்பப் பழகும்
-      kn: ಪ್ರತಿ ಹಿಡಿತ ಮೆಲುಕು ಹಾಕುತ್ತದೆ
+      ta: தடுப்புகளைப் பழகிப் பார்க்கும்
+      kn: ತಡೆದ ಗೋಲುಗಳನ್ನು ಮೆಲುಕು ಹಾಕುತ್ತದೆ
       fr: Il rejoue chaque arrêt
       es: Repasa cada parada
       de: Es übt jede Parade

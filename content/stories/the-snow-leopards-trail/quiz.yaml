@@ -241,7 +241,7 @@
       en: What showed Dolma that the leopard was calm?
       hi: डोल्मा को कैसे पता चला कि तेंदुआ शांत है?
       ta: சிறுத்தை அமைதியாக இருப்பதை டோல்மாவுக்கு எது காட்டியது?
-      kn: ಚಿರತೆ ಶಾಂತವಾಗಿದೆ ಎಂದು ಡೋಲ್ಮಾಗೆ ಯಾವುದು ತೋರಿಸಿತು?
+      kn: ಚಿರತೆ ಶಾಂತವಾಗಿದೆ ಎಂದು ಡೋಲ್ಮಾ ಏನನ್ನು ನೋಡಿ ತಿಳಿದಳು?
       fr: À quoi Dolma a-t-elle vu que la panthère était calme ?
       es: ¿En qué notó Dolma que la madre leopardo estaba tranquila?
       de: Woran sah Dolma, dass die Leopardin ruhig war?
@@ -305,7 +305,7 @@
       en: Why did Dolma look for food where the path split?
       hi: दोराहे पर डोल्मा ने खाने की चीज़ क्यों ढूँढ़ी?
       ta: பாதை பிரிந்த இடத்தில் டோல்மா ஏன் தீனியைத் தேடினாள்?
-      kn: ಕವಲುದಾರಿಯಲ್ಲಿ ಡೋಲ್ಮಾ ಏಕೆ ತಿನ್ನುವುದನ್ನು ಹುಡುಕಿದಳು?
+      kn: ಕವಲುದಾರಿಯಲ್ಲಿ ಡೋಲ್ಮಾ ಏಕೆ ತಿನ್ನಲು ಏನಾದರೂ ಇದೆಯೇ ಎಂದು ಹುಡುಕಿದಳು?
       fr: Pourquoi Dolma a-t-elle cherché de la nourriture à la fourche ?
       es: ¿Por qué buscó Dolma comida donde el sendero se dividía?
       de: Warum suchte Dolma an der Gabelung nach Futter?

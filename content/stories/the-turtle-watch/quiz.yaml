@@ -145,7 +145,7 @@
         de: Ein nasses Blatt
   - ask:
       en: Where did the smallest turtle tumble?
-      hi: सबसे छोटी वाली कहाँ लुढ़क गई?
+      hi: कछुओं में सबसे छोटी वाली कहाँ लुढ़क गई?
       ta: கடைக்குட்டி ஆமை எங்கே உருண்டு விழுந்தது?
       kn: ಪುಟ್ಟ ಆಮೆಮರಿ ಎಲ್ಲಿ ಉರುಳಿ ಬಿತ್ತು?
       fr: Où la plus petite tortue est-elle tombée ?
@@ -213,7 +213,7 @@
       kn: ಮಾವನ ಪ್ರಕಾರ ಆಮೆಮರಿಗಳು ಕಡಲನ್ನು ಹೇಗೆ ಹುಡುಕುತ್ತವೆ?
       fr: D’après l’oncle, comment les petites tortues trouvent-elles la mer ?
       es: Según el tío, ¿cómo encuentran el mar las tortuguitas?
-      de: Woran erkennen die Kleinen das Meer, wie der Onkel sagt?
+      de: Woran erkennen die Kleinen laut dem Onkel das Meer?
     right:
       en: By its shine
       hi: उसकी चमक से
@@ -282,7 +282,7 @@
       hi: अपनी गिनती लिखना
       ta: எண்ணிக்கையை எழுதுவதை
       kn: ಲೆಕ್ಕ ಬರೆಯುವುದನ್ನು
-      fr: À noter ses comptes
+      fr: À prendre des notes
       es: A anotar su recuento
       de: Auf ihre Notizen
     wrong:
