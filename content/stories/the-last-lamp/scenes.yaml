@@ -326,7 +326,6 @@ pages:
         - ring: settle
           meera: { wobble, wave: braid }
         - meera: { tremble, move: [680, 850], wave: [braid, far-forearm] }
-          backdrop: { show: { light: dark } }
 
   - backdrop: doorstep
     show: { light: dark }
@@ -379,10 +378,10 @@ pages:
         size: 1.3
         show: { face: amazed, far-hand: pointing }
         turn: { body: 3, head: -9, braid: 8, near-arm: 7, near-forearm: -113, near-hand: -19, far-arm: -83, far-forearm: -8, far-hand: -7 }
-      speck:
-        prop: clay-lamp
-        at: [764, 452]
-        size: 0.42
+      glints:
+        prop: glints
+        at: [771, 470]
+        size: 0.9
         hidden: true
     film:
       start:
@@ -390,13 +389,16 @@ pages:
         camera: { at: [500, 540], zoom: 1.3 }
       line 1:
         - meera: { show: { face: puzzled }, turn: { head: -9 } }
-        - speck: { appear, pulse }
-          camera: { at: [680, 470], zoom: 1.7 }
+        - glints: { appear, pulse }
+          camera: { at: [620, 480], zoom: 1.55 }
       line 2:
-        - speck: { tremble, wobble }
-          camera: { at: [740, 450], zoom: 2 }
-        - speck: { turn: { flame: 70 } }
-        - speck: { pulse, turn: { flame: 0 } }
+        - backdrop: { wave: speck }
+          glints: tremble
+          camera: { at: [790, 440], zoom: 2.4 }
+        - backdrop: { turn: { speck: 70 } }
+          glints: { vanish, size: 0.3 }
+        - backdrop: settle
+          glints: { appear, settle, pulse }
           length: 1.5
       line 3:
         - meera: { settle, talk, bounce }

@@ -182,13 +182,14 @@ pages:
         - kala: { turn: { body: 28, head: 16 } }
         - kala: { bounce, show: { face: delighted, beak: open }, turn: { body: 10, head: 0 } }
         - kala: { show: { face: worried, beak: shut }, turn: { body: 32, head: 20 } }
-          camera: { at: [610, 610], zoom: 1.8 }
+          camera: { at: [600, 570], zoom: 1.7 }
           length: 2
       line 2:
         - kala: { move: [474, 568], turn: { body: 50, head: 8, near-leg: 30 } }
           camera: settle
         - kala: { settle, tremble, wave: near-leg }
         - kala: { move: [450, 566], shake, show: { face: weary, beak: shut }, turn: { body: 12, near-leg: 0 } }
+          camera: { at: [560, 530], zoom: 1.55 }
 
   # 5. She tumbles onto her tail.
   - backdrop: hut-yard
@@ -232,7 +233,7 @@ pages:
         tilt: 40
     film:
       start:
-        kala: { at: [560, 810], tilt: 0, show: { face: determined, beak: shut, near-wing: folded }, turn: { head: 0, tail: 0, near-wing: 0, near-leg: 0, far-leg: 0 } }
+        kala: { at: [630, 810], tilt: 0, show: { face: determined, beak: shut, near-wing: folded }, turn: { head: 0, tail: 0, near-wing: 0, near-leg: 0, far-leg: 0 } }
         dust: { hidden: true, size: 0.5 }
         stars: { hidden: true }
         feather: { hidden: true, at: [560, 700] }
@@ -240,12 +241,12 @@ pages:
       line 1:
         - kala: talk
           length: 2
-        - kala: { run: [492, 806], show: { near-wing: reaching }, turn: { body: 12, head: -24 } }
+        - kala: { run: [530, 806], show: { near-wing: reaching }, turn: { body: 8, head: -44, near-wing: -20 } }
         - kala: { walk, tremble, show: { face: cross } }
           pot: tremble
           length: 3
       line 2:
-        - kala: { run, turn: { body: 20, head: -30 } }
+        - kala: { run, turn: { body: 16, head: -54 } }
           length: 3
         - kala: { jump, settle }
           length: 1.5
@@ -305,7 +306,7 @@ pages:
         size: 0.8
     film:
       start:
-        kala: { at: [190, 800], show: { beak: shut }, turn: { body: 6, head: 0, near-wing: 0, far-leg: 0 } }
+        kala: { at: [230, 810], show: { beak: shut }, turn: { body: 6, head: 0, near-wing: 0, far-leg: 0 } }
         pebble: { at: [452, 558] }
         trail: { hidden: true }
         splash: { hidden: true, size: 0.3 }
@@ -429,15 +430,14 @@ pages:
           pebble: { move: [620, 380] }
         - kala: { fly, show: { beak: open } }
           pebble: { appear, fall: [642, 720] }
-        - pot: settle
-          kala: fly
+        - pot: { settle, wobble }
           pebble: vanish
       line 2:
         - kala: { fly: [440, 540], show: { face: weary } }
         - kala: { fly: [470, 462], show: { face: determined, beak: shut } }
         - pot: { show: { water: high } }
           kala: fly
-          camera: { at: [610, 540], zoom: 1.5 }
+          camera: { at: [590, 490], zoom: 1.38 }
 
   # 9. Chinni brings the last pebble.
   - backdrop: hut-yard
@@ -533,7 +533,7 @@ pages:
         chinni: { show: { face: smiling, beak: pebble }, turn: { body: 10, head: 0 } }
         kala: { show: { face: smiling, beak: shut, far-wing: folded } }
         glints: { hidden: true }
-        camera: { at: [640, 520], zoom: 2 }
+        camera: { at: [620, 480], zoom: 1.9 }
       line 1:
         - chinni: { nod, show: { beak: open } }
         - pot: settle

@@ -3,14 +3,12 @@ import { extname } from 'node:path';
 import type { Cutout, Line, Localized, MediaPath, Spoken } from '@story/core';
 import { invariant, memoize } from 'es-toolkit';
 import type { Picture } from '../art/picture.ts';
-import { pictureOfScrap, type Scrap } from '../film/scrap.ts';
+import type { Scrap } from '../film/scrap.ts';
 import { hashOf } from '../hash.ts';
 import type { Library } from '../library/readLibrary.ts';
 import type { Wording } from '../library/wordings.ts';
 import { PICTURE_CACHE } from '../paths.ts';
-import { cachedBox, cachedWebp } from './pictureCache.ts';
-
-const SCRAP_OPTIONS = { quality: 78, alphaQuality: 100, effort: 2 };
+import { cachedScrap, cachedWebp } from './pictureCache.ts';
 
 type ScrapImage = Pick<Cutout, 'image' | 'box'>;
 
@@ -43,13 +41,8 @@ export function createMediaSet(clips: Library['clips']): MediaSet {
     scrap: Scrap,
     pixelsPerUnit: number,
   ): Promise<ScrapImage | null> {
-    const box = await cachedBox(PICTURE_CACHE, scrap);
-    if (!box) return null;
-    const picture = pictureOfScrap(scrap.markup, box, pixelsPerUnit);
-    return {
-      box,
-      image: addFile(folder, await cachedWebp(PICTURE_CACHE, picture, undefined, SCRAP_OPTIONS)),
-    };
+    const cut = await cachedScrap(PICTURE_CACHE, scrap, pixelsPerUnit);
+    return cut && { box: cut.box, image: addFile(folder, cut.file) };
   }
 
   function addLine(folder: string, wording: Wording): Line {

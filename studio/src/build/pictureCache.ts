@@ -5,27 +5,38 @@ import type { Box } from '@story/core';
 import sharp, { type WebpOptions } from 'sharp';
 import writeFileAtomic from 'write-file-atomic';
 import { rasterize, type Picture } from '../art/picture.ts';
-import { measureScrap, type Scrap } from '../film/scrap.ts';
+import { measureScrap, pictureOfScrap, type Scrap } from '../film/scrap.ts';
 import { hashOf } from '../hash.ts';
 
 /** Raise this when the code in art/ or film/scrap.ts draws the same sources differently. */
 const DRAWING_VERSION = 1;
 
 // Smart subsampling keeps the edges between flat colours clean.
-const STILL_OPTIONS = { quality: 88, smartSubsample: true };
+const STILL_OPTIONS = { quality: 80, smartSubsample: true };
+
+// Transparency is up to half of a film's bytes. An edge needs few levels of it, but a glow would band.
+const SOLID_OPTIONS = { quality: 70, alphaQuality: 40 };
+const GLOW_OPTIONS = { quality: 70, alphaQuality: 100 };
 
 /** Pages are built side by side, and many ask for the same piece at once. */
 const underWay = new Map<string, Promise<void>>();
 
 /** The path of the picture's WebP file, which is drawn only if the cache lacks it. */
-export function cachedWebp(
+export function cachedWebp(cache: string, picture: Picture, width?: number): Promise<string> {
+  return encoded(cache, picture, STILL_OPTIONS, width);
+}
+
+/** A scrap's trimmed WebP file and where it belongs, or null for a blank scrap. */
+export async function cachedScrap(
   cache: string,
-  picture: Picture,
-  width?: number,
-  options: WebpOptions = STILL_OPTIONS,
-): Promise<string> {
-  const name = `${nameFor([picture.fingerprint, width, options])}.webp`;
-  return cachedFile(cache, name, () => rasterize(picture, width).webp(options).toBuffer());
+  scrap: Scrap,
+  pixelsPerUnit: number,
+): Promise<{ box: Box; file: string } | null> {
+  const box = await cachedBox(cache, scrap);
+  if (!box) return null;
+  const picture = pictureOfScrap(scrap.markup, box, pixelsPerUnit);
+  const glows = scrap.markup.includes('stop-opacity');
+  return { box, file: await encoded(cache, picture, glows ? GLOW_OPTIONS : SOLID_OPTIONS) };
 }
 
 export async function cachedBox(cache: string, scrap: Scrap): Promise<Box | null> {
@@ -33,6 +44,16 @@ export async function cachedBox(cache: string, scrap: Scrap): Promise<Box | null
     JSON.stringify(await measureScrap(scrap)),
   );
   return JSON.parse(readFileSync(file, 'utf8')) as Box | null;
+}
+
+function encoded(
+  cache: string,
+  picture: Picture,
+  options: WebpOptions,
+  width?: number,
+): Promise<string> {
+  const name = `${nameFor([picture.fingerprint, width, options])}.webp`;
+  return cachedFile(cache, name, () => rasterize(picture, width).webp(options).toBuffer());
 }
 
 function nameFor(recipe: unknown): string {

@@ -15,29 +15,40 @@ export type Scissors = (scrap: Scrap, actor: Actor) => Promise<Omit<Cutout, 'mot
 
 export type Cutouts = Joint<Cutout>['pieces'];
 
-/** A turned limb or a glow may reach past a drawing's viewBox, by this share of its size. */
-const OVERHANG = 0.4;
+/** How far a turned limb or a glow may reach past a viewBox, as a share of its longer side. */
+const CAST_OVERHANG = 0.4;
+/** A backdrop ends with the stage, but a part that sways brings a little more into sight. */
+const BACKDROP_PART_OVERHANG = 0.06;
 
 export function cutOut(group: RigGroup, actor: Actor, scissors: Scissors): Promise<Cutouts> {
   const { definitionsFor } = rigOf(actor.drawing);
-  const area = areaOf(actor);
 
-  async function cutAll(pieces: Markups): Promise<Cutouts> {
-    return compact(await Promise.all(pieces.map(cutOne)));
+  async function cutAll(pieces: Markups, overhang: number): Promise<Cutouts> {
+    return compact(
+      await Promise.all(
+        pieces.map((piece) =>
+          typeof piece === 'string' ? cutMarkup(piece, overhang) : cutJoint(piece, overhang),
+        ),
+      ),
+    );
   }
 
-  async function cutOne(piece: Markups[number]): Promise<Cutouts[number] | null> {
-    if (typeof piece !== 'string') return livened({ ...piece, pieces: await cutAll(piece.pieces) });
-    const cutout = await scissors({ markup: definitionsFor(piece) + piece, area }, actor);
+  async function cutJoint(joint: Joint<string>, outer: number): Promise<Joint<Cutout>> {
+    const overhang = joint.part ? Math.max(outer, BACKDROP_PART_OVERHANG) : outer;
+    return livened({ ...joint, pieces: await cutAll(joint.pieces, overhang) });
+  }
+
+  async function cutMarkup(markup: string, overhang: number): Promise<Cutout | null> {
+    const area = widened(actor.drawing.viewBox, overhang);
+    const cutout = await scissors({ markup: definitionsFor(markup) + markup, area }, actor);
     return cutout && { ...cutout, motion: {} };
   }
 
-  return cutAll(takeApart(group, actor));
+  return cutAll(takeApart(group, actor), actor.kind === 'backdrop' ? 0 : CAST_OVERHANG);
 }
 
-function areaOf({ kind, drawing }: Actor): Box {
-  const { left, top, width, height } = drawing.viewBox;
-  const margin = kind === 'backdrop' ? 0 : Math.max(width, height) * OVERHANG;
+function widened({ left, top, width, height }: Box, share: number): Box {
+  const margin = Math.max(width, height) * share;
   return {
     left: left - margin,
     top: top - margin,

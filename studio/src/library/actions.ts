@@ -19,7 +19,10 @@ export const CAST_WORDS: Vocabulary = {
   settings: ['at', ...POSE_WORDS, 'hidden'],
   actions: [...GAITS, ...POSE_WORDS, 'appear', 'vanish', 'settle', ...GESTURES, 'wave'],
 };
-export const BACKDROP_WORDS: Vocabulary = { settings: ['show'], actions: ['show', 'settle'] };
+export const BACKDROP_WORDS: Vocabulary = {
+  settings: ['show', 'turn'],
+  actions: ['show', 'turn', 'wave', 'settle'],
+};
 export const CAMERA_WORDS: Vocabulary = {
   settings: ['at', 'zoom'],
   actions: ['at', 'zoom', 'settle', 'tremble'],

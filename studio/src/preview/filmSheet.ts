@@ -6,7 +6,7 @@ import { pictureOfFrame, sketchFilmPage } from './filmFrames.ts';
 import type { Tile } from './sheet.ts';
 
 /** About as long as a line takes. It decides only where each swing is caught. */
-const LINE_SECONDS = 4.3;
+const LINE_SECONDS = 5.7;
 
 interface Strip {
   frame: Size;
