@@ -9,6 +9,7 @@ import type { Server } from '@story/server/http/httpServer.ts';
 import type { Mailer } from '@story/server/mail/mailer.ts';
 import { folderMediaStorage, type MediaStorage } from '@story/server/media/storage.ts';
 import { buildServer } from '@story/server/server.ts';
+import { sandboxStores } from './sandboxStore.ts';
 
 const LOCAL_FOLDER = resolve(import.meta.dirname, '../../.local');
 const SECRET_FILE = resolve(LOCAL_FOLDER, 'secret');
@@ -34,6 +35,7 @@ export async function startApi(db: Database, media: MediaStorage, port: number):
     media,
     clock: systemClock,
     mailer: terminalMailer,
+    stores: sandboxStores,
     secret: await checkoutSecret(),
     logger: { level: 'warn' },
   });

@@ -1,6 +1,7 @@
 import { addAccountRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/requireSignIn.ts';
 import { addAuthRoutes } from './auth/routes.ts';
+import { addPurchaseRoutes, addStoreNotificationRoutes } from './billing/routes.ts';
 import { addCatalogRoutes } from './catalog/routes.ts';
 import { addFamilyRoutes } from './family/routes.ts';
 import { addHealthRoutes } from './health/routes.ts';
@@ -8,6 +9,7 @@ import { createHttpServer, type LoggerOption, type Server } from './http/httpSer
 import { deriveKeys } from './keys.ts';
 import { addMediaFileRoutes, addMediaPassRoutes } from './media/routes.ts';
 import { addProgressRoutes } from './progress/routes.ts';
+import { addRecordingRoutes } from './recordings/routes.ts';
 import type { Services } from './services.ts';
 
 interface ServerOptions extends Omit<Services, 'keys'> {
@@ -24,6 +26,7 @@ export function buildServer({ secret, logger, ...given }: ServerOptions): Server
     addHealthRoutes(open, services);
     addAuthRoutes(open, services);
     addMediaFileRoutes(open, services);
+    addStoreNotificationRoutes(open, services);
     done();
   });
 
@@ -34,6 +37,8 @@ export function buildServer({ secret, logger, ...given }: ServerOptions): Server
     addCatalogRoutes(signedIn, services);
     addMediaPassRoutes(signedIn, services);
     addProgressRoutes(signedIn, services);
+    addPurchaseRoutes(signedIn, services);
+    addRecordingRoutes(signedIn, services);
     done();
   });
 

@@ -1,3 +1,4 @@
+import type { Stores } from './billing/store.ts';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/connection.ts';
 import type { Keys } from './keys.ts';
@@ -10,5 +11,6 @@ export interface Services {
   clock: Clock;
   mailer: Mailer;
   media: MediaStorage;
+  stores: Stores;
   keys: Keys;
 }

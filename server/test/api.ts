@@ -1,19 +1,27 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import type {
   AccountSettings,
   Catalog,
   Child,
+  Entitlement,
   ErrorCode,
   Language,
   MediaPass,
+  Purchase,
+  RecordingDetails,
+  RecordingsReply,
   SettingsChange,
   SignInReply,
   StoryContent,
   SyncReply,
   Tokens,
+  UploadedClip,
 } from '@story/core';
 import { errorReplySchema } from '@story/core/schemas';
+import { sandboxToken } from '../../dev/sandboxPurchase.ts';
 import type { Mailbox } from '../../test/support/mailbox.ts';
+import { NEXT_MONTH } from './examples.ts';
 
 export interface Reply<Body = unknown> {
   status: number;
@@ -23,6 +31,8 @@ export interface Reply<Body = unknown> {
 
 interface CallOptions {
   body?: unknown;
+  /** Sent as it is, in place of a JSON body. */
+  raw?: RequestInit['body'];
   headers?: Record<string, string>;
 }
 
@@ -37,6 +47,8 @@ export interface Api {
   refresh(refreshToken: string): Promise<Reply<Tokens>>;
   signOut(refreshToken: string): Promise<Reply>;
   signedInPhone(email: string): Promise<Phone>;
+  /** Its subscription lasts until `NEXT_MONTH`. */
+  premiumPhone(email: string): Promise<Phone>;
 }
 
 export interface Phone extends SignInReply {
@@ -53,6 +65,11 @@ export interface Phone extends SignInReply {
   changeSettings(change: SettingsChange): Promise<Reply<AccountSettings>>;
   consent(policyVersion: string): Promise<Reply<AccountSettings>>;
   deleteAccount(): Promise<Reply>;
+  handOver(purchase: Purchase): Promise<Reply<Entitlement>>;
+  entitlement(): Promise<Entitlement>;
+  upload(clip: RequestInit['body']): Promise<Reply<UploadedClip>>;
+  saveRecording(recording: RecordingDetails & { id: string }): Promise<Reply<RecordingsReply>>;
+  deleteRecording(recordingId: string): Promise<Reply<RecordingsReply>>;
 }
 
 export function createApi(url: string, mailbox: Pick<Mailbox, 'lastCodeFor'>): Api {
@@ -72,6 +89,17 @@ export function createApi(url: string, mailbox: Pick<Mailbox, 'lastCodeFor'>): A
       const reply = await api.signIn(email, await api.mailedCode(email));
       assert.equal(reply.status, 200);
       return createPhone(url, reply.body);
+    },
+    async premiumPhone(email) {
+      const phone = await api.signedInPhone(email);
+      const token = sandboxToken({
+        id: randomUUID(),
+        plan: 'monthly',
+        expiresAt: NEXT_MONTH,
+        willRenew: true,
+      });
+      assert.equal((await phone.handOver({ store: 'play', token })).body.premium, true);
+      return phone;
     },
   };
   return api;
@@ -94,7 +122,7 @@ export function assertRefused(reply: Reply, status: number, code: ErrorCode): vo
 
 function createPhone(url: string, signedIn: SignInReply): Phone {
   const call = createCall(url, bearer(signedIn.tokens.accessToken));
-  return {
+  const phone: Phone = {
     ...signedIn,
     call,
     addChild: (child) => call('POST', '/children', { body: child }),
@@ -108,15 +136,27 @@ function createPhone(url: string, signedIn: SignInReply): Phone {
     changeSettings: (body) => call('PATCH', '/account/settings', { body }),
     consent: (policyVersion) => call('PUT', '/account/consent', { body: { policyVersion } }),
     deleteAccount: () => call('DELETE', '/account'),
+    handOver: (body) => call('POST', '/purchases', { body }),
+    entitlement: async () => (await phone.sync()).body.entitlement,
+    upload: (raw) =>
+      call('POST', '/recording-clips', { raw, headers: { 'content-type': 'audio/mp4' } }),
+    saveRecording: ({ id, ...body }) => call('PUT', `/recordings/${id}`, { body }),
+    deleteRecording: (recordingId) => call('DELETE', `/recordings/${recordingId}`),
   };
+  return phone;
 }
 
 function createCall(url: string, usualHeaders: Record<string, string>): Call {
-  return async (method, path, { body, headers } = {}) => {
+  return async (method, path, { body, raw, headers } = {}) => {
     const allHeaders = new Headers({ ...usualHeaders, ...headers });
     if (body !== undefined) allHeaders.set('content-type', 'application/json');
     return readReply(
-      await fetch(url + path, { method, headers: allHeaders, body: JSON.stringify(body) }),
+      await fetch(url + path, {
+        method,
+        headers: allHeaders,
+        body: raw ?? JSON.stringify(body),
+        duplex: 'half',
+      }),
     );
   };
 }

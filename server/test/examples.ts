@@ -4,12 +4,18 @@ import {
   type Child,
   type Film,
   type ReadingSession,
+  type RecordingDetails,
   type Story,
   type StorySummary,
 } from '@story/core';
 
 export const ANA = 'ana@example.com';
 export const BEN = 'ben@example.com';
+export const APP_ID = 'com.example.stories';
+
+export const YESTERDAY = '2027-03-14T10:00:00.000Z';
+export const NEXT_MONTH = '2027-04-15T10:00:00.000Z';
+export const NEXT_YEAR = '2028-03-15T10:00:00.000Z';
 
 export function codeOtherThan(code: string): string {
   return code === '000000' ? '111111' : '000000';
@@ -44,6 +50,11 @@ export function aReading(child: Child, changes: Partial<ReadingSession> = {}): R
     completed: false,
     ...changes,
   };
+}
+
+export function aRecording(clips: { handle: string }[]): RecordingDetails & { id: string } {
+  const pageClips = clips.map(({ handle }, index) => ({ index, handle }));
+  return { id: randomUUID(), name: 'Amma', storyId: 'crow', language: 'ta', pageClips };
 }
 
 export function aStory(id: string, changes: Partial<StorySummary> = {}): Story {

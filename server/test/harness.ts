@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import { after, beforeEach } from 'node:test';
 import { sql } from 'kysely';
 import {
@@ -37,6 +38,12 @@ export async function dumpDatabase(db: Database): Promise<Record<string, unknown
   return dump;
 }
 
-async function tableNames(db: Database): Promise<string[]> {
-  return (await db.introspection.getTables()).map(({ name }) => name);
+/** The path of every file in a media folder, drafts included. */
+export async function filesIn(mediaFolder: string): Promise<string[]> {
+  return (await readdir(mediaFolder, { recursive: true })).filter((path) => path.includes('/'));
+}
+
+export async function tableNames(db: Database): Promise<string[]> {
+  const tables = await db.introspection.getTables();
+  return tables.filter(({ schema }) => schema === 'public').map(({ name }) => name);
 }

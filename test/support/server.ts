@@ -2,10 +2,13 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sandboxStores } from '@story/dev/server/sandboxStore.ts';
 import type { Database } from '@story/server/database/connection.ts';
 import type { LoggerOption, Server } from '@story/server/http/httpServer.ts';
+import { deriveKeys } from '@story/server/keys.ts';
 import { folderMediaStorage, type MediaStorage } from '@story/server/media/storage.ts';
 import { buildServer } from '@story/server/server.ts';
+import type { Services } from '@story/server/services.ts';
 import { createTestClock, type TestClock } from './clock.ts';
 import { createTestDatabase } from './database.ts';
 import { createMailbox, type Mailbox } from './mailbox.ts';
@@ -17,6 +20,9 @@ export interface TestServerOptions {
   /** A database to start from a copy of, and the folder that holds its media. */
   template?: string;
   mediaFolder?: string;
+  clock?: TestClock;
+  /** Take the place of the usual stand-ins. */
+  services?: Partial<Pick<Services, 'media' | 'stores'>>;
 }
 
 export interface TestServer {
@@ -25,6 +31,10 @@ export interface TestServer {
   media: MediaStorage;
   clock: TestClock;
   mailbox: Mailbox;
+  /** For a test that runs a background job by itself. */
+  services: Services;
+  databaseUrl: string;
+  mediaFolder: string;
   stop: () => Promise<void>;
 }
 
@@ -33,15 +43,25 @@ export async function startTestServer({
   logger = false,
   prepare,
   template,
-  mediaFolder,
+  mediaFolder: sharedFolder,
+  clock = createTestClock(),
+  services: replacements,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const { db, drop } = await createTestDatabase(template);
+  const { db, url: databaseUrl, drop } = await createTestDatabase(template);
   const ownFolder = await mkdtemp(join(tmpdir(), 'story-media-'));
-  const media = folderMediaStorage(mediaFolder ?? ownFolder);
-  const clock = createTestClock();
+  const mediaFolder = sharedFolder ?? ownFolder;
   const mailbox = createMailbox();
   const secret = randomBytes(32).toString('base64');
-  const server = buildServer({ db, clock, mailer: mailbox, media, secret, logger });
+  const services: Services = {
+    db,
+    clock,
+    mailer: mailbox,
+    media: folderMediaStorage(mediaFolder),
+    stores: sandboxStores,
+    keys: deriveKeys(secret),
+    ...replacements,
+  };
+  const server = buildServer({ ...services, secret, logger });
 
   async function stop(): Promise<void> {
     // A reply that a test never read would otherwise hold the server open.
@@ -54,7 +74,17 @@ export async function startTestServer({
   try {
     prepare?.(server);
     const url = await server.listen({ host: '127.0.0.1', port: 0 });
-    return { url, db, media, clock, mailbox, stop };
+    return {
+      url,
+      db,
+      media: services.media,
+      clock,
+      mailbox,
+      services,
+      databaseUrl,
+      mediaFolder,
+      stop,
+    };
   } catch (error) {
     await stop();
     throw error;

@@ -1,7 +1,12 @@
+import { recordingsFolderOf } from '@story/core';
 import { withAccountLock } from '../family/accountLock.ts';
 import type { Services } from '../services.ts';
 import { deleteAccountRows } from './queries.ts';
 
-export function deleteAccount({ db }: Services, accountId: string): Promise<void> {
-  return withAccountLock(db, accountId, (transaction) => deleteAccountRows(transaction, accountId));
+/** If the files cannot be removed the rows stay, so that the parent can try again. */
+export function deleteAccount({ db, media }: Services, accountId: string): Promise<void> {
+  return withAccountLock(db, accountId, async (transaction) => {
+    await deleteAccountRows(transaction, accountId);
+    await media.removeFolder(recordingsFolderOf(accountId));
+  });
 }

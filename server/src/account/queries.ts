@@ -14,6 +14,17 @@ export function getAccount(
     .executeTakeFirstOrThrow();
 }
 
+export async function findAccountId(
+  db: Database,
+  known: { id: string } | { email: string },
+): Promise<string | undefined> {
+  const query = db
+    .selectFrom('accounts')
+    .select('id')
+    .where((account) => account.and(known));
+  return (await query.executeTakeFirst())?.id;
+}
+
 export async function getSettings(db: Database, accountId: string): Promise<AccountSettings> {
   const { timeZone, language, announcements } = await getAccount(db, accountId);
   const consents = await listConsents(db, accountId);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
-import { UnsecuredJWT } from 'jose';
+import { decodeJwt, UnsecuredJWT } from 'jose';
 import { assertRefused, bearer } from '../../test/api.ts';
 import { ANA } from '../../test/examples.ts';
 import { dumpDatabase, serveThisFile } from '../../test/harness.ts';
@@ -35,11 +35,7 @@ test('an access token made with another secret is refused', async () => {
   await api.signedInPhone(ANA);
   const device = await db.selectFrom('devices').selectAll().executeTakeFirstOrThrow();
   const forged = await createAccessToken(deriveKeys('another secret'), device, clock.now());
-  assertRefused(
-    await api.call('GET', '/catalog', { headers: bearer(forged) }),
-    401,
-    'not-signed-in',
-  );
+  assertRefused(await callWith(forged), 401, 'not-signed-in');
 });
 
 test('signing out ends the access token at once', async () => {
@@ -49,8 +45,8 @@ test('signing out ends the access token at once', async () => {
 });
 
 test('an unsigned access token is refused', async () => {
-  const { account } = await api.signedInPhone(ANA);
-  const token = new UnsecuredJWT({ sub: account.id }).encode();
+  const { tokens } = await api.signedInPhone(ANA);
+  const token = new UnsecuredJWT(decodeJwt(tokens.accessToken)).encode();
   assertRefused(await callWith(token), 401, 'not-signed-in');
 });
 

@@ -2,12 +2,12 @@ import {
   AGE_BANDS,
   ageBandOf,
   localDayOf,
-  NO_ENTITLEMENT,
   storyAccess,
   yearOf,
   type StorySummary,
 } from '@story/core';
 import type { Device } from '../auth/queries.ts';
+import { entitlementOf } from '../billing/entitlement.ts';
 import { listChildren } from '../family/queries.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
@@ -38,7 +38,7 @@ export async function requireOpenStory(
   const bands = children.map(({ birthYear }) => ageBandOf(birthYear, year));
   const dailyStories = await dailyStoriesAt(db, now, device.timeZone);
   const grants = {
-    entitlement: NO_ENTITLEMENT,
+    entitlement: await entitlementOf(db, device.accountId, now),
     dailyStories: dailyStories.filter(({ ageBand }) => bands.includes(ageBand)),
   };
 

@@ -1,9 +1,25 @@
-import { catalogSchema, slugSchema, storyContentSchema } from '@story/core/schemas';
+import {
+  catalogSchema,
+  filmSchema,
+  languageSchema,
+  slugSchema,
+  storyContentSchema,
+  storyFilesSchema,
+} from '@story/core/schemas';
 import { z } from 'zod';
+import { requirePremium } from '../billing/entitlement.ts';
 import type { Server } from '../http/httpServer.ts';
+import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
-import { requireOpenStory } from './access.ts';
-import { catalogDigest, getContent, listSummaries } from './queries.ts';
+import { requireOpenStory, requireStory } from './access.ts';
+import { catalogDigest, getContent, getFilm, listSummaries } from './queries.ts';
+import { listStoryFiles } from './storyFiles.ts';
+
+const params = z.object({ storyId: slugSchema });
+const languageListSchema = z
+  .string()
+  .transform((list) => list.split(','))
+  .pipe(z.array(languageSchema));
 
 export function addCatalogRoutes(server: Server, services: Services): void {
   const { db, clock } = services;
@@ -23,12 +39,38 @@ export function addCatalogRoutes(server: Server, services: Services): void {
 
   server.get(
     '/stories/:storyId',
-    {
-      schema: { params: z.object({ storyId: slugSchema }), response: { 200: storyContentSchema } },
-    },
+    { schema: { params, response: { 200: storyContentSchema } } },
     async ({ device, params: { storyId } }) => {
       await requireOpenStory(services, device, storyId);
       return getContent(db, storyId);
+    },
+  );
+
+  server.get(
+    '/stories/:storyId/film',
+    { schema: { params, response: { 200: filmSchema } } },
+    async ({ accountId, params: { storyId } }) => {
+      await requirePremium(services, accountId);
+      await requireStory(services, storyId);
+      const film = await getFilm(db, storyId);
+      if (!film) throw new Refusal('not-found', 'This story has no Magic Mode.');
+      return film;
+    },
+  );
+
+  server.get(
+    '/stories/:storyId/files',
+    {
+      schema: {
+        params,
+        querystring: z.object({ languages: languageListSchema.optional() }),
+        response: { 200: storyFilesSchema },
+      },
+    },
+    async ({ accountId, params: { storyId }, query }) => {
+      await requirePremium(services, accountId);
+      await requireStory(services, storyId);
+      return listStoryFiles(services, storyId, query.languages);
     },
   );
 }

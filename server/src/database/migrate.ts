@@ -2,10 +2,12 @@ import { Migrator, type Migration } from 'kysely';
 import type { Database } from './connection.ts';
 import * as firstTables from './migrations/001-first-tables.ts';
 import * as parentsAndDailyStories from './migrations/002-parents-and-daily-stories.ts';
+import * as premium from './migrations/003-premium.ts';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-first-tables': firstTables,
   '002-parents-and-daily-stories': parentsAndDailyStories,
+  '003-premium': premium,
 };
 
 /** Safe when two processes start together: Kysely migrates in one transaction, under a lock. */

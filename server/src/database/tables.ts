@@ -5,7 +5,9 @@ import type {
   Film,
   Language,
   LocalDay,
+  Plan,
   ProgressRecord,
+  StoreName,
   StoryContent,
   StorySummary,
 } from '@story/core';
@@ -21,6 +23,10 @@ export interface Tables {
   consents: ConsentsTable;
   stories: StoriesTable;
   dailyPicks: DailyPicksTable;
+  subscriptions: SubscriptionsTable;
+  clips: ClipsTable;
+  recordings: RecordingsTable;
+  pageClips: PageClipsTable;
 }
 
 interface AccountsTable {
@@ -105,4 +111,43 @@ interface DailyPicksTable {
   day: LocalDay;
   ageBand: AgeBand;
   storyId: string;
+}
+
+interface SubscriptionsTable {
+  store: StoreName;
+  id: string;
+  accountId: string;
+  /** What the store looks it up by. */
+  reference: string;
+  plan: Plan;
+  expiresAt: Date;
+  willRenew: boolean;
+  replaces: string | null;
+  /** Taken before the store was asked, so that it orders the answers. */
+  lookupNumber: string;
+}
+
+/** One row for each uploaded file, whether a recording uses it or not. */
+interface ClipsTable {
+  accountId: string;
+  handle: string;
+  size: number;
+  durationMs: number;
+  uploadedAt: Date;
+}
+
+interface RecordingsTable {
+  accountId: string;
+  id: string;
+  name: string;
+  storyId: string;
+  language: Language;
+  createdAt: Date;
+}
+
+interface PageClipsTable {
+  accountId: string;
+  recordingId: string;
+  index: number;
+  handle: string;
 }

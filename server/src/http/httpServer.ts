@@ -14,6 +14,9 @@ import { z } from 'zod';
 import { createRequestLogger, RouteLogController } from './logging.ts';
 import { Refusal, replyToError } from './refusal.ts';
 
+// Ends an upload that has stalled, and never one that is slow but moving.
+const STALLED_CONNECTION_MS = 60_000;
+
 /** The `response` of a route that answers with no body. */
 export const NO_CONTENT = { 204: z.undefined() };
 
@@ -34,6 +37,7 @@ export function createHttpServer(logger: LoggerOption): Server {
     logController: new RouteLogController(),
     childLoggerFactory: createRequestLogger,
     bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: STALLED_CONNECTION_MS,
     frameworkErrors: replyToError,
     // A request that slips in during shutdown is served like any other.
     return503OnClosing: false,

@@ -45,5 +45,6 @@ function describeError(error: unknown): Record<string, unknown> {
     type: error.constructor.name,
     ...Object.fromEntries(fields),
     stack: error.stack?.replace(error.message, '').match(/(?<=^ +at ).+/gm),
+    cause: error.cause === undefined ? undefined : describeError(error.cause),
   };
 }

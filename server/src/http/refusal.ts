@@ -5,15 +5,24 @@ const USUAL_STATUS: Record<ErrorCode, number> = {
   'invalid-request': 400,
   'wrong-code': 400,
   'code-expired': 400,
+  'purchase-invalid': 400,
+  'identity-invalid': 400,
   'not-signed-in': 401,
   'story-locked': 403,
   'media-pass-invalid': 403,
+  'premium-required': 403,
   'not-found': 404,
   'too-many-children': 409,
+  'purchase-taken': 409,
+  'clip-missing': 409,
+  'recordings-full': 409,
   'too-large': 413,
+  'not-audio': 415,
   'too-many-requests': 429,
   'server-error': 500,
   'mail-failed': 502,
+  'store-unavailable': 502,
+  'provider-unavailable': 502,
 };
 
 /** Thrown anywhere under a route, it becomes the reply. Inside a transaction it also rolls back. */
@@ -26,6 +35,13 @@ export class Refusal extends Error {
     this.code = code;
     this.status = options?.status ?? USUAL_STATUS[code];
   }
+}
+
+/** For a promise's `catch`: lets a Refusal through, and turns any other error into this one. */
+export function unlessRefusal(code: ErrorCode, message: string): (cause: unknown) => never {
+  return (cause) => {
+    throw cause instanceof Refusal ? cause : new Refusal(code, message, { cause });
+  };
 }
 
 export function replyToError(

@@ -1,14 +1,14 @@
-import { OPEN_MEDIA_FOLDER } from '@story/core';
-import { mediaPassSchema, slugSchema } from '@story/core/schemas';
+import { mediaPassSchema } from '@story/core/schemas';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
-import { requireOpenStory } from '../catalog/access.ts';
 import type { Server } from '../http/httpServer.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
+import { holdsRecordings, requireOpenFolder } from './folderAccess.ts';
 import { createPass, isValidPass, secondsLeft } from './passes.ts';
-import { isMediaPath } from './storage.ts';
+import { isMediaPath, MEDIA_FOLDER_PATTERN } from './storage.ts';
 
+const folderParams = z.object({ folder: z.string().regex(MEDIA_FOLDER_PATTERN) });
 const fileParams = z.object({
   expires: z.coerce.number(),
   signature: z.string(),
@@ -19,9 +19,9 @@ const fileParams = z.object({
 export function addMediaPassRoutes(server: Server, services: Services): void {
   server.get(
     '/media-passes/:folder',
-    { schema: { params: z.object({ folder: slugSchema }), response: { 200: mediaPassSchema } } },
+    { schema: { params: folderParams, response: { 200: mediaPassSchema } } },
     async ({ device, params: { folder } }) => {
-      if (folder !== OPEN_MEDIA_FOLDER) await requireOpenStory(services, device, folder);
+      await requireOpenFolder(services, device, folder);
       const { expires, signature } = createPass(services.keys, folder, services.clock.now());
       return { folderAddress: `/media/${expires}/${signature}/${folder}` };
     },
@@ -51,8 +51,9 @@ export function addMediaFileRoutes(server: Server, { clock, keys, media }: Servi
         });
       }
 
+      const sharing = holdsRecordings(pass.folder) ? 'private' : 'public';
       // A cache that kept the file for longer would keep an expired pass working.
-      reply.header('cache-control', `public, max-age=${secondsLeft(pass, now)}, immutable`);
+      reply.header('cache-control', `${sharing}, max-age=${secondsLeft(pass, now)}, immutable`);
       return reply.code(status).headers(headers).send(stream);
     },
   );

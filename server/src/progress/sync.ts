@@ -2,7 +2,6 @@ import {
   boundRecord,
   isTimeZone,
   mergeRecords,
-  NO_ENTITLEMENT,
   recordKey,
   type ProgressRecord,
   type SyncReply,
@@ -11,10 +10,12 @@ import {
 import { isEqual } from 'es-toolkit';
 import { getSettings, updateAccount } from '../account/queries.ts';
 import { saveDeviceTimeZone, type Device } from '../auth/queries.ts';
+import { entitlementOf } from '../billing/entitlement.ts';
 import { dailyStoriesAt } from '../catalog/dailyStories.ts';
 import type { Database } from '../database/connection.ts';
 import { withAccountLock } from '../family/accountLock.ts';
 import { listChildren } from '../family/queries.ts';
+import { listRecordings } from '../recordings/queries.ts';
 import type { Services } from '../services.ts';
 import { checkRecords } from './checkRecords.ts';
 import { findRecords, listChangesAfter, saveChanges } from './queries.ts';
@@ -55,9 +56,9 @@ export async function sync(
       rejected,
       children,
       settings: await getSettings(transaction, accountId),
-      entitlement: NO_ENTITLEMENT,
+      entitlement: await entitlementOf(transaction, accountId, now),
       dailyStories,
-      recordings: [],
+      recordings: await listRecordings(transaction, accountId),
       serverTime,
     };
   });
