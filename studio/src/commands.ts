@@ -3,8 +3,9 @@ import { uniq } from 'es-toolkit';
 import { bundleInterfaceArt } from './bundle/bundleInterfaceArt.ts';
 import { bundleStories } from './bundle/bundleStories.ts';
 import { counted } from './counted.ts';
+import { countLibrary } from './library/countLibrary.ts';
 import { storyIdsIn } from './library/folders.ts';
-import { readLibrary } from './library/readLibrary.ts';
+import { readLibrary, readLibraryWithoutDrafts } from './library/readLibrary.ts';
 import { narrowToLanguages, readScripts } from './library/readScripts.ts';
 import { readVoices } from './narration/manifest.ts';
 import { APP_ASSETS, PREVIEWS, REPOSITORY_LIBRARY } from './paths.ts';
@@ -44,6 +45,12 @@ export async function narrate(
 
 export async function preview(library: string, id: string, options: PreviewOptions): Promise<void> {
   console.log(await previewStory({ library, id, ...options, outputFolder: PREVIEWS }));
+}
+
+export async function stats(library: string, { json }: { json?: boolean }): Promise<void> {
+  const counts = countLibrary(await readLibraryWithoutDrafts(library));
+  if (json) console.log(JSON.stringify(counts));
+  else console.table(counts);
 }
 
 export async function publish(library: string): Promise<void> {

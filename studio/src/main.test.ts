@@ -57,3 +57,14 @@ test('publish shows its progress and its result', async (context) => {
   assert.match(stderr, /Building stories: 1 of 1\n/);
   assert.equal(stdout, 'Published 1 story, and left 0 unchanged.\n');
 });
+
+test('stats counts each quiz and question once, and again for each voiced language', async () => {
+  const { stdout } = run(await createLibrary(), ['stats', '--json']);
+  assert.deepEqual(JSON.parse(stdout), {
+    stories: 1,
+    quizzes: 3,
+    questions: 9,
+    voicedQuizzes: 6,
+    voicedQuestions: 18,
+  });
+});

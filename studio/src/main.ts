@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { LANGUAGES, type Language } from '@story/core';
 import { Command, Option } from 'commander';
-import { bundle, check, narrate, preview, publish } from './commands.ts';
+import { bundle, check, narrate, preview, publish, stats } from './commands.ts';
 import { REPOSITORY_LIBRARY } from './paths.ts';
 import type { PreviewOptions } from './preview/previewStory.ts';
 
@@ -32,6 +32,12 @@ program
   .option('--page <page>', 'draw one page at full size: its number, or "cover"')
   .option('--film', 'draw frames of the film: a few of every page, or many of one')
   .action((id: string, options: PreviewOptions) => preview(library(), id, options));
+
+program
+  .command('stats')
+  .description('count the stories, quizzes and questions, without the drafts')
+  .option('--json', 'print JSON instead of a table')
+  .action((options: { json?: boolean }) => stats(library(), options));
 
 program
   .command('publish')

@@ -30,6 +30,27 @@ well-done: { en: Well done, hi: शाबाश, ta: அருமை, kn: ಭೇ
   'interface/launcher/splash.svg': disc('orange'),
 };
 
+/** The scenes of the story below, with a film. Kala crosses the stage on the first line. */
+export const FILMED_SCENES = `\
+cover: { backdrop: field }
+pages:
+  - backdrop: field
+    cast: &cast
+      kala: { puppet: crow, at: [600, 450], show: { face: happy } }
+    film:
+      start:
+        kala: { at: [100, 450] }
+      line 1:
+        - kala: { walk, settle }
+      line 2:
+        - kala: { talk, turn: { head: 20 }, show: { face: calm } }
+  - backdrop: field
+    cast: *cast
+    film:
+      line 1:
+        - kala: nod
+`;
+
 export const STORY_FILES = {
   'story.yaml': `\
 theme: moral

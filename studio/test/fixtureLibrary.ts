@@ -8,7 +8,7 @@ import { readLibrary } from '../src/library/readLibrary.ts';
 import { readScripts } from '../src/library/readScripts.ts';
 import { readVoices, type Script } from '../src/narration/manifest.ts';
 import { renderMissing, type Renderer } from '../src/narration/renderMissing.ts';
-import { SHARED_FILES, STORY_FILES } from './fixtureFiles.ts';
+import { FILMED_SCENES, SHARED_FILES, STORY_FILES } from './fixtureFiles.ts';
 
 export const CLIP_MS = 1000;
 
@@ -41,6 +41,12 @@ const createOriginal = once(async (): Promise<string> => {
 export async function createLibrary(): Promise<FixtureLibrary> {
   const library = new FixtureLibrary();
   cpSync(await createOriginal(), library.folder, { recursive: true });
+  return library;
+}
+
+export async function createFilmedLibrary(): Promise<FixtureLibrary> {
+  const library = await createLibrary();
+  library.write('stories/crow/scenes.yaml', FILMED_SCENES);
   return library;
 }
 

@@ -1,4 +1,4 @@
-import { currentStep, type LineQueue } from '../player/lineQueue.ts';
+import { currentStep, stepsOnPage, type LineQueue } from '../player/lineQueue.ts';
 import type { Step } from '../player/steps.ts';
 import type { Page } from '../schemas/stories.ts';
 import { within, type Moment } from './motion.ts';
@@ -11,6 +11,8 @@ interface Stretch {
 
 /** What one clip does to its page's film. */
 export interface Telling {
+  /** The queue's: the telling begins anew whenever it changes. */
+  playId: number;
   pageIndex: number;
   /** What the clip says. */
   told: Stretch;
@@ -22,8 +24,8 @@ export interface Telling {
 
 /** The telling of the clip in hand. `pages` are those that the queue was made from. */
 export function tellingOf(queue: LineQueue, pages: Page[]): Telling {
-  const { pageIndex, stepIndex } = queue;
-  const steps = queue.pages[pageIndex]?.passages.flat() ?? [];
+  const { playId, pageIndex, stepIndex } = queue;
+  const steps = stepsOnPage(queue);
   const stretches = steps.map((step) => stretchOf(step, pages[pageIndex]));
   const told = stretches[stepIndex] ?? { from: 0, to: 1 };
   const reachOf = (stepCount: number): number => {
@@ -32,7 +34,8 @@ export function tellingOf(queue: LineQueue, pages: Page[]): Telling {
   };
   const acted = { from: reachOf(stepIndex), to: reachOf(stepIndex + 1) };
   const line = currentStep(queue)?.line;
-  return { pageIndex, told, acted, durationMs: line?.words.at(-1)?.endMs ?? line?.durationMs ?? 0 };
+  const durationMs = line?.words.at(-1)?.endMs ?? line?.durationMs ?? 0;
+  return { playId, pageIndex, told, acted, durationMs };
 }
 
 function stretchOf({ language, line }: Step, page: Page | undefined): Stretch {

@@ -87,3 +87,12 @@ test('a camera aimed at a corner stays inside the stage', async () => {
   assert.equal(await colourAt(image, 0, 0), BLUE);
   assert.equal(await colourAt(image, 1199, 899), BLUE);
 });
+
+test('a still picture shows the resting mouth', async () => {
+  const mouths = '<circle data-mouth="rest" r="9" fill="blue"/><circle data-mouth="talk" r="9"/>';
+  assert.equal(await colourAt(draw({ cast: [figure(mouths)] }), 600, 450), BLUE);
+});
+
+test('a still picture leaves a hidden member out', async () => {
+  assert.equal(await colourAt(draw({ cast: [figure(ARM, { hidden: true })] }), 650, 450), WHITE);
+});

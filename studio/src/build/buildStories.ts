@@ -5,7 +5,7 @@ import {
   type Story,
   type StorySummary,
 } from '@story/core';
-import { sumBy } from 'es-toolkit';
+import { mapAsync, sumBy } from 'es-toolkit';
 import type { Picture } from '../art/picture.ts';
 import type { Library } from '../library/readLibrary.ts';
 import type { OnProgress } from '../progress.ts';
@@ -17,18 +17,26 @@ import type { MediaSet } from './mediaSet.ts';
 const PAGE_WIDTH = 1200;
 const COVER_WIDTH = 800;
 
+/** One story's drawings are taken apart while another's are encoded on the other cores. */
+const STORIES_AT_ONCE = 2;
+
 /** Turns checked stories into what the API serves, and adds their files to the media set. */
 export async function buildStories(
   { stories, pictures }: Pick<Library, 'stories' | 'pictures'>,
   media: MediaSet,
   onProgress: OnProgress,
 ): Promise<Story[]> {
-  const built: Story[] = [];
-  for (const story of stories) {
-    built.push(await buildStory({ story, pictures, media }));
-    onProgress({ label: 'Building stories', done: built.length, total: stories.length });
-  }
-  return built;
+  let done = 0;
+  return mapAsync(
+    stories,
+    async (story) => {
+      const built = await buildStory({ story, pictures, media });
+      done += 1;
+      onProgress({ label: 'Building stories', done, total: stories.length });
+      return built;
+    },
+    { concurrency: STORIES_AT_ONCE },
+  );
 }
 
 async function buildStory(build: StoryBuild): Promise<Story> {

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LANGUAGES, splitMediaPath } from '@story/core';
 import { noop } from 'es-toolkit';
-import { createLibrary, scratchFolder } from '../../test/fixtureLibrary.ts';
+import { createFilmedLibrary, createLibrary, scratchFolder } from '../../test/fixtureLibrary.ts';
+import { mediaPathsIn } from '../../test/mediaPathsIn.ts';
 import { mediaMissingFrom, readBundle } from '../../test/readBundle.ts';
 import { bundleStories } from './bundleStories.ts';
 
@@ -41,4 +42,15 @@ test('clips are required from the library, not copied', async () => {
   const { stories, required } = readBundle(await bundle(await createLibrary()));
   const { fileName } = splitMediaPath(stories[0].summary.title.hi.audio);
   assert.match(required.get(fileName), /^@story\/content\/stories\/crow\/narration\/hi\/\w+\.m4a$/);
+});
+
+test('a bundled story says that it has Magic Mode, but comes without its film', async () => {
+  const { stories } = readBundle(await bundle(await createFilmedLibrary()));
+  assert.deepEqual([stories[0].summary.hasMagic, stories[0].film], [true, null]);
+});
+
+test('the bundle holds no file but those of its stories and phrases', async () => {
+  const { stories, phrases, required } = readBundle(await bundle(await createFilmedLibrary()));
+  const named = mediaPathsIn([stories, phrases]).map((path) => splitMediaPath(path).fileName);
+  assert.deepEqual(new Set(required.keys()), new Set(named));
 });

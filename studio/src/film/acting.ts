@@ -77,7 +77,6 @@ function during(windows: Window[], swings: Swing[] = []): Swing[] {
 }
 
 function gestureWindows({ cues }: Actor, isMade: (cue: Cue) => boolean): Window[] {
-  // Unlike a stride, a gesture comes to rest with each line, so that no one talks in the pause.
   return cues.filter(isMade).map(({ from, to }) => ({ from, to, isGesture: true }));
 }
 
@@ -103,6 +102,7 @@ function joined(windows: Window[]): Window[] {
   const all: Window[] = [];
   for (const window of windows) {
     const last = all.at(-1);
+    // Unlike a stride, a gesture comes to rest with each line, so that no one talks in the pause.
     const restsFirst = window.isGesture && Number.isInteger(window.from);
     if (last?.to === window.from && last.isGesture === window.isGesture && !restsFirst)
       last.to = window.to;

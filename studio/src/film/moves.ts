@@ -60,7 +60,7 @@ export function journeyOf(role: Role): Motion {
       (cue) => openingOf(cue, FLIP_LINES),
     ),
     track(role, 'opacity', ({ hidden }) => (hidden ? 0 : 1), fadeOf),
-    { moves: role.cues.flatMap((cue) => [...leapsOf(cue), ...spinsOf(cue)]) },
+    { moves: role.cues.flatMap((cue) => [...leapsOf(cue), ...spinsOf(cue), ...glimpseOf(cue)]) },
   );
 }
 
@@ -93,6 +93,11 @@ function curveOf({ gait }: Cue, whenFalling: Move['curve']): Move['curve'] {
 function fadeOf(cue: Cue, by: number): Span {
   if (by > 0) return openingOf(cue, FADE_LINES);
   return { from: Math.max(cue.from, cue.to - FADE_LINES), to: cue.to };
+}
+
+function glimpseOf(cue: Cue): Move[] {
+  if (!cue.isGlimpse || !cue.before.hidden) return [];
+  return [1, -1].map((by) => ({ channel: 'opacity', by, ...fadeOf(cue, by), curve: 'smooth' }));
 }
 
 function leapsOf(cue: Cue): Move[] {

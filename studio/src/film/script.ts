@@ -35,6 +35,8 @@ export interface Action {
   /** Goes back to the still picture's place and pose, before `change` applies. */
   settles: boolean;
   change: Change;
+  /** Appears and vanishes again. */
+  isGlimpse: boolean;
   gait: Gait;
   gestures: Gesture[];
   wavedParts: string[];

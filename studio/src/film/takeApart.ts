@@ -57,14 +57,11 @@ function turned(group: RigGroup, actor: Actor, pieces: Markups): Markups {
     { pivot: part.pivot, swings: swingsOf(actor, part.name, part.direction) },
     track(actor, 'turn', (state) => turnIn(state) * part.direction),
   );
+  // A part that holds a joint is a joint too, since turning it shifts the inner one's pivot.
+  const holdsJoint =
+    actor.carries.includes(part.name) || pieces.some((piece) => typeof piece !== 'string');
   const moves = part.selfMotion || motion.moves?.length || motion.swings?.length;
-  if (
-    moves ||
-    actor.carries.includes(part.name) ||
-    pieces.some((piece) => typeof piece !== 'string')
-  ) {
-    return jointOf({ motion, part, pieces: wrapped(pieces, group.wrap) });
-  }
+  if (moves || holdsJoint) return jointOf({ motion, part, pieces: wrapped(pieces, group.wrap) });
   return wrapped(pieces, (markup) => group.wrap(markup, turnIn(actor.start)));
 }
 

@@ -64,6 +64,7 @@ export function readAction(entry: Entry, { actions, drawing }: Vocabulary): Acti
   return {
     settles: words.includes('settle'),
     change: { ...written, ...omitBy(implied, isUndefined) },
+    isGlimpse: words.includes('appear') && words.includes('vanish'),
     gait,
     gestures: GESTURES.filter((word) => words.includes(word)),
     wavedParts: readWavedParts(entry, drawing?.parts ?? []),

@@ -1,5 +1,5 @@
-import type { FilmPage } from '@story/core';
-import { parallaxOf, STAGE, viewAt, type Moment, type Size } from '@story/core/magic';
+import type { Box, FilmPage } from '@story/core';
+import { parallaxOf, STAGE, type Moment } from '@story/core/magic';
 import { compose, scale, toSVG, translate } from 'transformation-matrix';
 import type { Picture } from '../art/picture.ts';
 import { cachedBox } from '../build/pictureCache.ts';
@@ -30,8 +30,7 @@ export function sketchFilmPage(script: Script): Promise<FilmPage> {
 }
 
 /** What a phone shows of a sketched page. */
-export function pictureOfFrame(sketch: FilmPage, moment: Moment, frame: Size): Picture {
-  const view = viewAt(sketch, moment, frame);
+export function pictureOfView(sketch: FilmPage, moment: Moment, view: Box): Picture {
   const cutouts = sketch.layers.flatMap(({ depth, pieces }) => {
     const { x, across } = parallaxOf(depth, view);
     const matrix = compose(translate(x, 0), scale(across, 1, STAGE.width / 2, 0));
@@ -41,5 +40,5 @@ export function pictureOfFrame(sketch: FilmPage, moment: Moment, frame: Size): P
     ({ image, matrix, opacity }) =>
       `<g transform="${toSVG(matrix)}" opacity="${opacity}">${image}</g>`,
   );
-  return pictureOfScrap(groups.join(''), view, frame.width / view.width);
+  return pictureOfScrap(groups.join(''), view, 1);
 }

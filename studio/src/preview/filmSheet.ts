@@ -1,8 +1,8 @@
 import type { FilmPage } from '@story/core';
-import type { Size } from '@story/core/magic';
+import { viewAt, type Size } from '@story/core/magic';
 import { chunk, range } from 'es-toolkit';
 import type { Script } from '../film/script.ts';
-import { pictureOfFrame, sketchFilmPage } from './filmFrames.ts';
+import { pictureOfView, sketchFilmPage } from './filmFrames.ts';
 import type { Tile } from './sheet.ts';
 
 /** About as long as a line takes. It decides only where each swing is caught. */
@@ -43,5 +43,5 @@ function tileAt(sketch: FilmPage, lines: number, size: Size): Tile {
   const moment = { acted: lines, told: lines, seconds: lines * LINE_SECONDS };
   const line = Math.ceil(lines);
   const caption = `line ${line}, ${Math.round((lines - line + 1) * 100)}%`;
-  return { caption, size, picture: pictureOfFrame(sketch, moment, size) };
+  return { caption, size, picture: pictureOfView(sketch, moment, viewAt(sketch, moment, size)) };
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { colourAt, RED, WHITE } from '../../test/colourAt.ts';
-import { createLibrary, scratchFolder } from '../../test/fixtureLibrary.ts';
+import { createFilmedLibrary, createLibrary, scratchFolder } from '../../test/fixtureLibrary.ts';
 import { previewStory } from './previewStory.ts';
 
 /** The story has nothing yet but its scenes, and a red crow in the middle of page 2. */
@@ -29,4 +29,12 @@ test('an unknown page is refused with the known ones', async () => {
   await assert.rejects(previewSketch('3'), {
     message: 'Unknown page "3". Choose from: cover, 1, 2.',
   });
+});
+
+test("a film's sheet begins with the first frame, and goes on through the line", async () => {
+  const { folder } = await createFilmedLibrary();
+  const request = { library: folder, id: 'crow', film: true, outputFolder: scratchFolder() };
+  const sheet = sharp(await previewStory(request));
+  const middles = await Promise.all([132, 888].map((x) => colourAt(sheet, x, 114)));
+  assert.deepEqual(middles, [WHITE, RED]);
 });

@@ -1,16 +1,17 @@
 import type { Piece } from '@story/core';
 import type { Moment } from '@story/core/magic';
+import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
-import { Picture } from '../../ui/Picture.tsx';
 import { pieceStyle, STAGE_BOX } from './pieceStyle.ts';
+import type { FilmImages } from './useFilmImages.ts';
 
-const AnimatedPicture = Animated.createAnimatedComponent(Picture);
+const AnimatedImage = Animated.createAnimatedComponent(Image);
 
 interface SharedProps {
   moment: DerivedValue<Moment>;
-  onImageLoaded: (image: string) => void;
+  images: FilmImages;
 }
 
 export const Pieces = memo(function Pieces({
@@ -20,7 +21,7 @@ export const Pieces = memo(function Pieces({
   return pieces.map((piece, index) => <PieceView key={index} piece={piece} {...shared} />);
 });
 
-function PieceView({ piece, moment, onImageLoaded }: { piece: Piece } & SharedProps): ReactNode {
+function PieceView({ piece, moment, images }: { piece: Piece } & SharedProps): ReactNode {
   const { motion } = piece;
   const box = 'image' in piece ? piece.box : STAGE_BOX;
   const moving = useAnimatedStyle(() => pieceStyle(motion, box, moment.get()));
@@ -28,18 +29,19 @@ function PieceView({ piece, moment, onImageLoaded }: { piece: Piece } & SharedPr
 
   if ('image' in piece) {
     return (
-      <AnimatedPicture
-        path={piece.image}
+      <AnimatedImage
+        source={images.sources[piece.image]}
+        cachePolicy="memory"
         contentFit="fill"
         loading="eager"
-        onLoad={() => onImageLoaded(piece.image)}
+        onLoad={() => images.markLoaded(piece.image)}
         style={style}
       />
     );
   }
   return (
     <Animated.View style={style}>
-      <Pieces pieces={piece.pieces} moment={moment} onImageLoaded={onImageLoaded} />
+      <Pieces pieces={piece.pieces} moment={moment} images={images} />
     </Animated.View>
   );
 }

@@ -1,6 +1,6 @@
-import type { Box, FilmPage, MediaPath } from '@story/core';
+import type { Box, FilmPage } from '@story/core';
 import { mediaOfFilmPage, viewAt, type Moment, type Size } from '@story/core/magic';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -9,29 +9,22 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Pieces } from './Pieces.tsx';
 import { layerStyle, STAGE_BOX } from './pieceStyle.ts';
+import type { FilmImages } from './useFilmImages.ts';
 
 interface SceneryProps {
   page: FilmPage;
   moment: DerivedValue<Moment>;
   size: Size;
-  onLoaded: () => void;
+  images: FilmImages;
 }
 
 /** One page of a film, as the camera sees it. */
-export function Scenery({ page, moment, size, onLoaded }: SceneryProps): ReactNode {
+export function Scenery({ page, moment, size, images }: SceneryProps): ReactNode {
   const { shot, subject, layers } = page;
   const view = useDerivedValue(() => viewAt({ shot, subject }, moment.get(), size));
-  const [awaited] = useState(() => new Set(mediaOfFilmPage(page)));
-  const onImageLoaded = useCallback(
-    (image: MediaPath) => {
-      if (awaited.delete(image) && awaited.size === 0) onLoaded();
-    },
-    [awaited, onLoaded],
-  );
-
   return layers.map(({ depth, pieces }, index) => (
     <Layer key={index} depth={depth} view={view} size={size}>
-      <Pieces pieces={pieces} moment={moment} onImageLoaded={onImageLoaded} />
+      <Pieces pieces={pieces} moment={moment} images={images} />
     </Layer>
   ));
 }

@@ -1,5 +1,5 @@
 import { atRest, type Size, type Telling } from '@story/core/magic';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   ReduceMotion,
@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Scenery } from './Scenery.tsx';
+import { useFilmImages } from './useFilmImages.ts';
 import { useMoment, type FilmClock } from './useMoment.ts';
 import type { Take } from './useTake.ts';
 
@@ -33,9 +34,9 @@ export function TakeView({ take, telling, clock, size, onShown }: TakeViewProps)
   const { page, restsAfter } = take;
   const playing = useMoment(telling, page.lineCount, clock);
   const resting = useDerivedValue(() => atRest(restsAfter ?? 0));
+  const moment = restsAfter === null ? playing : resting;
   const opacity = useSharedValue(0);
-  const [isLoaded, setLoaded] = useState(false);
-  const onLoaded = useCallback(() => setLoaded(true), []);
+  const { images, isLoaded } = useFilmImages(page);
   const isOver = telling === null;
 
   useEffect(() => {
@@ -54,12 +55,7 @@ export function TakeView({ take, telling, clock, size, onShown }: TakeViewProps)
   return (
     // Without it, Android fades each piece by itself, and the backdrop shows through the cast.
     <Animated.View needsOffscreenAlphaCompositing style={[StyleSheet.absoluteFill, { opacity }]}>
-      <Scenery
-        page={page}
-        moment={restsAfter === null ? playing : resting}
-        size={size}
-        onLoaded={onLoaded}
-      />
+      {images && <Scenery page={page} moment={moment} size={size} images={images} />}
     </Animated.View>
   );
 }

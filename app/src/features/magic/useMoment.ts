@@ -1,5 +1,4 @@
 import { momentOf, type Moment, type Telling } from '@story/core/magic';
-import { isEqual } from 'es-toolkit';
 import { useCallback, useEffect, useRef } from 'react';
 import {
   useDerivedValue,
@@ -34,11 +33,11 @@ export function useMoment(
   clock: FilmClock,
 ): DerivedValue<Moment> {
   const cue = useSharedValue<{ telling: Telling; beganAt: number } | null>(null);
-  const lastTelling = useRef<Telling>(null);
+  const cuedPlayId = useRef<number>(null);
 
   useEffect(() => {
-    if (!telling || isEqual(telling, lastTelling.current)) return;
-    lastTelling.current = telling;
+    if (!telling || telling.playId === cuedPlayId.current) return;
+    cuedPlayId.current = telling.playId;
     scheduleOnUI(() => {
       'worklet';
       cue.set({ telling, beganAt: clock.get() });
