@@ -105,21 +105,21 @@ pages:
     cast:
       lion:
         puppet: chikki-lion-sitting
-        at: [480, 830]
+        at: [530, 830]
         size: 1.15
-        show: { legs: sitting, face: determined }
+        show: { legs: sitting, face: surprised }
         turn: { far-arm: -88, near-arm: 14, head: 5 }
       chikki:
         puppet: chikki-mouse
-        at: [755, 560]
+        at: [805, 560]
         size: 0.74
         flip: true
         show: { shadow: none, face: worried }
         turn: { far-arm: -120, near-arm: -70, head: -8 }
     film:
       start:
-        lion: { show: { face: surprised }, turn: { far-arm: -25 } }
-        chikki: { at: [700, 810], show: { face: surprised } }
+        lion: { show: { face: determined }, turn: { far-arm: -25 } }
+        chikki: { at: [750, 810], show: { face: surprised } }
         camera: { at: [600, 520], zoom: 1.15 }
       line 1:
         - lion: { turn: { far-arm: -88 } }
@@ -131,7 +131,7 @@ pages:
         - chikki: { talk, tremble }
           camera: { at: [700, 450], zoom: 1.8 }
         - chikki: { talk, show: { face: cheerful }, turn: { near-arm: 70 } }
-          lion: { show: { face: surprised } }
+          lion: { show: { face: smiling } }
           length: 1.5
 
   # 4. He rolls over laughing, and lets her go.
@@ -143,8 +143,8 @@ pages:
         at: [540, 800]
       lion:
         puppet: chikki-lion-sitting
-        at: [720, 690]
-        tilt: -72
+        at: [740, 700]
+        tilt: -78
         show: { shadow: none, legs: sitting, face: laughing }
         turn: { far-arm: -100, near-arm: -40, head: 26, tail: -165 }
       chikki:
@@ -337,21 +337,24 @@ pages:
         show: { face: yawning }
     film:
       start:
-        lion: { at: [760, 815], turn: { near-front-leg: 0, far-front-leg: 0, near-back-leg: 0, far-back-leg: 0 } }
+        lion: { at: [560, 815], flip: false, turn: { head: 8, near-front-leg: 0, far-front-leg: 0, near-back-leg: 0, far-back-leg: 0 } }
         chikki: { hidden: true }
-        walker: { hidden: false, at: [1110, 820] }
-        camera: { at: [900, 620], zoom: 1.6 }
+        walker: { hidden: false, at: [1010, 820] }
+        camera: { at: [820, 560], zoom: 1.5 }
       line 1:
         - walker: { talk, turn: { far-arm: -150, head: -10 } }
-        - walker: { walk: [1050, 820], show: { face: worried }, turn: { far-arm: 0, head: 10 } }
+        - walker: { walk: [950, 820], show: { face: worried }, turn: { far-arm: 0, head: 10 } }
         - walker: { wobble, show: { legs: sitting } }
       line 2:
         - lion: { talk, show: { face: cheerful } }
-          walker: { vanish, jump: [900, 538] }
+          walker: { jump: [415, 547], show: { shadow: none } }
           camera: settle
+          length: 1.3
+        - walker: { flip: false, show: { legs: sitting, face: yawning } }
+          length: 0.2
         - chikki: appear
-          lion: talk
-          length: 0.5
-        - lion: { talk, walk: [560, 815] }
+          walker: vanish
+          length: 0.25
+        - lion: { talk, flip: true, walk: [500, 815], turn: { head: -5 } }
           chikki: { show: { face: asleep }, turn: { far-arm: -30, head: 12 } }
           length: 2
