@@ -313,7 +313,7 @@ pages:
         at: [420, 860]
         size: 1.25
         show: { face: content, mouth: wide, teeth: clean }
-        turn: { head: -30, near-arm: 70, far-arm: -122 }
+        turn: { head: -30, near-arm: 70, far-arm: -100 }
       foam:
         prop: bruno-foam
         at: [572, 430]
@@ -321,8 +321,8 @@ pages:
         on: bruno.head
       suds:
         prop: bruno-foam
-        at: [530, 500]
-        size: 0.7
+        at: [650, 545]
+        size: 0.65
       brush:
         prop: bruno-toothbrush
         at: [810, 428]
@@ -333,9 +333,9 @@ pages:
         on: tuli
       own-brush:
         prop: bruno-toothbrush
-        at: [622, 518]
-        size: 0.9
-        tilt: 203
+        at: [642, 568]
+        size: 1
+        tilt: 217
         on: bruno.far-arm
       tuli:
         puppet: bruno-bird-tuli
