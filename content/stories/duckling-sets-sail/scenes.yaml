@@ -86,9 +86,12 @@ pages:
         hopper: { hidden: false }
         boat: { show: { sail: none } }
       line 1:
-        - hopper: { vanish, jump: [766, 790], show: { near-wing: spread, shadow: none } }
+        - hopper: { jump: [766, 790], show: { near-wing: spread, shadow: none, legs: tucked, face: laughing, beak: open } }
         - pilu: appear
-          boat: wobble
+          hopper: vanish
+          length: 0.3
+        - boat: wobble
+          length: 0.6
         - boat: { show: { sail: feather } }
       line 2:
         - boat: { swim: [860, 770] }
@@ -241,6 +244,7 @@ pages:
       line 2:
         - pilu: { swim, wave: [near-leg, far-leg], show: { legs: out } }
           wind: { move: [1300, 360] }
+          splash: vanish
         - pilu: { settle, swim, talk, wave: [near-wing, far-wing] }
           camera: { at: [740, 640], zoom: 1.7 }
           length: 2
@@ -311,7 +315,7 @@ pages:
       start:
         mama: { show: { pose: cloud } }
         pilu: { at: [980, 740], show: { face: surprised, near-wing: folded, far-wing: folded } }
-        camera: { at: [640, 720], zoom: 1.7 }
+        camera: { at: [590, 720], zoom: 1.5 }
       line 1:
         - pilu: { swim: [860, 790] }
           mama: wobble
@@ -338,17 +342,17 @@ pages:
         turn: { head: 16 }
       pilu:
         puppet: pilu-duckling
-        at: [770, 775]
-        size: 1.05
+        at: [765, 762]
+        size: 1
         flip: true
         show: { shadow: none, legs: tucked, beak: open }
         turn: { head: -10 }
       wing:
         prop: pilu-mama-wing
-        at: [540, 690]
+        at: [570, 712]
         flip: true
-        tilt: -20
-        size: 1.25
+        tilt: -11
+        size: 1.3
       nest:
         prop: pilu-nest
         at: [590, 790]
