@@ -111,7 +111,7 @@ pages:
         size: 1.7
         flip: true
         show: { face: surprised, scarves: three }
-        turn: { near-arm: 70, far-arm: -70 }
+        turn: { near-arm: 85, far-arm: -80 }
       bubbles:
         prop: miko-bubbles
         at: [610, 575]
@@ -183,7 +183,7 @@ pages:
         puppet: miko-papa-dragon
         at: [270, 800]
         show: { face: wincing }
-        turn: { near-arm: 160, far-arm: -152 }
+        turn: { near-arm: 163, far-arm: -150, near-ear: -80, far-ear: -70 }
       mama:
         puppet: miko-mama-dragon
         at: [970, 800]
@@ -208,7 +208,7 @@ pages:
         size: 0.9
     film:
       start:
-        papa: { show: { face: blowing }, turn: { near-arm: 20, far-arm: -30 } }
+        papa: { show: { face: blowing }, turn: { near-ear: 0, far-ear: 0, near-arm: 20, far-arm: -30 } }
         mama: { show: { face: worried } }
         rings: { hidden: true, size: 0.2 }
         sparks: { hidden: true, size: 0.2 }
@@ -225,7 +225,11 @@ pages:
           sparks: vanish
           mama: { show: { face: worried } }
         - papa: settle
+          baby: talk
+          length: 0.3
+        - papa: tremble
           baby: { talk, wobble }
+          length: 0.7
 
   # 6. Miko blows bubbles over the cradle.
   - backdrop: miko-cave-nursery
@@ -274,10 +278,9 @@ pages:
     cast:
       papa:
         puppet: miko-papa-dragon
-        at: [960, 820]
+        at: [950, 820]
         size: 1
         flip: true
-        tilt: 6
         show: { face: cheerful }
         turn: { head: 8, near-arm: -50, far-arm: -40 }
       miko:
