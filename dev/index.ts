@@ -4,10 +4,17 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { apiAddress } from './app/apiAddress.ts';
 import { browserStandIns } from './app/browserStandIns.ts';
+import { sandboxBilling } from './app/sandboxBilling.ts';
+import { sandboxSignIn } from './app/sandboxSignIn.tsx';
+
+const phone = { ...phoneServices(), ...(Platform.OS === 'web' && browserStandIns()) };
 
 registerRootComponent(
   createApp({
-    ...phoneServices(apiAddress()),
-    ...(Platform.OS === 'web' && browserStandIns()),
+    ...phone,
+    apiAddress: apiAddress(),
+    billing: sandboxBilling(phone.clock),
+    pushToken: async () => ({ platform: 'android', token: 'sandbox-token' }),
+    signInProviders: [sandboxSignIn('apple'), sandboxSignIn('google')],
   }),
 );

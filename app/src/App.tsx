@@ -5,11 +5,11 @@ import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { PhoneContext } from './data/contexts.ts';
 import { languageOfPhone, openPhone, type Phone } from './data/phone.ts';
 import { createQueryClient } from './data/queryClient.ts';
 import type { Services } from './device/services.ts';
+import { InParentLanguage } from './i18n/InParentLanguage.tsx';
 import { LanguageContext } from './i18n/useWords.ts';
 import { RootNavigator } from './navigation/RootNavigator.tsx';
 import { FailureNotice } from './ui/Notice.tsx';
@@ -57,12 +57,11 @@ function Launch({ services }: { services: Services }): ReactNode {
 }
 
 function Launched({ phone }: { phone: Phone }): ReactNode {
-  const parentLanguage = useStore(phone.parentLanguage.store);
   return (
     <PhoneContext value={phone}>
-      <LanguageContext value={parentLanguage}>
+      <InParentLanguage>
         <RootNavigator />
-      </LanguageContext>
+      </InParentLanguage>
     </PhoneContext>
   );
 }

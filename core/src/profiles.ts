@@ -4,6 +4,14 @@ import { MAX_NAME_LENGTH } from './limits.ts';
 
 export const OLDEST_AGE = 17;
 
+/** A new profile has no limit, no bedtime and no extra help. */
+export const NO_RULES = {
+  dailyLimitMinutes: null,
+  bedtime: null,
+  growsSecondLanguage: false,
+  showsLatinSpelling: false,
+};
+
 // One letter can carry any number of combining marks, so letters alone do not bound the size.
 const MAX_CODE_UNITS_PER_LETTER = 12;
 

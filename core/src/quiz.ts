@@ -1,5 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { AgeBand } from './ageBands.ts';
+import type { Language } from './languages.ts';
+import type { MediaPath } from './media.ts';
 import type { QuizAttempt } from './schemas/progress.ts';
 import type { Question, Quiz } from './schemas/stories.ts';
 
@@ -27,7 +29,16 @@ export function starsFor({ score, total }: Pick<QuizAttempt, 'score' | 'total'>)
   return score * 2 >= total ? 2 : 1;
 }
 
-function shuffled<Item>(items: Item[], random: Random): Item[] {
+export function mediaOfQuiz({ questions }: Quiz, languages: Language[]): MediaPath[] {
+  const answers = questions.flatMap((question) => question.answers);
+  const wordings = [...questions.map(({ prompt }) => prompt), ...answers.map(({ label }) => label)];
+  return [
+    ...answers.flatMap(({ picture }) => picture ?? []),
+    ...languages.flatMap((language) => wordings.flatMap((spoken) => spoken[language]?.audio ?? [])),
+  ];
+}
+
+export function shuffled<Item>(items: Item[], random: Random): Item[] {
   const lots = items.map((item) => ({ item, lot: random() }));
   return sortBy(lots, ['lot']).map(({ item }) => item);
 }

@@ -1,31 +1,30 @@
-import type { MediaCache } from '@story/app/src/device/mediaCache.ts';
+import { phoneNetwork } from '@story/app/src/device/network.ts';
 import type { SecureStore } from '@story/app/src/device/secureStore.ts';
-import type { Services } from '@story/app/src/device/services.ts';
+import type { PhoneServices } from '@story/app/src/device/services.ts';
+import type { SystemScreens } from '@story/app/src/device/system.ts';
+import { browserMicrophone } from './browserMicrophone.ts';
+import { memoryFiles } from './memoryFiles.ts';
+import { memoryNotifications } from './memoryNotifications.ts';
+
+const secureStore: SecureStore = {
+  read: async (key) => localStorage.getItem(key),
+  write: async (key, value) => localStorage.setItem(key, value),
+  remove: async (key) => localStorage.removeItem(key),
+};
+
+const system: SystemScreens = {
+  openSettings: async () => alert("A phone opens the app's settings here."),
+  async shareJson(fileName, json) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([json]));
+    link.download = fileName;
+    link.click();
+  },
+};
 
 /** What the browser preview needs in place of the parts that only a phone has. */
-export function browserStandIns(): Partial<Services> {
-  return { secureStore: localStorageStore(), mediaCache: blobCache() };
-}
-
-function localStorageStore(): SecureStore {
-  return {
-    read: async (key) => localStorage.getItem(key),
-    write: async (key, value) => localStorage.setItem(key, value),
-    remove: async (key) => localStorage.removeItem(key),
-  };
-}
-
-function blobCache(): MediaCache {
-  const uris = new Map<string, string>();
-  return {
-    find: (fileName) => uris.get(fileName) ?? null,
-    async download(address, fileName, signal) {
-      const response = await fetch(address, { signal });
-      if (!response.ok) throw new Error(`The download was refused with ${response.status}.`);
-      const uri = URL.createObjectURL(await response.blob());
-      uris.set(fileName, uri);
-      return uri;
-    },
-    clear: () => uris.clear(),
-  };
+export function browserStandIns(): Partial<PhoneServices> {
+  const files = memoryFiles(phoneNetwork, (bytes) => URL.createObjectURL(new Blob([bytes])));
+  const microphone = browserMicrophone(files);
+  return { files, microphone, notifications: memoryNotifications(), secureStore, system };
 }

@@ -1,34 +1,36 @@
-import type { Account, Child, ChildrenReply } from '@story/core';
+import type { Account } from '@story/core';
 import type { QueryClient } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
-import type { StoreApi } from 'zustand';
 import type { Services } from '../device/services.ts';
 import { createNarrator, type Narrator } from '../voice/narrator.ts';
 import type { FamilyApi } from './api/familyApi.ts';
+import { openDictionary, type Dictionary } from './dictionary.ts';
+import { openDownloads, type Downloads } from './downloads/downloads.ts';
 import { openLibrary, type Library } from './library.ts';
 import { openMedia, type Media } from './media.ts';
 import { FAMILY_MIGRATIONS, openMigrated } from './migrations.ts';
-import { selectUnsent } from './progress/recordQueries.ts';
+import { openMirror, type Mirror } from './mirror.ts';
+import { forgetPin, openPin, type Pin } from './pin.ts';
 import { openRecords, type Records } from './progress/records.ts';
-import { syncProgress } from './progress/sync.ts';
-import { openSavedValue } from './savedValues.ts';
-import { takingTurns } from './takingTurns.ts';
+import { openPurchases, type Purchases } from './purchases.ts';
+import { openDrafts, type Drafts } from './recordings/drafts.ts';
+import { openSavedValue, type SavedValue } from './savedValues.ts';
 
 /** Everything that this phone holds of one account. */
-export interface Family {
+export interface Family extends Mirror {
   account: Account;
-  children: StoreApi<Child[]>;
+  api: FamilyApi;
+  dictionary: Dictionary;
+  downloads: Downloads;
+  drafts: Drafts;
   library: Library;
   media: Media;
   narrator: Narrator;
+  pin: Pin;
+  purchases: Purchases;
   records: Records;
-  /** Takes the server's list of profiles in place of the phone's. */
-  acceptChildren: (children: Child[]) => Promise<void>;
-  addChild: (child: Child) => Promise<void>;
-  updateChild: (child: Child) => Promise<void>;
-  deleteChild: (childId: string) => Promise<void>;
-  sync: () => Promise<void>;
-  hasUnsentProgress: () => Promise<boolean>;
+  /** The version of the privacy policy that the parent agreed to when signing in here. */
+  agreedPolicy: SavedValue<string>;
+  isReminderOn: SavedValue<boolean>;
   close: () => Promise<void>;
 }
 
@@ -43,45 +45,41 @@ function databaseName(account: Account): string {
   return `family-${account.id}.db`;
 }
 
-export async function openFamily(account: Account, parts: FamilyParts): Promise<Family> {
-  const { services, queries, api } = parts;
+export async function openFamily(
+  account: Account,
+  { services, queries, api }: FamilyParts,
+): Promise<Family> {
   const database = await openMigrated(services.databases, databaseName(account), FAMILY_MIGRATIONS);
-  const [children, records, library] = await Promise.all([
-    openSavedValue<Child[]>(database, 'children', []),
-    openRecords(database),
-    openLibrary(database, api),
-  ]);
+  const records = await openRecords(database);
+  const mirror = await openMirror(database, api, records, services.clock);
   const media = openMedia(services, api, queries);
-  // Syncs and profile changes both answer with the profiles. In turn, the newest answer comes last.
-  const inTurn = takingTurns();
+  const purchases = openPurchases(services.billing, account, mirror);
+  const parts = { services, database, api, mirror, media };
+  const [dictionary, downloads, drafts, library, pin, agreedPolicy, isReminderOn] =
+    await Promise.all([
+      openDictionary(parts, records),
+      openDownloads(parts),
+      openDrafts({ ...parts, mediaStore: api }),
+      openLibrary(parts),
+      openPin(services),
+      openSavedValue(database, 'agreed-policy', ''),
+      openSavedValue(database, 'is-reminder-on', false),
+    ]);
 
-  async function acceptChildren(latest: Child[]): Promise<void> {
-    if (!isEqual(latest, children.store.getState())) await children.save(latest);
-    await records.keepOnly(latest);
+  async function close(): Promise<void> {
+    purchases.close();
+    media.close();
+    await database.close();
   }
 
-  function changeChildren(request: () => Promise<ChildrenReply>): Promise<void> {
-    return inTurn(async () => acceptChildren((await request()).children));
-  }
-
-  return {
-    account,
-    children: children.store,
-    library,
-    media,
-    narrator: createNarrator(services.audio, media),
-    records,
-    acceptChildren,
-    addChild: (child) => changeChildren(() => api.addChild(child)),
-    updateChild: (child) => changeChildren(() => api.updateChild(child)),
-    deleteChild: (childId) => changeChildren(() => api.deleteChild(childId)),
-    sync: () => inTurn(() => syncProgress({ api, database, records, acceptChildren })),
-    hasUnsentProgress: async () => (await selectUnsent(database, 1)).length > 0,
-    close: database.close,
-  };
+  const narrator = createNarrator(services.audio, media);
+  const stores = { dictionary, downloads, drafts, library, records, agreedPolicy, isReminderOn };
+  return { ...mirror, ...stores, account, api, media, narrator, pin, purchases, close };
 }
 
 export async function eraseFamily(account: Account, services: Services): Promise<void> {
   await services.databases.remove(databaseName(account));
-  services.mediaCache.clear();
+  for (const folder of Object.values(services.files.folders)) folder.clear();
+  await forgetPin(services.secureStore);
+  await services.notifications.setReminder(null);
 }

@@ -1,18 +1,23 @@
-import type { StoryContent, StorySummary } from '@story/core';
+import { hasPremium, type Film, type StoryContent, type StorySummary } from '@story/core';
+import { withTimeout } from 'es-toolkit';
 import type { StoreApi } from 'zustand';
 import { bundledStories } from '../../assets/bundle/stories.ts';
-import type { Database } from '../device/databases.ts';
-import { failureCodeOf } from './api/failure.ts';
-import type { FamilyApi, TaggedCatalog } from './api/familyApi.ts';
-import { openSavedValue, readValue, writeValue } from './savedValues.ts';
+import type { TaggedCatalog } from './api/familyApi.ts';
+import { readCopy, type Copy } from './downloads/copies.ts';
+import type { Parts } from './parts.ts';
+import { openSavedValue } from './savedValues.ts';
 
+/** Only bundled and downloaded stories open offline. Cached media alone makes no download. */
 export interface Library {
   catalog: StoreApi<TaggedCatalog>;
   refreshCatalog: () => Promise<void>;
   contentOf: (story: StorySummary) => Promise<StoryContent>;
+  filmOf: (story: StorySummary) => Promise<Film>;
 }
 
-export async function openLibrary(database: Database, api: FamilyApi): Promise<Library> {
+const WAIT_FOR_CORRECTION_MS = 1500;
+
+export async function openLibrary({ services, database, api, mirror }: Parts): Promise<Library> {
   const catalog = await openSavedValue<TaggedCatalog>(database, 'catalog', {
     stories: bundledStories.map((story) => story.summary),
     etag: null,
@@ -23,21 +28,23 @@ export async function openLibrary(database: Database, api: FamilyApi): Promise<L
     if (changed) await catalog.save(changed);
   }
 
-  async function contentOf({ id, revision }: StorySummary): Promise<StoryContent> {
-    const key = `story/${id}`;
-    // A bundled copy goes before a saved one, because all of its media is on the phone.
-    const bundled = bundledStories.find((story) => story.content.id === id)?.content;
-    const onPhone = bundled ?? (await readValue<StoryContent>(database, key));
-    if (onPhone?.revision === revision) return onPhone;
-    try {
-      const content = await api.story(id);
-      await writeValue(database, key, content);
-      return content;
-    } catch (error) {
-      if (onPhone && failureCodeOf(error) !== 'story-locked') return onPhone;
-      throw error;
-    }
+  async function playableCopy(storyId: string): Promise<Copy | null> {
+    const isPremium = hasPremium(mirror.grants.getState().entitlement, services.clock.now());
+    return isPremium ? readCopy(database, storyId) : null;
   }
 
-  return { catalog: catalog.store, refreshCatalog, contentOf };
+  async function contentOf({ id, revision }: StorySummary): Promise<StoryContent> {
+    const copy = await playableCopy(id);
+    if (copy) return copy.content;
+    const bundled = bundledStories.find((story) => story.content.id === id)?.content;
+    if (!bundled) return api.story(id);
+    if (bundled.revision === revision) return bundled;
+    return withTimeout(() => api.story(id), WAIT_FOR_CORRECTION_MS).catch(() => bundled);
+  }
+
+  async function filmOf({ id }: StorySummary): Promise<Film> {
+    return (await playableCopy(id))?.film ?? api.film(id);
+  }
+
+  return { catalog: catalog.store, refreshCatalog, contentOf, filmOf };
 }

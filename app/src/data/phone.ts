@@ -1,5 +1,8 @@
 import { LANGUAGES, type Language } from '@story/core';
 import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand';
+import { minuteOn } from '../device/clock.ts';
+import type { NotificationTap } from '../device/notifications.ts';
 import type { Services } from '../device/services.ts';
 import { openMigrated, PHONE_MIGRATIONS } from './migrations.ts';
 import { openSavedValue, type SavedValue } from './savedValues.ts';
@@ -11,6 +14,10 @@ export interface Phone {
   session: Session;
   parentLanguage: SavedValue<Language>;
   narrationSpeed: SavedValue<number>;
+  /** The start of the current minute, in milliseconds. */
+  minute: StoreApi<number>;
+  /** A tapped notification, until a child's screens have opened its story. */
+  tapped: StoreApi<NotificationTap | null>;
 }
 
 export async function openPhone(services: Services, queries: QueryClient): Promise<Phone> {
@@ -20,7 +27,10 @@ export async function openPhone(services: Services, queries: QueryClient): Promi
     openSavedValue(database, 'parent-language', languageOfPhone(services)),
     openSavedValue(database, 'narration-speed', 1),
   ]);
-  return { services, session, parentLanguage, narrationSpeed };
+  const minute = createStore(() => minuteOn(services.clock));
+  const tapped = createStore<NotificationTap | null>(() => null);
+  services.notifications.onTap((tap) => tapped.setState(tap, true));
+  return { services, session, parentLanguage, narrationSpeed, minute, tapped };
 }
 
 export function languageOfPhone(services: Services): Language {

@@ -1,13 +1,14 @@
-import type { Account, CodeRequest, SignInReply, SignInRequest, Tokens } from '@story/core';
+import type { Account, SignInReply, Tokens } from '@story/core';
 import type { QueryClient } from '@tanstack/react-query';
-import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import type { Database } from '../device/databases.ts';
 import type { Services } from '../device/services.ts';
 import { familyApi } from './api/familyApi.ts';
 import { httpSender } from './api/http.ts';
 import { signedInSender } from './api/signedInSender.ts';
+import { signInApi, type SignInApi } from './api/signInApi.ts';
 import { eraseFamily, openFamily, type Family } from './family.ts';
+import { POLICY_VERSION } from './policy.ts';
 import { openSavedValue } from './savedValues.ts';
 import { forgetTokens, keepTokens, readTokens, type KeptTokens } from './tokens.ts';
 
@@ -19,8 +20,9 @@ interface SignedIn {
 export interface Session {
   /** Null while nobody is signed in. */
   store: StoreApi<SignedIn | null>;
-  requestCode: (request: CodeRequest) => Promise<void>;
-  signIn: (request: SignInRequest) => Promise<void>;
+  signIn: SignInApi;
+  /** Opens the family that has just signed in. Its parent then chooses a new PIN. */
+  enter: (reply: SignInReply) => Promise<void>;
   /** Also erases the family from this phone. */
   signOut: () => Promise<void>;
 }
@@ -32,6 +34,7 @@ export async function openSession(
   queries: QueryClient,
 ): Promise<Session> {
   const send = httpSender(services);
+  const signIn = signInApi(send);
   const store = createStore<SignedIn | null>(() => null);
   // Whose data is on the phone. It outlasts a revoked sign-in, so that unsent progress is not lost.
   const owner = await openSavedValue<Account | null>(database, 'owner', null);
@@ -51,33 +54,32 @@ export async function openSession(
     await signedIn.family.close();
   }
 
+  async function leave(): Promise<void> {
+    const tokens = store.getState()?.tokens;
+    if (!tokens) return;
+    signIn.revoke(tokens.current().refreshToken);
+    await close(tokens);
+  }
+
   async function changeOwner(next: Account | null): Promise<void> {
     const last = owner.store.getState();
     if (last && last.id !== next?.id) await eraseFamily(last, services);
     await owner.save(next);
   }
 
-  async function requestCode(body: CodeRequest): Promise<void> {
-    await send({ method: 'POST', path: '/auth/codes', body });
-  }
-
-  async function signIn(body: SignInRequest): Promise<void> {
-    const reply = await send<SignInReply>({ method: 'POST', path: '/auth/sign-in', body });
-    const { account, tokens, children } = reply.body;
+  async function enter({ account, tokens, children }: SignInReply): Promise<void> {
+    await leave();
     await changeOwner(account);
     const signedIn = await open(account, tokens);
-    await signedIn.family.acceptChildren(children);
+    await signedIn.family.pin.forget();
+    await signedIn.family.change(async () => ({ children }));
+    await signedIn.family.agreedPolicy.save(POLICY_VERSION);
     await signedIn.tokens.replace(tokens);
     store.setState(signedIn, true);
   }
 
   async function signOut(): Promise<void> {
-    const tokens = store.getState()?.tokens;
-    if (!tokens) return;
-    const body = { refreshToken: tokens.current().refreshToken };
-    // Signing out works offline too: the token is gone from the phone either way.
-    send({ method: 'POST', path: '/auth/sign-out', body }).catch(noop);
-    await close(tokens);
+    await leave();
     await changeOwner(null);
   }
 
@@ -90,5 +92,5 @@ export async function openSession(
   }
 
   await restore();
-  return { store, requestCode, signIn, signOut };
+  return { store, signIn, enter, signOut };
 }

@@ -1,25 +1,43 @@
-import { ageBandOf, progressOf, yearOf, type Reader, type StorySummary } from '@story/core';
+import {
+  ageBandOf,
+  progressOf,
+  suitsBedtime,
+  type AgeBand,
+  type ChildProgress,
+  type Reader,
+  type StorySummary,
+} from '@story/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useChild, useFamily } from './contexts.ts';
-import { useToday } from './useToday.ts';
+import { useIsBedtime } from './useBedtime.ts';
+import { useNow, useToday } from './useNow.ts';
+
+export function useBand(): AgeBand {
+  return ageBandOf(useChild().birthYear, useNow().getFullYear());
+}
+
+export function useProgressOf(childId: string): ChildProgress {
+  const records = useStore(useFamily().records.store);
+  return useMemo(() => progressOf(childId, records.values()), [childId, records]);
+}
 
 /** The child as the rules see them: band, languages and progress, as of today. */
 export function useReader(): Reader {
-  const child = useChild();
-  const records = useStore(useFamily().records.store);
+  const { id, languages } = useChild();
+  const band = useBand();
+  const progress = useProgressOf(id);
   const today = useToday();
-  return useMemo(
-    () => ({
-      band: ageBandOf(child.birthYear, yearOf(today)),
-      languages: child.languages,
-      progress: progressOf(child.id, records.values()),
-      today,
-    }),
-    [child, records, today],
-  );
+  return useMemo(() => ({ band, languages, progress, today }), [band, languages, progress, today]);
 }
 
-export function useStories(): StorySummary[] {
+export function useCatalog(): StorySummary[] {
   return useStore(useFamily().library.catalog).stories;
+}
+
+/** The stories that the child may see now. Every list on a child's screen starts from these. */
+export function useStories(): StorySummary[] {
+  const stories = useCatalog();
+  const isBedtime = useIsBedtime();
+  return useMemo(() => (isBedtime ? stories.filter(suitsBedtime) : stories), [stories, isBedtime]);
 }

@@ -1,11 +1,13 @@
 import type { AudioStatus, AudioPlayer as NativePlayer } from 'expo-audio';
-import type { AudioPlayer, ClipListener } from './audio.ts';
+import type { AudioPlayer, ClipListener, ClipPart, LockScreenCard } from './audio.ts';
 import type { Clock } from './clock.ts';
 
 interface Clip {
   listener: ClipListener;
+  part: ClipPart | undefined;
   startedAtMs: number;
-  state: 'starting' | 'playing' | 'interrupted' | 'paused' | 'over';
+  /** "pausing" lasts until the player confirms it, since older statuses may be on their way. */
+  state: 'cueing' | 'starting' | 'playing' | 'interrupted' | 'pausing' | 'paused' | 'over';
 }
 
 const FASTEST_SPEED = 2;
@@ -13,59 +15,114 @@ const POSITION_TOLERANCE_MS = 100;
 
 /** Turns one expo-audio player's stream of statuses into events about the clip in hand. */
 export function playClipsOn(player: NativePlayer, clock: Clock): AudioPlayer {
-  let clip: Clip | null = null;
+  let inHand: Clip | null = null;
+  let speed = 1;
+  let isOnLockScreen = false;
+  let partTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function follow(status: AudioStatus, clip: Clip): void {
+    if (status.error) end(clip, 'failed');
+    else if (status.didJustFinish) end(clip, 'ended');
+    else if (clip.state === 'cueing') cue(status, clip);
+    else if (status.isBuffering) return;
+    else if (status.playing) followPlaying(status.currentTime * 1000, clip);
+    else followStopped(status, clip);
+  }
+
+  function cue(status: AudioStatus, clip: Clip): void {
+    if (!status.isLoaded) return;
+    clip.state = 'starting';
+    // Without the two tolerances, iOS seeks only roughly.
+    player.seekTo((clip.part?.startMs ?? 0) / 1000, 0, 0).then(
+      () => clip === inHand && clip.state === 'starting' && player.play(),
+      () => clip === inHand && end(clip, 'failed'),
+    );
+  }
+
+  function followPlaying(positionMs: number, clip: Clip): void {
+    if (clip.state === 'pausing') return player.pause();
+    // After a call the phone resumes what it paused, even if the child has left the story since.
+    if (clip.state === 'paused' && !isOnLockScreen) return player.pause();
+    const wasStopped = clip.state === 'interrupted' || clip.state === 'paused';
+    clip.state = 'playing';
+    if (clip.part) endPartIn((clip.part.endMs - positionMs) / speed, clip);
+    if (wasStopped) clip.listener({ kind: 'resumed' });
+    clip.listener({ kind: 'progressed', positionMs });
+  }
+
+  // Statuses are too far apart to stop between two words.
+  function endPartIn(waitMs: number, clip: Clip): void {
+    clearTimeout(partTimer);
+    partTimer = setTimeout(() => {
+      player.pause();
+      end(clip, 'ended');
+    }, waitMs);
+  }
+
+  function end(clip: Clip, kind: 'ended' | 'failed'): void {
+    clearTimeout(partTimer);
+    clip.state = 'over';
+    clip.listener({ kind });
+  }
+
+  function pause(): void {
+    clearTimeout(partTimer);
+    player.pause();
+    if (!inHand || inHand.state === 'over' || inHand.state === 'paused') return;
+    inHand.state = inHand.state === 'interrupted' ? 'paused' : 'pausing';
+  }
 
   player.addListener('playbackStatusUpdate', (status) => {
-    if (!clip || clip.state === 'over') return;
-    if (isAboutEarlierClip(status, clock.elapsedMs() - clip.startedAtMs)) return;
-    // After a call the phone resumes what it paused, even if the child has left the story since.
-    if (clip.state === 'paused' && status.playing) player.pause();
-    else report(status, clip);
+    if (!inHand || inHand.state === 'over' || isAboutEarlierClip(status, inHand, clock)) return;
+    follow(status, inHand);
   });
 
   return {
-    play(source, speed, listener) {
-      clip = { listener, startedAtMs: clock.elapsedMs(), state: 'starting' };
-      player.pause();
+    play(source, listener, part) {
+      pause();
+      const state = part ? 'cueing' : 'starting';
+      inHand = { listener, part, startedAtMs: clock.elapsedMs(), state };
       player.replace(source);
-      player.setPlaybackRate(speed);
-      player.play();
+      player.setPlaybackRate(speed, 'high');
+      if (!part) player.play();
     },
-    pause() {
-      if (!clip || clip.state === 'over') return;
-      clip.state = 'paused';
-      player.pause();
-    },
+    pause,
     resume() {
-      if (clip?.state !== 'paused' && clip?.state !== 'interrupted') return;
-      clip.state = 'starting';
+      if (!inHand || !['interrupted', 'pausing', 'paused'].includes(inHand.state)) return;
+      inHand.state = 'starting';
       player.play();
     },
-    setSpeed: (speed) => player.setPlaybackRate(speed),
+    setSound(sound) {
+      if (sound.speed !== speed) player.setPlaybackRate(sound.speed, 'high');
+      speed = sound.speed;
+      player.volume = sound.volume;
+    },
+    showOnLockScreen(card) {
+      isOnLockScreen = card !== null;
+      showCard(player, card);
+    },
   };
 }
 
 /** A status does not name its clip, but it cannot be further along than there was time to play. */
-function isAboutEarlierClip(status: AudioStatus, sinceStartMs: number): boolean {
-  return status.currentTime * 1000 > sinceStartMs * FASTEST_SPEED + POSITION_TOLERANCE_MS;
+function isAboutEarlierClip(status: AudioStatus, clip: Clip, clock: Clock): boolean {
+  const playedAtMostMs = (clock.elapsedMs() - clip.startedAtMs) * FASTEST_SPEED;
+  const furthestMs = (clip.part?.startMs ?? 0) + playedAtMostMs + POSITION_TOLERANCE_MS;
+  return status.currentTime * 1000 > furthestMs;
 }
 
-function report(status: AudioStatus, clip: Clip): void {
-  if (status.error || status.didJustFinish) {
-    clip.state = 'over';
-    clip.listener({ kind: status.error ? 'failed' : 'ended' });
-  } else if (status.playing && !status.isBuffering) {
-    const wasInterrupted = clip.state === 'interrupted';
-    clip.state = 'playing';
-    if (wasInterrupted) clip.listener({ kind: 'resumed' });
-    clip.listener({ kind: 'progressed', positionMs: status.currentTime * 1000 });
-  } else if (clip.state === 'playing' && !status.isBuffering && !isAtEnd(status)) {
-    clip.state = 'interrupted';
-    clip.listener({ kind: 'interrupted' });
-  }
+function followStopped(status: AudioStatus, clip: Clip): void {
+  if (clip.state === 'pausing') clip.state = 'paused';
+  // iOS can report that a clip has stopped just before it reports that the clip has finished.
+  const isAtEnd = (status.duration - status.currentTime) * 1000 < POSITION_TOLERANCE_MS;
+  if (clip.state !== 'playing' || isAtEnd) return;
+  clip.state = 'interrupted';
+  clip.listener({ kind: 'interrupted' });
 }
 
-/** iOS can report that a clip has stopped just before it reports that the clip has finished. */
-function isAtEnd(status: AudioStatus): boolean {
-  return (status.duration - status.currentTime) * 1000 < POSITION_TOLERANCE_MS;
+function showCard(player: NativePlayer, card: LockScreenCard | null): void {
+  if (!card) return player.clearLockScreenControls();
+  const artworkUrl = typeof card.cover === 'string' ? card.cover : undefined;
+  // As a live stream it gets no scrubber, which would only move within one line.
+  player.setActiveForLockScreen(true, { title: card.title, artworkUrl }, { isLiveStream: true });
 }

@@ -7,6 +7,8 @@ export interface Clock {
   elapsedMs: () => number;
 }
 
+export const MS_PER_MINUTE = 60_000;
+
 export const phoneClock: Clock = {
   now: () => new Date(),
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
@@ -15,4 +17,8 @@ export const phoneClock: Clock = {
 
 export function todayOn(clock: Clock): LocalDay {
   return localDayOf(clock.now(), clock.timeZone());
+}
+
+export function minuteOn(clock: Clock): number {
+  return Math.floor(clock.now().getTime() / MS_PER_MINUTE) * MS_PER_MINUTE;
 }

@@ -12,6 +12,8 @@ export function describeFailure(error: Error | null, words: Words): string | und
     case 'code-expired':
     case 'mail-failed':
     case 'too-many-requests':
+    case 'purchase-invalid':
+    case 'purchase-taken':
       return words(`failures.${code}`);
     case 'too-many-children':
       return words('failures.too-many-children', { most: MAX_CHILDREN });

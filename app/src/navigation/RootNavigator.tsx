@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { FamilyContext, usePhone } from '../data/contexts.ts';
+import { useTicking } from '../data/useNow.ts';
 import { CodeScreen } from '../features/sign-in/CodeScreen.tsx';
 import { EmailScreen } from '../features/sign-in/EmailScreen.tsx';
 import { useColors } from '../ui/theme.ts';
@@ -16,6 +17,7 @@ const Stack = createNativeStackNavigator<SignInRoutes>();
 export function RootNavigator(): ReactNode {
   const signedIn = useStore(usePhone().session.store);
   const background = useColors().ground;
+  useTicking();
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}

@@ -5,6 +5,10 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useFamily } from '../data/contexts.ts';
+import { useIsPremium } from '../data/useAccess.ts';
+import { DownloadsScreen } from '../features/downloads/DownloadsScreen.tsx';
 import { HomeScreen } from '../features/home/HomeScreen.tsx';
 import { JourneyScreen } from '../features/journey/JourneyScreen.tsx';
 import { LibraryScreen } from '../features/library/LibraryScreen.tsx';
@@ -22,6 +26,8 @@ export function TabNavigator(): ReactNode {
   const words = useWords();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const hasDownloads = useStore(useFamily().downloads.list, (list) => list.length > 0);
+  const showsDownloads = useIsPremium() || hasDownloads;
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -46,6 +52,13 @@ export function TabNavigator(): ReactNode {
         component={JourneyScreen}
         options={tab('medal', words('journey.tab'))}
       />
+      {showsDownloads && (
+        <Tabs.Screen
+          name="Downloads"
+          component={DownloadsScreen}
+          options={tab('download', words('downloads.tab'))}
+        />
+      )}
     </Tabs.Navigator>
   );
 }

@@ -1,21 +1,35 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useWords } from '../i18n/useWords.ts';
+import { CornerMark } from './CornerMark.tsx';
 import { CutOut, TONES, type CutOutProps } from './CutOut.tsx';
 import { Icon, type IconName } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { RADIUS, SMALLEST_TARGET, SPACE, useColors } from './theme.ts';
+import { Touchable } from './Touchable.tsx';
 
 interface ButtonProps extends CutOutProps {
   label: string;
   icon?: IconName;
   isBusy?: boolean;
+  /** It leads to the paywall. */
+  isLocked?: boolean;
 }
 
-export function Button({ label, icon, isBusy, tone = 'paper', ...rest }: ButtonProps): ReactNode {
+export function Button(props: ButtonProps): ReactNode {
+  const { label, icon, isBusy, isLocked, tone = 'paper', ...rest } = props;
+  const words = useWords();
   const colors = useColors();
   const { ink } = TONES[tone];
   return (
-    <CutOut tone={tone} aria-busy={isBusy} disabled={isBusy} faceStyle={styles.face} {...rest}>
+    <CutOut
+      tone={tone}
+      aria-busy={isBusy}
+      accessibilityHint={isLocked ? words('story.locked') : undefined}
+      disabled={isBusy}
+      faceStyle={styles.face}
+      {...rest}
+    >
       {isBusy ? (
         <ActivityIndicator color={colors[ink]} />
       ) : (
@@ -24,6 +38,7 @@ export function Button({ label, icon, isBusy, tone = 'paper', ...rest }: ButtonP
       <Text kind="label" color={ink} centered>
         {label}
       </Text>
+      {isLocked && <CornerMark icon="lock" tone="sky" />}
     </CutOut>
   );
 }
@@ -50,7 +65,44 @@ export function RoundButton(props: RoundButtonProps): ReactNode {
   );
 }
 
+interface PlainButtonProps {
+  label: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+/** An icon with no paper under it, for beside running text. */
+export function QuietButton({
+  label,
+  icon,
+  ...rest
+}: PlainButtonProps & { icon: IconName }): ReactNode {
+  return (
+    <Touchable aria-label={label} style={styles.plain} {...rest}>
+      <Icon name={icon} color="softInk" />
+    </Touchable>
+  );
+}
+
+/** Underlined words, for what a parent seldom needs. */
+export function LinkButton({ label, ...rest }: PlainButtonProps): ReactNode {
+  return (
+    <Touchable style={styles.plain} {...rest}>
+      <Text kind="smallLabel" color="secondInk" centered style={styles.link}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  plain: {
+    minWidth: SMALLEST_TARGET,
+    minHeight: SMALLEST_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  link: { textDecorationLine: 'underline' },
   face: {
     minHeight: 56,
     gap: SPACE.small,

@@ -16,6 +16,7 @@ export function CornerMark({ icon, tone, size = 18 }: CornerMarkProps): ReactNod
   const { face, lip, ink } = TONES[tone];
   return (
     <View
+      testID={`${icon}-mark`}
       style={[
         styles.mark,
         { padding: size / 5, backgroundColor: colors[face], borderColor: colors[lip] },

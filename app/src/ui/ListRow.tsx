@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CutOut } from './CutOut.tsx';
-import { Icon } from './Icon.tsx';
+import { Icon, type IconName } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { SPACE } from './theme.ts';
 
@@ -9,11 +9,18 @@ interface ListRowProps {
   picture: ReactNode;
   title: string;
   detail?: string;
+  icon?: IconName;
   onPress: () => void;
 }
 
 /** A row that leads to another screen. */
-export function ListRow({ picture, title, detail, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  picture,
+  title,
+  detail,
+  icon = 'more',
+  onPress,
+}: ListRowProps): ReactNode {
   return (
     <CutOut faceStyle={styles.face} onPress={onPress}>
       {picture}
@@ -25,7 +32,7 @@ export function ListRow({ picture, title, detail, onPress }: ListRowProps): Reac
           </Text>
         )}
       </View>
-      <Icon name="more" color="softInk" size={20} />
+      <Icon name={icon} color="softInk" size={20} />
     </CutOut>
   );
 }

@@ -1,14 +1,14 @@
-import { useRef, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  TextInput,
-  View,
-  type ViewProps,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { READABLE_WIDTH, SPACE, useColors, type ColorName } from './theme.ts';
+import {
+  BEDTIME,
+  BEDTIME_VEIL,
+  READABLE_WIDTH,
+  SPACE,
+  useColors,
+  type ColorName,
+} from './theme.ts';
 
 interface ScreenProps {
   children: ReactNode;
@@ -29,28 +29,14 @@ export function Screen({ children, ground = 'ground', isInTabs }: ScreenProps): 
     >
       <View style={{ height: top, backgroundColor: colors.sky }} />
       <View style={[styles.fill, insets]}>{children}</View>
+      {colors === BEDTIME && <View testID="bedtime-veil" style={styles.veil} />}
     </KeyboardAvoidingView>
   );
 }
 
-interface ScrollerProps {
-  children: ReactNode;
-  /** For a short form under a tall picture: its field and button stay in view while typing. */
-  showsEndAboveKeyboard?: boolean;
-}
-
-export function Scroller({ children, showsEndAboveKeyboard }: ScrollerProps): ReactNode {
-  const scroller = useRef<ScrollView>(null);
+export function Scroller({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView
-      ref={scroller}
-      contentContainerStyle={styles.grow}
-      keyboardShouldPersistTaps="handled"
-      onLayout={() => {
-        if (showsEndAboveKeyboard && TextInput.State.currentlyFocusedInput())
-          scroller.current?.scrollToEnd();
-      }}
-    >
+    <ScrollView contentContainerStyle={styles.grow} keyboardShouldPersistTaps="handled">
       {children}
     </ScrollView>
   );
@@ -67,6 +53,7 @@ export function Row({ style, ...rest }: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  veil: { position: 'absolute', inset: 0, pointerEvents: 'none', ...BEDTIME_VEIL },
   grow: { flexGrow: 1 },
   column: {
     width: '100%',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords.ts';
@@ -14,10 +14,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** A sheet floats above everything, so it must be told when its screen is covered by the PIN. */
+export const CoveredContext = createContext(false);
+
 /** A panel over the foot of the screen, open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+
+  if (useContext(CoveredContext)) return null;
   return (
     <Modal
       transparent

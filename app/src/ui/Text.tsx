@@ -5,41 +5,29 @@ import { useLanguage } from '../i18n/useWords.ts';
 import { useColors, type ColorName } from './theme.ts';
 import { typeStyle, type TextKind } from './typefaces.ts';
 
-interface TextProps extends NativeTextProps {
-  children: string;
+export interface TextLook extends Omit<NativeTextProps, 'children'> {
   kind?: TextKind;
   color?: ColorName;
   centered?: boolean;
   /** For screen readers, where it differs from the screen's. */
   language?: Language;
-  /** A stretch of the text to light up. */
-  lit?: { from: number; to: number };
 }
 
 export const LARGEST_TEXT_SCALE = 2;
 
-export function Text(props: TextProps): ReactNode {
-  const { children, kind = 'body', color = 'ink', centered, language, lit, style, ...rest } = props;
+export function Text({ children, ...look }: TextLook & { children: string }): ReactNode {
+  return <NativeText {...useTextProps(children, look)}>{children}</NativeText>;
+}
+
+export function useTextProps(text: string, look: TextLook): NativeTextProps {
+  const { kind = 'body', color = 'ink', centered, language, style, ...rest } = look;
   const colors = useColors();
   const screenLanguage = useLanguage();
-  return (
-    <NativeText
-      accessibilityLanguage={language ?? screenLanguage}
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-      style={[
-        typeStyle(kind, children),
-        { color: colors[color], textAlign: centered ? 'center' : 'auto', flexShrink: 1 },
-        style,
-      ]}
-      {...rest}
-    >
-      {children.slice(0, lit?.from)}
-      {lit && (
-        <NativeText testID="lit" style={{ color: colors.onLamp, backgroundColor: colors.lamp }}>
-          {children.slice(lit.from, lit.to)}
-        </NativeText>
-      )}
-      {lit && children.slice(lit.to)}
-    </NativeText>
-  );
+  const textAlign = centered ? 'center' : 'auto';
+  return {
+    accessibilityLanguage: language ?? screenLanguage,
+    maxFontSizeMultiplier: LARGEST_TEXT_SCALE,
+    style: [typeStyle(kind, text), { color: colors[color], textAlign, flexShrink: 1 }, style],
+    ...rest,
+  };
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 
 export const DAY = {
@@ -45,7 +46,35 @@ export const NIGHT: Colors = {
   wrongCard: '#57284F',
 };
 
-export const SCRIM = 'rgba(14, 10, 40, 0.7)';
+/** Dim and warm, with no blue in it. */
+export const BEDTIME: Colors = {
+  ground: '#24140F',
+  card: '#3A2219',
+  edge: '#140A07',
+  ink: '#FFE2B8',
+  softInk: '#E6C3A0',
+  secondInk: '#FFC37A',
+  sky: '#140A07',
+  skyCard: '#3A2219',
+  skyEdge: '#0A0503',
+  onSky: '#FFE2B8',
+  lamp: '#F0AC50',
+  lampEdge: '#A8682A',
+  onLamp: '#1A0C06',
+  glow: '#4E2E1C',
+  right: '#D0E6A0',
+  rightCard: '#33361A',
+  wrong: '#FFC0AC',
+  wrongCard: '#55231C',
+};
+
+/** Captions over a film, which need no lamplight behind them. */
+export const CINEMA: Colors = { ...NIGHT, glow: 'transparent' };
+
+/** Lies over every screen at bedtime, so that the pictures dim too. */
+export const BEDTIME_VEIL = { backgroundColor: '#2A1000', opacity: 0.22 };
+
+export const SCRIM = 'rgba(14, 10, 40, 0.78)';
 export const CONFETTI_COLORS = ['#E8406A', '#F9802B', '#FFC24B', '#16A08F', '#FFF3DC'];
 
 export const SPACE = { tiny: 4, small: 8, medium: 12, large: 16, wide: 24, huge: 32 };
@@ -56,6 +85,10 @@ export const SMALLEST_TARGET = 48;
 /** On a tablet, forms and running text stop at this width. */
 export const READABLE_WIDTH = 600;
 
+/** Overrides the phone's choice between day and night. */
+export const PaletteContext = createContext<Colors | null>(null);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? NIGHT : DAY;
+  const byPhone = useColorScheme() === 'dark' ? NIGHT : DAY;
+  return useContext(PaletteContext) ?? byPhone;
 }

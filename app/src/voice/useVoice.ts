@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { MediaPath, Spoken } from '@story/core';
 import { useCallback, useRef, useState } from 'react';
 import { useFamily } from '../data/contexts.ts';
+import { isInBackground } from '../device/appState.ts';
 import type { Utterance } from './narrator.ts';
 
 /** Things to say in a row. One that a language lacks is passed over. */
@@ -12,8 +13,6 @@ export interface Voice {
   /** The clip being heard. */
   saying: MediaPath | null;
 }
-
-const NORMAL_SPEED = 1;
 
 /** Lets a screen speak while it is in front. It says `opening` when it first appears. */
 export function useVoice(opening: Speech = []): Voice {
@@ -28,7 +27,7 @@ export function useVoice(opening: Speech = []): Voice {
       utterance.current = null;
       setSaying(first?.audio ?? null);
       if (!first) return;
-      const started = narrator.say(first.audio, NORMAL_SPEED, ({ kind }) => {
+      const started = narrator.say(first.audio, ({ kind }) => {
         const isOver = kind === 'ended' || kind === 'failed';
         if (isOver && utterance.current === started) sayInTurn(rest);
       });
@@ -41,7 +40,8 @@ export function useVoice(opening: Speech = []): Voice {
   const unsaid = useRef(opening);
   useFocusEffect(
     useCallback(() => {
-      say(unsaid.current);
+      // A story can end behind a locked screen, where its quiz must not start talking.
+      if (!isInBackground()) say(unsaid.current);
       unsaid.current = [];
       return () => say([]);
     }, [say]),

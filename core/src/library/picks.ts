@@ -3,6 +3,7 @@ import { AGE_BANDS, type AgeBand } from '../ageBands.ts';
 import type { LocalDay } from '../days.ts';
 import { languagesOf, type LanguagePair } from '../languages.ts';
 import type { ChildProgress } from '../progress/childProgress.ts';
+import { storiesFinished } from '../progress/totals.ts';
 import type { StorySummary } from '../schemas/stories.ts';
 
 export interface Reader {
@@ -31,8 +32,7 @@ export function storiesInProgress(
 
 /** The stories in the order that suits this child today, the best first. */
 export function rankStories(stories: StorySummary[], reader: Reader): StorySummary[] {
-  const completed = reader.progress.sessions.filter((session) => session.completed);
-  const readIds = new Set(completed.map((session) => session.storyId));
+  const readIds = storiesFinished(reader.progress.sessions);
   const read = stories.filter((story) => readIds.has(story.id));
   const readsByTheme: Record<string, number> = countBy(read, (story) => story.theme);
   const languages = languagesOf(reader.languages);

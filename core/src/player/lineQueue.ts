@@ -2,14 +2,14 @@ import { clamp } from 'es-toolkit';
 import type { LanguagePair } from '../languages.ts';
 import type { MediaPath } from '../media.ts';
 import type { Page } from '../schemas/stories.ts';
-import { passagesOf, type Passage, type Step } from './steps.ts';
+import { passagesOf, type Help, type Passage, type Step } from './steps.ts';
 
 export interface QueuedPage {
   picture: MediaPath;
   passages: Passage[];
 }
 
-/** "interrupted" is a pause that the phone made, for a call, and may end by itself. */
+/** "interrupted" is a pause from outside the app, such as a call or the lock screen. */
 export type QueueStatus = 'playing' | 'paused' | 'interrupted' | 'failed' | 'finished';
 
 export interface LineQueue {
@@ -22,13 +22,18 @@ export interface LineQueue {
 }
 
 export type QueueEvent =
-  | { kind: 'resumed' | 'paused' | 'interrupted' }
+  | { kind: 'resumed' | 'paused' | 'interrupted' | 'line-restarted' }
   | { kind: 'page-turned'; by: 1 | -1 }
   | { kind: 'line-ended' | 'line-failed'; playId: number };
 
-export function createLineQueue(pages: Page[], pair: LanguagePair, firstPage: number): LineQueue {
+export function createLineQueue(
+  pages: Page[],
+  pair: LanguagePair,
+  firstPage: number,
+  help: Help = 'line-by-line',
+): LineQueue {
   return {
-    pages: pages.map((page) => ({ picture: page.picture, passages: passagesOf(page, pair) })),
+    pages: pages.map((page) => ({ picture: page.picture, passages: passagesOf(page, pair, help) })),
     pageIndex: clamp(firstPage, 0, pages.length - 1),
     stepIndex: 0,
     status: 'paused',
@@ -44,6 +49,8 @@ export function advanceQueue(queue: LineQueue, event: QueueEvent): LineQueue {
   switch (event.kind) {
     case 'resumed':
       return { ...queue, status: 'playing' };
+    case 'line-restarted':
+      return { ...queue, status: 'playing', playId: queue.playId + 1 };
     case 'paused':
       return { ...queue, status: 'paused' };
     case 'interrupted':
@@ -63,12 +70,14 @@ export function currentStep(queue: LineQueue): Step | undefined {
 
 /** The clips and pictures of this page and the next, the most urgent first. */
 export function mediaAhead({ pages, pageIndex }: LineQueue): MediaPath[] {
-  return pages
-    .slice(pageIndex, pageIndex + 2)
-    .flatMap((page) => [...page.passages.flat().map((step) => step.line.audio), page.picture]);
+  return pages.slice(pageIndex, pageIndex + 2).flatMap(mediaOfPage);
 }
 
-function stepsOnPage(queue: LineQueue): Step[] {
+export function mediaOfPage({ passages, picture }: QueuedPage): MediaPath[] {
+  return [...passages.flat().map((step) => step.line.audio), picture];
+}
+
+export function stepsOnPage(queue: LineQueue): Step[] {
   return queue.pages[queue.pageIndex]?.passages.flat() ?? [];
 }
 

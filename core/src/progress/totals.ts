@@ -19,14 +19,17 @@ export function totalsOf({ sessions, attempts }: ChildProgress, today: LocalDay)
     quizzesFinished: attempts.length,
     streakDays: currentStreak(new Set(completed.map((session) => session.localDay)), today),
     languagesUsed: new Set(completed.flatMap((session) => session.languages)).size,
-    minutesRead: Math.round(sumBy(sessions, (session) => session.seconds) / 60),
+    minutesRead: countMinutes(sessions),
   };
 }
 
+export interface LanguageCount {
+  language: Language;
+  count: number;
+}
+
 /** Completed stories in each language that has any, the most read first. A pair counts for both. */
-export function storiesByLanguage(
-  sessions: ReadingSession[],
-): { language: Language; count: number }[] {
+export function storiesByLanguage(sessions: ReadingSession[]): LanguageCount[] {
   return LANGUAGES.map((language) => ({
     language,
     count: countStories(sessions.filter((session) => session.languages.includes(language))),
@@ -35,8 +38,17 @@ export function storiesByLanguage(
     .sort((one, other) => other.count - one.count);
 }
 
+/** The ids of the stories that were completed at least once. */
+export function storiesFinished(sessions: ReadingSession[]): Set<string> {
+  return new Set(sessions.filter(({ completed }) => completed).map(({ storyId }) => storyId));
+}
+
+export function countMinutes(sessions: ReadingSession[]): number {
+  return Math.round(sumBy(sessions, (session) => session.seconds) / 60);
+}
+
 /** A reread counts, but only once a day. */
-function countStories(sessions: ReadingSession[]): number {
+export function countStories(sessions: ReadingSession[]): number {
   const completed = sessions.filter((session) => session.completed);
   return new Set(completed.map(({ storyId, localDay }) => `${localDay}/${storyId}`)).size;
 }

@@ -1,15 +1,23 @@
 import { ApiFailure } from './failure.ts';
 
-const TIMEOUT_MS = 20_000;
+const PATIENCE_MS = 20_000;
 
-/** Runs a network transfer. One that breaks, or takes too long, fails as "offline". */
+/** Runs a network transfer. One that breaks, or stalls for too long, fails as "offline". */
 export async function transfer<Result>(
-  run: (signal: AbortSignal) => Promise<Result>,
+  run: (signal: AbortSignal, onProgress: () => void) => Promise<Result>,
+  patienceMs = PATIENCE_MS,
 ): Promise<Result> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function waitAgain(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), patienceMs);
+  }
+
   try {
-    return await run(controller.signal);
+    waitAgain();
+    return await run(controller.signal, waitAgain);
   } catch (cause) {
     throw new ApiFailure('offline', { cause });
   } finally {

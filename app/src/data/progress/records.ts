@@ -3,7 +3,13 @@ import { isEqual, partition } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import type { Database } from '../../device/databases.ts';
 import { takingTurns } from '../takingTurns.ts';
-import { deleteRecords, selectRecords, upsertRecords, type RecordOrigin } from './recordQueries.ts';
+import {
+  deleteRecords,
+  selectRecords,
+  selectUnsent,
+  upsertRecords,
+  type RecordOrigin,
+} from './recordQueries.ts';
 
 type RecordsByKey = ReadonlyMap<string, ProgressRecord>;
 
@@ -13,6 +19,7 @@ export interface Records {
   merge: (records: ProgressRecord[], origin: RecordOrigin) => Promise<void>;
   /** Drops the records of deleted profiles. */
   keepOnly: (children: Child[]) => Promise<void>;
+  hasUnsent: () => Promise<boolean>;
 }
 
 export async function openRecords(database: Database): Promise<Records> {
@@ -40,6 +47,7 @@ export async function openRecords(database: Database): Promise<Records> {
     store,
     merge: (records, origin) => inTurn(() => merge(records, origin)),
     keepOnly: (children) => inTurn(() => keepOnly(children)),
+    hasUnsent: async () => (await selectUnsent(database, 1)).length > 0,
   };
 }
 

@@ -1,4 +1,5 @@
-import { MAX_RECORDS_PER_SYNC, type Child } from '@story/core';
+import { MAX_RECORDS_PER_SYNC, type SyncReply } from '@story/core';
+import type { Clock } from '../../device/clock.ts';
 import type { Database } from '../../device/databases.ts';
 import type { FamilyApi } from '../api/familyApi.ts';
 import { readValue, writeValue } from '../savedValues.ts';
@@ -9,7 +10,9 @@ interface SyncParts {
   api: FamilyApi;
   database: Database;
   records: Records;
-  acceptChildren: (children: Child[]) => Promise<void>;
+  clock: Clock;
+  /** Keeps whatever else the reply says. */
+  accept: (reply: SyncReply) => Promise<void>;
 }
 
 const CURSOR_KEY = 'sync-cursor';
@@ -22,14 +25,14 @@ export async function syncProgress(parts: SyncParts): Promise<void> {
 
 /** The cursor is saved last, so a batch that is cut short anywhere is simply exchanged again. */
 async function exchangeBatch(parts: SyncParts): Promise<{ hasMore: boolean }> {
-  const { api, database, records, acceptChildren } = parts;
+  const { api, database, records, clock, accept } = parts;
   const cursor = (await readValue<number>(database, CURSOR_KEY)) ?? 0;
   const unsent = await selectUnsent(database, MAX_RECORDS_PER_SYNC);
-  const reply = await api.sync({ cursor, records: unsent });
+  const reply = await api.sync({ cursor, records: unsent, timeZone: clock.timeZone() });
   // Rejected records leave the outbox too: sending them again would not change the answer.
   await markSent(database, unsent);
   await records.merge(reply.records, 'server');
-  await acceptChildren(reply.children);
+  await accept(reply);
   await writeValue(database, CURSOR_KEY, reply.cursor);
   return { hasMore: reply.hasMore || unsent.length === MAX_RECORDS_PER_SYNC };
 }

@@ -2,43 +2,54 @@ import {
   bookmarkIn,
   rankStories,
   storiesInProgress,
-  storyAccess,
   type ChildProgress,
   type StorySummary,
 } from '@story/core';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useDailyStory, useIsOpen } from '../../data/useAccess.ts';
+import { useIsBedtime } from '../../data/useBedtime.ts';
 import { useReader, useStories } from '../../data/useReader.ts';
 import { useWords } from '../../i18n/useWords.ts';
+import { useChildNavigation } from '../../navigation/routes.ts';
+import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { OfflineBanner } from '../../ui/OfflineBanner.tsx';
 import { Screen, Scroller } from '../../ui/Screen.tsx';
 import { Grid, Section } from '../../ui/Section.tsx';
+import { SPACE } from '../../ui/theme.ts';
 import { GRID_GAP, useGrid } from '../../ui/useGrid.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
 import { useVoice } from '../../voice/useVoice.ts';
 import { Book, NARROWEST_BOOK } from '../story/Book.tsx';
+import { DailyStoryCard } from './DailyStoryCard.tsx';
 import { Greeting } from './Greeting.tsx';
 
-const PICK_COUNT = 7;
+const PICK_COUNT = 6;
 
 export function HomeScreen(): ReactNode {
   const words = useWords();
   const reader = useReader();
   const stories = useStories();
-  useVoice([usePhrases()('pick-a-story')]);
+  const isOpen = useIsOpen();
+  const isBedtime = useIsBedtime();
+  const daily = useDailyStory();
+  useVoice([usePhrases()(isBedtime ? 'sleepy-time' : 'pick-a-story')]);
 
+  const dailyStory = stories.find(({ id }) => id === daily?.storyId);
   const started = storiesInProgress(stories, reader.progress);
   const picks = useMemo(() => {
-    const open = stories.filter((story) => storyAccess(story) === 'open');
+    const open = stories.filter((story) => isOpen(story) && story !== dailyStory);
     return rankStories(open, reader).slice(0, PICK_COUNT);
-  }, [stories, reader]);
+  }, [stories, isOpen, dailyStory, reader]);
 
   return (
     <Screen isInTabs>
       <Greeting reader={reader} />
       <Scroller>
         <OfflineBanner />
+        {isBedtime && <LightsOutButton />}
+        {daily && dailyStory && <DailyStoryCard story={dailyStory} closesAt={daily.closesAt} />}
         {started.length > 0 && <ContinueReading stories={started} progress={reader.progress} />}
         {picks.length > 0 ? (
           <Picks stories={picks} />
@@ -51,6 +62,20 @@ export function HomeScreen(): ReactNode {
         )}
       </Scroller>
     </Screen>
+  );
+}
+
+function LightsOutButton(): ReactNode {
+  const words = useWords();
+  const navigation = useChildNavigation();
+  return (
+    <Button
+      tone="lamp"
+      icon="moon"
+      label={words('bedtime.lightsOut')}
+      style={styles.lightsOut}
+      onPress={() => navigation.navigate('LightsOut')}
+    />
   );
 }
 
@@ -77,23 +102,21 @@ function ContinueReading(props: { stories: StorySummary[]; progress: ChildProgre
   );
 }
 
-/** The best pick takes two cells. */
 function Picks({ stories }: { stories: StorySummary[] }): ReactNode {
   const words = useWords();
-  const { columns, cellWidth } = useGrid(NARROWEST_BOOK);
+  const { cellWidth } = useGrid(NARROWEST_BOOK);
   return (
     <Section title={words('home.picks')}>
       <Grid>
-        {stories.map((story, rank) => {
-          const isFeatured = rank === 0 && columns > 1;
-          const width = isFeatured ? 2 * cellWidth + GRID_GAP : cellWidth;
-          return <Book key={story.id} story={story} width={width} isFeatured={isFeatured} />;
-        })}
+        {stories.map((story) => (
+          <Book key={story.id} story={story} width={cellWidth} />
+        ))}
       </Grid>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
+  lightsOut: { marginHorizontal: GRID_GAP, marginTop: SPACE.huge },
   shelf: { gap: GRID_GAP, paddingHorizontal: GRID_GAP, paddingTop: GRID_GAP / 2 },
 });

@@ -2,27 +2,23 @@ import { storiesByLanguage, totalsOf, type Totals } from '@story/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReader } from '../../data/useReader.ts';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { TitleAwning } from '../../ui/Awning.tsx';
-import { BarChart } from '../../ui/BarChart.tsx';
 import { OfflineBanner } from '../../ui/OfflineBanner.tsx';
 import { Screen, Scroller } from '../../ui/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Stat, StatRow } from '../../ui/Stat.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/theme.ts';
+import { MyWordsRow } from '../words/MyWordsRow.tsx';
+import { LanguageChart } from './LanguageChart.tsx';
 import { MilestoneGrid } from './MilestoneGrid.tsx';
 
 export function JourneyScreen(): ReactNode {
   const words = useWords();
   const { progress, today } = useReader();
   const totals = totalsOf(progress, today);
-  const languages = storiesByLanguage(progress.sessions).map(({ language, count }) => ({
-    label: LANGUAGE_NAMES[language],
-    value: count,
-    caption: words('common.stories', { count }),
-  }));
+  const languages = storiesByLanguage(progress.sessions);
 
   return (
     <Screen isInTabs>
@@ -33,7 +29,7 @@ export function JourneyScreen(): ReactNode {
         <Section title={words('journey.languages')}>
           <View style={styles.chart}>
             {languages.length > 0 ? (
-              <BarChart bars={languages} />
+              <LanguageChart counts={languages} />
             ) : (
               <Text color="softInk">{words('journey.noLanguages')}</Text>
             )}
@@ -56,11 +52,12 @@ function Stats({ totals }: { totals: Totals }): ReactNode {
         <Stat icon="book" text={words('common.stories', { count: totals.storiesCompleted })} />
         <Stat icon="time" text={words('common.minutes', { count: totals.minutesRead })} />
       </StatRow>
+      <MyWordsRow />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stats: { paddingHorizontal: SPACE.large, paddingTop: SPACE.huge },
+  stats: { gap: SPACE.large, paddingHorizontal: SPACE.large, paddingTop: SPACE.huge },
   chart: { paddingHorizontal: SPACE.large, paddingTop: SPACE.small },
 });

@@ -1,11 +1,10 @@
-import { buildSearchIndex, findStories, MAX_SEARCH_LENGTH, type LibraryFilter } from '@story/core';
+import { buildSearchIndex, findStories, type LibraryFilter } from '@story/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStories } from '../../data/useReader.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Awning } from '../../ui/Awning.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { TextBox } from '../../ui/Field.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { OfflineBanner } from '../../ui/OfflineBanner.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -14,6 +13,7 @@ import { SPACE } from '../../ui/theme.ts';
 import { GRID_GAP, useGrid } from '../../ui/useGrid.ts';
 import { Book, NARROWEST_BOOK } from '../story/Book.tsx';
 import { Filters } from './Filters.tsx';
+import { SearchBox } from './SearchBox.tsx';
 
 const EVERYTHING: LibraryFilter = { search: '', theme: null, language: null };
 
@@ -28,17 +28,7 @@ export function LibraryScreen(): ReactNode {
   return (
     <Screen isInTabs>
       <Awning>
-        <TextBox
-          icon="search"
-          label={words('library.search')}
-          placeholder={words('library.search')}
-          value={filter.search}
-          onChangeText={(search) => setFilter({ ...filter, search })}
-          maxLength={MAX_SEARCH_LENGTH}
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
-        />
+        <SearchBox value={filter.search} onChange={(search) => setFilter({ ...filter, search })} />
       </Awning>
       <FlatList
         // A FlatList cannot change its number of columns, so turning the phone makes a new one.

@@ -13,9 +13,11 @@ export function SignOutButton(): ReactNode {
   const signOut = useMutation({ mutationFn: usePhone().session.signOut });
   const lastSync = useMutation({
     async mutationFn() {
-      // If this fails, the warning about unsent progress says so.
-      if (await family.hasUnsentProgress()) await family.sync().catch(noop);
-      return { wouldLoseProgress: await family.hasUnsentProgress() };
+      // If this fails, the warning says so.
+      if (await family.records.hasUnsent()) await family.sync().catch(noop);
+      const drafts = family.drafts.list.getState();
+      if (drafts.some(({ pageClips }) => pageClips.length > 0)) return 'parents.unsentRecording';
+      return (await family.records.hasUnsent()) ? 'parents.unsentProgress' : 'parents.allSaved';
     },
   });
 
@@ -30,9 +32,7 @@ export function SignOutButton(): ReactNode {
       {lastSync.data && (
         <Confirmation
           question={words('parents.signOutQuestion')}
-          consequence={words(
-            lastSync.data.wouldLoseProgress ? 'parents.unsentProgress' : 'parents.allSaved',
-          )}
+          consequence={words(lastSync.data)}
           action={words('parents.confirmSignOut')}
           isBusy={signOut.isPending}
           problem={describeFailure(signOut.error, words)}

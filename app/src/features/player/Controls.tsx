@@ -6,60 +6,58 @@ import { RoundButton } from '../../ui/Button.tsx';
 import { Problem } from '../../ui/Problem.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Row } from '../../ui/Screen.tsx';
-import { SPACE } from '../../ui/theme.ts';
-import type { Playback } from './playback.ts';
+import { SMALLEST_TARGET, SPACE } from '../../ui/theme.ts';
+import type { Reading } from './reading/reading.ts';
 
-interface ControlsProps {
-  playback: Playback;
-  isNarrated: boolean;
-  hasSaveFailed: boolean;
-  onTurn: (by: 1 | -1) => void;
-}
-
-const MAIN_BUTTON_SIZE = 68;
-const SIDE_BUTTON_SIZE = 56;
+const ROOMY = { main: 68, side: 56, gap: SPACE.huge };
+const COMPACT = { main: 56, side: SMALLEST_TARGET, gap: SPACE.small };
 
 export function Controls({
-  playback,
-  isNarrated,
-  hasSaveFailed,
-  onTurn,
-}: ControlsProps): ReactNode {
+  reading,
+  isCompact,
+}: {
+  reading: Reading;
+  isCompact?: boolean;
+}): ReactNode {
+  const { queue, send } = reading.playback;
   const words = useWords();
-  const status = useStore(playback.queue, (queue) => queue.status);
-  const page = useStore(playback.queue, (queue) => queue.pageIndex + 1);
-  const pages = useStore(playback.queue, (queue) => queue.pages.length);
+  const status = useStore(queue, (state) => state.status);
+  const page = useStore(queue, (state) => state.pageIndex + 1);
+  const pages = useStore(queue, (state) => state.pages.length);
+  const hasSaveFailed = useStore(reading.saving, (saving) => saving.hasFailed);
   const isPlaying = status === 'playing';
+  const isNarrated = reading.mode !== 'read';
+  const { main, side, gap } = isCompact ? COMPACT : ROOMY;
 
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, isCompact && styles.compact]}>
       {status === 'failed' && <Problem message={words('player.voiceFailed')} />}
       {hasSaveFailed && <Problem message={words('common.notSaved')} />}
       <View accessible aria-label={words('player.page', { page, pages })}>
         <ProgressBar share={page / pages} />
       </View>
-      <Row style={styles.buttons}>
+      <Row style={[styles.buttons, { gap }]}>
         <RoundButton
           icon="back"
           label={words('player.previousPage')}
-          size={SIDE_BUTTON_SIZE}
-          onPress={() => onTurn(-1)}
+          size={side}
+          onPress={() => send({ kind: 'page-turned', by: -1 })}
         />
         {isNarrated && (
           <RoundButton
             tone="lamp"
             icon={isPlaying ? 'pause' : 'play'}
             label={words(isPlaying ? 'player.pause' : 'player.resume')}
-            size={MAIN_BUTTON_SIZE}
-            onPress={() => playback.send({ kind: isPlaying ? 'paused' : 'resumed' })}
+            size={main}
+            onPress={() => send({ kind: isPlaying ? 'paused' : 'resumed' })}
           />
         )}
         <RoundButton
           tone={isNarrated ? 'paper' : 'lamp'}
           icon="next"
           label={words('player.nextPage')}
-          size={isNarrated ? SIDE_BUTTON_SIZE : MAIN_BUTTON_SIZE}
-          onPress={() => onTurn(1)}
+          size={isNarrated ? side : main}
+          onPress={() => send({ kind: 'page-turned', by: 1 })}
         />
       </Row>
     </View>
@@ -68,5 +66,6 @@ export function Controls({
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACE.wide, paddingBottom: SPACE.small, gap: SPACE.small },
-  buttons: { justifyContent: 'center', gap: SPACE.huge },
+  compact: { maxWidth: 200, paddingHorizontal: SPACE.small },
+  buttons: { justifyContent: 'center' },
 });

@@ -1,79 +1,73 @@
-import type { StoryContent } from '@story/core';
+import type { Film, StoryContent } from '@story/core';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useFilm, useStoryContent } from '../../data/useStoryContent.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import type { ChildScreenProps } from '../../navigation/routes.ts';
+import { useChildNavigation, type ChildScreenProps } from '../../navigation/routes.ts';
 import { RoundButton } from '../../ui/Button.tsx';
-import { OverPicture, PictureSpread } from '../../ui/PictureSpread.tsx';
+import { OverPicture } from '../../ui/PictureSpread.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { WithContent } from '../story/WithContent.tsx';
-import { Controls } from './Controls.tsx';
-import { PageSwipe } from './PageSwipe.tsx';
-import { PageText } from './PageText.tsx';
+import { WithinLimit } from '../limit/WithinLimit.tsx';
+import { AwaitedStory } from '../story/AwaitedStory.tsx';
+import { BookView } from './BookView.tsx';
+import { FilmView } from './FilmView.tsx';
+import type { Reading, ReadingChoice } from './reading/reading.ts';
 import { SpeedButton } from './SpeedButton.tsx';
 import { useAwakeScreen } from './useAwakeScreen.ts';
-import { usePlayback } from './usePlayback.ts';
-import { useReadingLog } from './useReadingLog.ts';
+import { useReading } from './useReading.ts';
 
-type PlayerScreenProps = ChildScreenProps<'Player'>;
+export function PlayerScreen({ route: { params: choice } }: ChildScreenProps<'Player'>): ReactNode {
+  const isMagic = choice.mode === 'magic';
+  const content = useStoryContent(choice.story);
+  const film = useFilm(choice.story, isMagic);
 
-export function PlayerScreen(props: PlayerScreenProps): ReactNode {
-  return (
-    <WithContent story={props.route.params.story}>
-      {(content) => <Player {...props} content={content} />}
-    </WithContent>
-  );
+  if (!content.data) return <AwaitedStory story={choice.story} query={content} />;
+  if (!isMagic) return <Player choice={choice} content={content.data} film={null} />;
+  if (!film.data) return <AwaitedStory story={choice.story} query={film} />;
+  return <Player choice={choice} content={content.data} film={film.data} />;
 }
 
-function Player({
-  route,
-  navigation,
-  content,
-}: PlayerScreenProps & { content: StoryContent }): ReactNode {
-  const { story, pair, mode } = route.params;
-  const words = useWords();
-  const playback = usePlayback(content, route.params);
-  const { isClosed, saveError } = useReadingLog(playback, route.params);
-  const pageIndex = useStore(playback.queue, (queue) => queue.pageIndex);
-  const page = useStore(playback.queue, (queue) => queue.pages[queue.pageIndex]);
-  const isNarrated = mode !== 'read';
-  useAwakeScreen();
+interface PlayerProps {
+  choice: ReadingChoice;
+  content: StoryContent;
+  film: Film | null;
+}
+
+function Player({ choice, content, film }: PlayerProps): ReactNode {
+  const { story, pair } = choice;
+  const navigation = useChildNavigation();
+  const reading = useReading(choice, content, film);
+  const isClosed = useStore(reading.saving, (saving) => saving.isClosed);
 
   useEffect(() => {
     if (isClosed) navigation.replace('Quiz', { story, pair });
   }, [isClosed, navigation, story, pair]);
 
-  function turnPage(by: 1 | -1): void {
-    playback.send({ kind: 'page-turned', by });
-  }
-
-  if (!page) return null;
   return (
-    <Screen>
-      <PageSwipe onTurn={turnPage}>
-        <PictureSpread picture={page.picture}>
-          <PageText
-            key={pageIndex}
-            page={page}
-            primary={pair.primary}
-            playback={playback}
-            isNarrated={isNarrated}
-          />
-          <Controls
-            playback={playback}
-            isNarrated={isNarrated}
-            hasSaveFailed={saveError !== null}
-            onTurn={turnPage}
-          />
-        </PictureSpread>
-      </PageSwipe>
+    <WithinLimit playback={choice.mode === 'read' ? null : reading.playback}>
+      <OpenStory reading={reading} />
+    </WithinLimit>
+  );
+}
+
+function OpenStory({ reading }: { reading: Reading }): ReactNode {
+  const words = useWords();
+  const navigation = useChildNavigation();
+  useAwakeScreen();
+  return (
+    <Screen ground={reading.film ? 'skyEdge' : 'ground'}>
+      {reading.film ? (
+        <FilmView reading={reading} film={reading.film} />
+      ) : (
+        <BookView reading={reading} />
+      )}
       <OverPicture>
         <RoundButton
           icon="close"
           label={words('player.exit')}
           onPress={() => navigation.goBack()}
         />
-        {isNarrated && <SpeedButton />}
+        {reading.mode !== 'read' && <SpeedButton />}
       </OverPicture>
     </Screen>
   );

@@ -1,14 +1,14 @@
 import {
   advanceQueue,
   currentStep,
-  mediaAhead,
   type LineQueue,
+  type MediaPath,
   type QueueEvent,
 } from '@story/core';
+import { isEqual, noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
-import type { Media } from '../../data/media.ts';
-import type { ClipEvent } from '../../device/audio.ts';
-import type { Narrator, Utterance } from '../../voice/narrator.ts';
+import type { ClipEvent, ClipListener, ClipPart, Sound } from '../../device/audio.ts';
+import { NORMAL_SOUND, type Narrator, type Utterance } from '../../voice/narrator.ts';
 
 /** Where the voice last said that it was. */
 export interface Playhead {
@@ -22,39 +22,51 @@ export interface Playback {
   queue: StoreApi<LineQueue>;
   playhead: StoreApi<Playhead | null>;
   send: (event: QueueEvent) => void;
-  setSpeed: (speed: number) => void;
+  setSound: (sound: Sound) => void;
+  /** Says a word or a line while the story is not playing. */
+  sayAside: (clip: MediaPath, listener: ClipListener, part?: ClipPart) => void;
+  /** Says something at the next gap between two lines. */
+  announce: (clip: MediaPath) => void;
 }
 
-export function createPlayback(first: LineQueue, narrator: Narrator, media: Media): Playback {
+export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
   const queue = createStore(() => first);
   const playhead = createStore<Playhead | null>(() => null);
-  let utterance: Utterance | null = null;
-  let speed = 1;
+  let line: Utterance | null = null;
+  let aside: Utterance | null = null;
+  let announcement: MediaPath | null = null;
+  let sound = NORMAL_SOUND;
 
   function send(event: QueueEvent): void {
     const before = queue.getState();
     const after = advanceQueue(before, event);
     if (after === before) return;
-    if (after.playId !== before.playId || after.status === 'paused') utterance?.pause();
-    if (after.playId !== before.playId) utterance = null;
+    aside?.pause();
+    if (after.playId !== before.playId || after.status === 'paused') line?.pause();
+    if (after.playId !== before.playId) line = null;
     queue.setState(after, true);
-    if (after.status === 'playing') speak(after);
-    if (after.pageIndex !== before.pageIndex) media.loadAhead(mediaAhead(after));
+    // A subscriber, such as the daily limit, may have paused it again by now.
+    if (queue.getState().status === 'playing') speak(queue.getState());
   }
 
   function speak(state: LineQueue): void {
-    if (utterance) return utterance.resume();
     const { playId } = state;
     const step = currentStep(state);
+    if (line) line.resume();
+    else if (announcement) line = narrator.say(announcement, hearAnnouncement);
+    else if (step)
+      line = narrator.say(step.line.audio, (event) => hearLine(event, playId), { sound });
     // Every line of this page is missing in the chosen language.
-    if (!step) return send({ kind: 'line-ended', playId });
-    utterance = narrator.say(step.line.audio, speed, (event) => hear(event, playId));
+    else send({ kind: 'line-ended', playId });
   }
 
-  function hear(event: ClipEvent, playId: number): void {
+  function hearLine(event: ClipEvent, playId: number): void {
     switch (event.kind) {
       case 'progressed':
-        return playhead.setState({ playId, positionMs: event.positionMs, speed }, true);
+        return playhead.setState(
+          { playId, positionMs: event.positionMs, speed: sound.speed },
+          true,
+        );
       case 'ended':
         return send({ kind: 'line-ended', playId });
       case 'failed':
@@ -65,10 +77,30 @@ export function createPlayback(first: LineQueue, narrator: Narrator, media: Medi
     }
   }
 
-  function setSpeed(newSpeed: number): void {
-    speed = newSpeed;
-    utterance?.setSpeed(newSpeed);
+  function hearAnnouncement({ kind }: ClipEvent): void {
+    if (kind === 'progressed') return;
+    if (kind === 'interrupted' || kind === 'resumed') return send({ kind });
+    announcement = null;
+    line = null;
+    send({ kind: 'resumed' });
   }
 
-  return { queue, playhead, send, setSpeed };
+  function sayAside(clip: MediaPath, listener: ClipListener, part?: ClipPart): void {
+    // The paused line loses its place, and starts again from its first word.
+    line = null;
+    aside = narrator.say(clip, listener, { part });
+  }
+
+  function announce(clip: MediaPath): void {
+    if (queue.getState().status === 'playing') announcement = clip;
+    else sayAside(clip, noop);
+  }
+
+  function setSound(newSound: Sound): void {
+    if (isEqual(newSound, sound)) return;
+    sound = newSound;
+    line?.setSound(newSound);
+  }
+
+  return { queue, playhead, send, setSound, sayAside, announce };
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWords } from '../../i18n/useWords.ts';
-import { TitleAwning } from '../../ui/Awning.tsx';
-import { Column, Screen, Scroller } from '../../ui/Screen.tsx';
+import { Page } from '../../ui/Page.tsx';
+import { DeleteAccountButton } from '../parents/AccountButtons.tsx';
 import { SignOutButton } from '../parents/SignOutButton.tsx';
 import { ProfileFields } from './ProfileFields.tsx';
 import { useProfileForm } from './useProfileForm.ts';
@@ -9,16 +9,11 @@ import { useProfileForm } from './useProfileForm.ts';
 /** The Child Profile Editor of a family with no profile yet, which has nowhere to go back to. */
 export function FirstProfileScreen(): ReactNode {
   const words = useWords();
-  const form = useProfileForm();
   return (
-    <Screen>
-      <TitleAwning title={words('profiles.add')} />
-      <Scroller>
-        <Column>
-          <ProfileFields form={form} />
-          <SignOutButton />
-        </Column>
-      </Scroller>
-    </Screen>
+    <Page title={words('profiles.add')}>
+      <ProfileFields form={useProfileForm()} />
+      <SignOutButton />
+      <DeleteAccountButton />
+    </Page>
   );
 }

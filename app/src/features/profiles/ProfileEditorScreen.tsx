@@ -3,10 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useFamily } from '../../data/contexts.ts';
 import { describeFailure } from '../../i18n/describeFailure.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import type { FamilyScreenProps } from '../../navigation/routes.ts';
-import { TitleAwning } from '../../ui/Awning.tsx';
+import type { ParentScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Column, Screen, Scroller } from '../../ui/Screen.tsx';
+import { Page } from '../../ui/Page.tsx';
 import { Confirmation } from '../../ui/Sheet.tsx';
 import { UnsavedChangesGuard } from '../../ui/UnsavedChangesGuard.tsx';
 import { ProfileFields } from './ProfileFields.tsx';
@@ -15,11 +14,14 @@ import { useProfileForm } from './useProfileForm.ts';
 export function ProfileEditorScreen({
   route,
   navigation,
-}: FamilyScreenProps<'ProfileEditor'>): ReactNode {
+}: ParentScreenProps<'ProfileEditor'>): ReactNode {
   const { child } = route.params;
   const words = useWords();
+  const family = useFamily();
   const form = useProfileForm(child);
-  const deletion = useMutation({ mutationFn: useFamily().deleteChild });
+  const deletion = useMutation({
+    mutationFn: (id: string) => family.change((api) => api.deleteChild(id)),
+  });
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
 
   const isDone = form.isSaved || deletion.isSuccess;
@@ -28,23 +30,15 @@ export function ProfileEditorScreen({
   }, [isDone, navigation]);
 
   return (
-    <Screen>
-      <TitleAwning
-        title={child?.name ?? words('profiles.add')}
-        onBack={() => navigation.goBack()}
-      />
-      <Scroller>
-        <Column>
-          <ProfileFields form={form} />
-          {child && (
-            <Button
-              icon="delete"
-              label={words('profiles.delete')}
-              onPress={() => setIsAskingToDelete(true)}
-            />
-          )}
-        </Column>
-      </Scroller>
+    <Page title={child?.name ?? words('profiles.add')}>
+      <ProfileFields form={form} />
+      {child && (
+        <Button
+          icon="delete"
+          label={words('profiles.delete')}
+          onPress={() => setIsAskingToDelete(true)}
+        />
+      )}
       <UnsavedChangesGuard hasChanges={form.isEdited && !isDone} />
       {child && isAskingToDelete && !isDone && (
         <Confirmation
@@ -57,6 +51,6 @@ export function ProfileEditorScreen({
           onCancel={() => setIsAskingToDelete(false)}
         />
       )}
-    </Screen>
+    </Page>
   );
 }

@@ -9,7 +9,7 @@ import {
 import { range, union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { useToday } from '../../data/useToday.ts';
+import { useToday } from '../../data/useNow.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Avatar } from '../../ui/Art.tsx';
 import { Button } from '../../ui/Button.tsx';

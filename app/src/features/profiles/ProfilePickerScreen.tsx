@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFamily } from '../../data/contexts.ts';
+import { useIsBedtimeFor } from '../../data/useBedtime.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import type { FamilyScreenProps } from '../../navigation/routes.ts';
 import { Avatar } from '../../ui/Art.tsx';
@@ -11,6 +12,7 @@ import { Starfield } from '../../ui/Starfield.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useHush } from '../../voice/useHush.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
 import { useVoice } from '../../voice/useVoice.ts';
 
@@ -20,6 +22,7 @@ export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePi
   const words = useWords();
   const children = useStore(useFamily().children);
   const question = usePhrases()('who-is-reading');
+  useHush(useIsBedtimeFor(children));
   useVoice([question]);
 
   return (
@@ -50,7 +53,7 @@ export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePi
           icon="parents"
           label={words('parents.title')}
           style={styles.parents}
-          onPress={() => navigation.navigate('ParentArea')}
+          onPress={() => navigation.navigate('Parents')}
         />
       </Scroller>
     </Screen>

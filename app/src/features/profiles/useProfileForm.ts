@@ -1,4 +1,4 @@
-import { AVATARS, tidyName, type Avatar, type Child, type Language } from '@story/core';
+import { AVATARS, NO_RULES, tidyName, type Avatar, type Child, type Language } from '@story/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
@@ -33,12 +33,22 @@ export function useProfileForm(child?: Child): ProfileForm {
   const { control, handleSubmit, formState } = useForm({
     defaultValues: child ? draftOf(child) : blank,
   });
-  const saving = useMutation({ mutationFn: child ? family.updateChild : family.addChild });
+  const saving = useMutation({
+    mutationFn: (saved: Child) =>
+      family.change((api) => (child ? api.updateChild(saved) : api.addChild(saved))),
+  });
 
   const submit = handleSubmit(({ name, birthYear, avatar, primary, second }) => {
     if (birthYear === null) return;
-    const id = child?.id ?? newChildId;
-    saving.mutate({ id, name: tidyName(name), birthYear, avatar, languages: { primary, second } });
+    saving.mutate({
+      id: newChildId,
+      ...NO_RULES,
+      ...child,
+      name: tidyName(name),
+      birthYear,
+      avatar,
+      languages: { primary, second },
+    });
   });
 
   // The field at fault may be scrolled out of sight, so the Save button points to it.

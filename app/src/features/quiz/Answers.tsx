@@ -12,7 +12,7 @@ import { RADIUS, SPACE } from '../../ui/theme.ts';
 import type { Voice } from '../../voice/useVoice.ts';
 
 interface AnswersProps {
-  question: Question;
+  question: Pick<Question, 'kind' | 'answers' | 'rightAnswerId'>;
   language: Language;
   chosenId: string | undefined;
   voice: Voice;

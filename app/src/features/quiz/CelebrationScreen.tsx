@@ -2,15 +2,16 @@ import {
   milestonesToCelebrate,
   rankStories,
   starsFor,
-  storyAccess,
   type Milestone,
   type StorySummary,
 } from '@story/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsOpen } from '../../data/useAccess.ts';
+import { useIsWindingDown } from '../../data/useBedtime.ts';
 import { useReader, useStories } from '../../data/useReader.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import { useChildNavigation, type ChildScreenProps } from '../../navigation/routes.ts';
+import { goToStory, useChildNavigation, type ChildScreenProps } from '../../navigation/routes.ts';
 import { art, Art } from '../../ui/Art.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Column, Row, Screen, Scroller } from '../../ui/Screen.tsx';
@@ -32,17 +33,15 @@ export function CelebrationScreen({ route }: ChildScreenProps<'Celebration'>): R
   const { progress } = useReader();
   const [milestones] = useState(() => milestonesToCelebrate(progress, attempt));
   const stars = starsFor(attempt);
-  const cheer = phrase(CHEERS[stars]);
-  useVoice([
-    cheer,
-    milestones.length > 0 ? phrase('new-badge') : undefined,
-    ...milestones.map(({ id }) => phrase(`milestone-${id}`)),
-  ]);
+  const isQuiet = useIsWindingDown();
+  const cheer = phrase(isQuiet ? 'cheer-bedtime' : CHEERS[stars]);
+  const badgeNames = isQuiet ? [] : milestones.map(({ id }) => phrase(`milestone-${id}`));
+  useVoice([cheer, badgeNames.length > 0 ? phrase('new-badge') : undefined, ...badgeNames]);
 
   return (
     <Screen ground="sky">
       <Starfield />
-      <Confetti />
+      {!isQuiet && <Confetti />}
       <Scroller>
         <Column style={styles.stage}>
           <Stars count={stars} />
@@ -55,7 +54,7 @@ export function CelebrationScreen({ route }: ChildScreenProps<'Celebration'>): R
           {milestones.length > 0 && <NewBadges milestones={milestones} />}
         </Column>
       </Scroller>
-      <WaysOn finished={story} />
+      <WaysOn finished={story} offersNext={!isQuiet} />
     </Screen>
   );
 }
@@ -83,20 +82,19 @@ function NewBadges({ milestones }: { milestones: Milestone[] }): ReactNode {
   );
 }
 
-function WaysOn({ finished }: { finished: StorySummary }): ReactNode {
+function WaysOn({
+  finished,
+  offersNext,
+}: {
+  finished: StorySummary;
+  offersNext: boolean;
+}): ReactNode {
   const words = useWords();
   const navigation = useChildNavigation();
-  const others = useStories().filter(
-    (story) => story.id !== finished.id && storyAccess(story) === 'open',
-  );
+  const others = useStories()
+    .filter(useIsOpen())
+    .filter((story) => story.id !== finished.id);
   const [next] = rankStories(others, useReader());
-
-  function open(story: StorySummary): void {
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'Tabs' }, { name: 'StoryDetail', params: { story } }],
-    });
-  }
 
   return (
     <Column style={styles.waysOn}>
@@ -107,13 +105,13 @@ function WaysOn({ finished }: { finished: StorySummary }): ReactNode {
         style={styles.way}
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
-      {next && (
+      {offersNext && next && (
         <Button
           tone="lamp"
           icon="next"
           label={words('quiz.nextStory')}
           style={styles.way}
-          onPress={() => open(next)}
+          onPress={() => goToStory(navigation, next)}
         />
       )}
     </Column>

@@ -1,26 +1,21 @@
 import type { StoryContent } from '@story/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useStoryContent } from '../../data/useStoryContent.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import type { ChildScreenProps } from '../../navigation/routes.ts';
-import { Awning } from '../../ui/Awning.tsx';
-import { RoundButton } from '../../ui/Button.tsx';
-import { ProgressBar } from '../../ui/ProgressBar.tsx';
-import { Row, Screen } from '../../ui/Screen.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { SPACE } from '../../ui/theme.ts';
-import { WithContent } from '../story/WithContent.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { AwaitedStory } from '../story/AwaitedStory.tsx';
 import { QuestionView } from './QuestionView.tsx';
+import { RoundAwning } from './RoundAwning.tsx';
 import { useQuiz } from './useQuiz.ts';
 
 type QuizScreenProps = ChildScreenProps<'Quiz'>;
 
 export function QuizScreen(props: QuizScreenProps): ReactNode {
-  return (
-    <WithContent story={props.route.params.story}>
-      {(content) => <Quiz {...props} content={content} />}
-    </WithContent>
-  );
+  const { story } = props.route.params;
+  const content = useStoryContent(story);
+  if (!content.data) return <AwaitedStory story={story} query={content} />;
+  return <Quiz {...props} content={content.data} />;
 }
 
 function Quiz({
@@ -38,25 +33,12 @@ function Quiz({
 
   return (
     <Screen>
-      <Awning>
-        <Row>
-          <RoundButton
-            tone="sky"
-            icon="close"
-            label={words('quiz.exit')}
-            onPress={() => navigation.goBack()}
-          />
-          <View style={styles.place}>
-            <Text kind="smallLabel" color="onSky">
-              {words('quiz.place', place)}
-            </Text>
-            <ProgressBar share={place.number / place.total} track="skyCard" fill="lamp" />
-          </View>
-        </Row>
-      </Awning>
+      <RoundAwning
+        title={words('quiz.place', place)}
+        exitLabel={words('quiz.exit')}
+        share={place.number / place.total}
+      />
       {question && <QuestionView key={question.id} question={question} pair={pair} round={round} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ place: { flex: 1, gap: SPACE.tiny } });

@@ -1,6 +1,7 @@
 import {
   drawQuestions,
   QUESTIONS_PER_DRAW,
+  WIND_DOWN_QUESTIONS,
   type Question,
   type QuizAttempt,
   type StoryContent,
@@ -10,7 +11,8 @@ import { useState } from 'react';
 import { useChild, useFamily, useServices } from '../../data/contexts.ts';
 import { saveAchievement } from '../../data/progress/achievements.ts';
 import { useRefreshNow } from '../../data/refresh.ts';
-import { useReader } from '../../data/useReader.ts';
+import { useIsWindingDown } from '../../data/useBedtime.ts';
+import { useBand } from '../../data/useReader.ts';
 import { todayOn } from '../../device/clock.ts';
 
 export interface QuizRound {
@@ -28,12 +30,13 @@ export function useQuiz(content: StoryContent, onSaved: (attempt: QuizAttempt) =
   const { clock, newId, random } = useServices();
   const { records } = useFamily();
   const { id: childId } = useChild();
-  const { band } = useReader();
+  const band = useBand();
   const quiz = content.quizzes[band];
+  const count = useIsWindingDown() ? WIND_DOWN_QUESTIONS : QUESTIONS_PER_DRAW[band];
 
   // The id is fixed from the start, so a double tap on the last button saves one attempt.
   const [id] = useState(newId);
-  const [questions] = useState(() => drawQuestions(quiz, QUESTIONS_PER_DRAW[band], random));
+  const [questions] = useState(() => drawQuestions(quiz, count, random));
   const [index, setIndex] = useState(0);
   const [chosenIds, setChosenIds] = useState<string[]>([]);
 

@@ -6,49 +6,50 @@ import { StyleSheet } from 'react-native';
 import { usePhone } from '../../data/contexts.ts';
 import { describeFailure } from '../../i18n/describeFailure.ts';
 import { useWords } from '../../i18n/useWords.ts';
-import type { SignInScreenProps } from '../../navigation/routes.ts';
+import type { SignInRoutes, SignInScreenProps } from '../../navigation/routes.ts';
 import { art, Art } from '../../ui/Art.tsx';
-import { TitleAwning } from '../../ui/Awning.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Field, TextBox } from '../../ui/Field.tsx';
+import { Page } from '../../ui/Page.tsx';
 import { Problem } from '../../ui/Problem.tsx';
-import { Column, Row, Screen, Scroller } from '../../ui/Screen.tsx';
+import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useCodeRequest } from './useCodeRequest.ts';
 
-export function CodeScreen({ route, navigation }: SignInScreenProps<'Code'>): ReactNode {
-  const { email } = route.params;
+export function CodeScreen({ route }: SignInScreenProps<'Code'>): ReactNode {
+  return <CodeEntry {...route.params} />;
+}
+
+export function CodeEntry({ email, linkTicket }: SignInRoutes['Code']): ReactNode {
   const words = useWords();
   const resend = useCodeRequest();
   return (
-    <Screen>
-      <TitleAwning title={words('signIn.checkMail')} onBack={() => navigation.goBack()} />
-      <Scroller>
-        <Column>
-          <Row>
-            <Art source={art.illustrations.mail} width={120} height={96} />
-            <Text aria-live="polite">
-              {words(resend.isSuccess ? 'signIn.newCodeSent' : 'signIn.codeSent', { email })}
-            </Text>
-          </Row>
-          {/* A new code starts with an empty field. */}
-          <CodeForm key={resend.submittedAt} email={email} />
-          <Button
-            label={words('signIn.sendNewCode')}
-            isBusy={resend.isPending}
-            onPress={() => resend.mutate(email)}
-          />
-          <Problem message={describeFailure(resend.error, words)} />
-        </Column>
-      </Scroller>
-    </Screen>
+    <Page title={words('signIn.checkMail')}>
+      <Row>
+        <Art source={art.illustrations.mail} width={120} height={96} />
+        <Text aria-live="polite">
+          {words(resend.isSuccess ? 'signIn.newCodeSent' : 'signIn.codeSent', { email })}
+        </Text>
+      </Row>
+      {/* A new code starts with an empty field. */}
+      <CodeForm key={resend.submittedAt} email={email} linkTicket={linkTicket} />
+      <Button
+        label={words('signIn.sendNewCode')}
+        isBusy={resend.isPending}
+        onPress={() => resend.mutate(email)}
+      />
+      <Problem message={describeFailure(resend.error, words)} />
+    </Page>
   );
 }
 
-function CodeForm({ email }: { email: string }): ReactNode {
+function CodeForm({ email, linkTicket }: SignInRoutes['Code']): ReactNode {
   const words = useWords();
   const { session } = usePhone();
-  const signIn = useMutation({ mutationFn: session.signIn });
+  const signIn = useMutation({
+    mutationFn: async (code: string) =>
+      session.enter(await session.signIn.withCode({ email, code, linkTicket })),
+  });
   const { control, handleSubmit } = useForm({ defaultValues: { code: '' } });
   const { field, fieldState } = useController({
     control,
@@ -56,7 +57,7 @@ function CodeForm({ email }: { email: string }): ReactNode {
     rules: { validate: (code) => isCode(code) || words('signIn.codeIncomplete') },
   });
   const submit = handleSubmit(({ code }) => {
-    if (!signIn.isPending) signIn.mutate({ email, code });
+    if (!signIn.isPending) signIn.mutate(code);
   });
 
   function type(typed: string): void {

@@ -1,5 +1,5 @@
 import { isEmail, tidyEmail } from '@story/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { describeFailure } from '../../i18n/describeFailure.ts';
@@ -12,10 +12,14 @@ import { Field, TextBox } from '../../ui/Field.tsx';
 import { Column, Screen, Scroller } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/theme.ts';
+import { LegalLinks } from '../legal/LegalLinks.tsx';
+import { ProviderButtons } from './ProviderButtons.tsx';
 import { useCodeRequest } from './useCodeRequest.ts';
 
 export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNode {
   const words = useWords();
+  // The picture makes way for the keyboard, so that the field and its button stay in view.
+  const [isTyping, setIsTyping] = useState(false);
   const codeRequest = useCodeRequest();
   const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
   const { field, fieldState } = useController({
@@ -31,8 +35,8 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
 
   return (
     <Screen>
-      <Scroller showsEndAboveKeyboard>
-        <Welcome />
+      <Scroller>
+        <Welcome showsPicture={!isTyping} />
         <Column style={styles.form}>
           <Field
             label={words('signIn.email')}
@@ -42,6 +46,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
               label={words('signIn.email')}
               value={field.value}
               onChangeText={field.onChange}
+              onFocus={() => setIsTyping(true)}
               onSubmitEditing={() => void submit()}
               inputMode="email"
               autoComplete="email"
@@ -56,26 +61,31 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
             isBusy={codeRequest.isPending}
             onPress={() => void submit()}
           />
+          <ProviderButtons onCodeSent={(code) => navigation.navigate('Code', code)} />
           <Text kind="caption" color="softInk" centered>
-            {words('signIn.promise')}
+            {words('signIn.consent')}
           </Text>
+          <LegalLinks documents={['privacy', 'terms']} />
         </Column>
       </Scroller>
     </Screen>
   );
 }
 
-function Welcome(): ReactNode {
+function Welcome({ showsPicture }: { showsPicture: boolean }): ReactNode {
   const words = useWords();
   return (
     <Awning>
       <View style={styles.welcome}>
-        <Art source={art.illustrations.welcome} width={310} height={220} />
+        {showsPicture && <Art source={art.illustrations.welcome} width={280} height={198} />}
         <Text role="heading" kind="display" color="lamp" language="en" centered>
           Bilingual Kids Story
         </Text>
         <Text color="onSky" centered>
           {words('signIn.tagline')}
+        </Text>
+        <Text kind="caption" color="onSky" centered>
+          {words('signIn.promise')}
         </Text>
       </View>
     </Awning>

@@ -3,8 +3,8 @@ import { usePhone } from '../../data/contexts.ts';
 import { useLanguage } from '../../i18n/useWords.ts';
 
 /** Has a sign-in code mailed to an address, in the parent's language. */
-export function useCodeRequest(): UseMutationResult<void, Error, string> {
+export function useCodeRequest(): UseMutationResult<unknown, Error, string> {
   const { session } = usePhone();
   const language = useLanguage();
-  return useMutation({ mutationFn: (email) => session.requestCode({ email, language }) });
+  return useMutation({ mutationFn: (email) => session.signIn.requestCode({ email, language }) });
 }

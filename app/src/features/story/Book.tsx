@@ -1,7 +1,8 @@
-import { storyAccess, type StorySummary } from '@story/core';
+import type { StorySummary } from '@story/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChild } from '../../data/contexts.ts';
+import { useIsOpen } from '../../data/useAccess.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { useChildNavigation } from '../../navigation/routes.ts';
 import { CornerMark } from '../../ui/CornerMark.tsx';
@@ -16,18 +17,17 @@ interface BookProps {
   story: StorySummary;
   width: number;
   bookmark?: number | null;
-  isFeatured?: boolean;
 }
 
 export const NARROWEST_BOOK = 150;
 
 /** A story's cover and title. A tap opens Story Detail. */
-export function Book({ story, width, bookmark = null, isFeatured }: BookProps): ReactNode {
+export function Book({ story, width, bookmark = null }: BookProps): ReactNode {
   const words = useWords();
   const colors = useColors();
   const navigation = useChildNavigation();
   const title = storyTitle(story, useChild().languages);
-  const isLocked = storyAccess(story) === 'locked';
+  const isLocked = !useIsOpen()(story);
   return (
     <Touchable
       accessibilityLanguage={title.language}
@@ -43,7 +43,7 @@ export function Book({ story, width, bookmark = null, isFeatured }: BookProps): 
         {isLocked && <CornerMark icon="lock" tone="sky" />}
       </View>
       {bookmark !== null && <ProgressBar share={(bookmark + 1) / story.pageCount} />}
-      <Text kind={isFeatured ? 'title' : 'smallLabel'}>{title.text}</Text>
+      <Text kind="smallLabel">{title.text}</Text>
     </Touchable>
   );
 }

@@ -1,67 +1,32 @@
-import {
-  bookmarkIn,
-  createLineQueue,
-  mediaAhead,
-  storyAccess,
-  type LanguagePair,
-  type ReadingMode,
-  type StorySummary,
-} from '@story/core';
+import { bookmarkIn, createLineQueue, mediaAhead, type ReadingMode } from '@story/core';
+import { mediaOfFilmPage } from '@story/core/magic';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFamily } from '../../data/contexts.ts';
+import { useIsOpen, useIsPremium } from '../../data/useAccess.ts';
 import { useReader } from '../../data/useReader.ts';
-import { useStoryContent } from '../../data/useStoryContent.ts';
+import { useFilm, useStoryContent } from '../../data/useStoryContent.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { useChildNavigation } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Notice } from '../../ui/Notice.tsx';
 import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import type { Choosing } from './useReadingChoice.ts';
 
-interface ModeButtonsProps {
-  story: StorySummary;
-  pair: LanguagePair;
-}
+type Choice = Choosing['choice'];
 
-export function ModeButtons(props: ModeButtonsProps): ReactNode {
+const ICONS = { play: 'play', read: 'book', magic: 'magic' } as const;
+
+export function ModeButtons({ choice }: { choice: Choice }): ReactNode {
   const words = useWords();
-  if (storyAccess(props.story) === 'open') return <OpenModeButtons {...props} />;
-  return (
-    <Notice
-      illustration="grown-up"
-      title={words('story.askGrownUp')}
-      advice={words('story.locked')}
-    />
-  );
-}
-
-function OpenModeButtons({ story, pair }: ModeButtonsProps): ReactNode {
-  const words = useWords();
-  const navigation = useChildNavigation();
-  const bookmark = bookmarkIn(story.id, useReader().progress);
-  useOpeningAhead(story, pair, bookmark ?? 0);
-
-  function open(mode: ReadingMode): void {
-    navigation.navigate('Player', { story, pair, mode });
-  }
-
+  const bookmark = bookmarkIn(choice.story.id, useReader().progress);
+  useOpeningAhead(choice, bookmark ?? 0);
   return (
     <>
       <Row style={styles.modes}>
-        <Button
-          tone="lamp"
-          icon="play"
-          label={words('story.play')}
-          style={styles.main}
-          onPress={() => open('play')}
-        />
-        <Button
-          icon="book"
-          label={words('story.read')}
-          style={styles.other}
-          onPress={() => open('read')}
-        />
+        <ModeButton choice={choice} mode="play" />
+        <ModeButton choice={choice} mode="read" />
+        {choice.story.hasMagic && <ModeButton choice={choice} mode="magic" />}
       </Row>
       {bookmark !== null && (
         <Text kind="caption" color="softInk">
@@ -72,22 +37,48 @@ function OpenModeButtons({ story, pair }: ModeButtonsProps): ReactNode {
   );
 }
 
+function ModeButton({ choice, mode }: { choice: Choice; mode: ReadingMode }): ReactNode {
+  const words = useWords();
+  const navigation = useChildNavigation();
+  const isOpen = useIsOpen()(choice.story);
+  const isPremium = useIsPremium();
+  const isLocked = mode === 'magic' ? !isPremium : !isOpen;
+
+  function open(): void {
+    if (isLocked) navigation.navigate('Paywall', { read: { ...choice, mode } });
+    else navigation.navigate('Player', { ...choice, mode });
+  }
+
+  return (
+    <Button
+      tone={mode === 'play' ? 'lamp' : 'paper'}
+      icon={ICONS[mode]}
+      label={words(`story.${mode}`)}
+      isLocked={isLocked}
+      style={mode === 'play' ? styles.main : styles.other}
+      onPress={open}
+    />
+  );
+}
+
 /** Fetches the first pages while the child looks at the cover, so that the voice starts at once. */
-function useOpeningAhead(
-  story: StorySummary,
-  { primary, second }: LanguagePair,
-  page: number,
-): void {
+function useOpeningAhead({ story, pair: { primary, second } }: Choice, page: number): void {
   const { media } = useFamily();
-  const { data: content } = useStoryContent(story);
+  const { data: content } = useStoryContent(story, useIsOpen()(story));
+  const filmPage = useFilm(story, useIsPremium() && story.hasMagic).data?.pages[page];
+
   useEffect(() => {
     if (!content) return;
     media.loadAhead(mediaAhead(createLineQueue(content.pages, { primary, second }, page)));
   }, [media, content, primary, second, page]);
+
+  useEffect(() => {
+    if (filmPage) media.loadAhead(mediaOfFilmPage(filmPage));
+  }, [media, filmPage]);
 }
 
 const styles = StyleSheet.create({
   modes: { flexWrap: 'wrap', alignItems: 'stretch' },
-  main: { flexGrow: 4 },
+  main: { width: '100%' },
   other: { flexGrow: 1 },
 });

@@ -1,6 +1,8 @@
-import { languagesOf, storyAccess, type LanguagePair, type StorySummary } from '@story/core';
+import { languagesOf, suitsBedtime, type LanguagePair, type StorySummary } from '@story/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOpen } from '../../data/useAccess.ts';
+import { useIsBedtime } from '../../data/useBedtime.ts';
 import { nameLanguages } from '../../i18n/languageNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import type { ChildScreenProps } from '../../navigation/routes.ts';
@@ -8,14 +10,17 @@ import { RoundButton } from '../../ui/Button.tsx';
 import { ChipGroup } from '../../ui/Chip.tsx';
 import { Toggle } from '../../ui/Field.tsx';
 import { LanguageChips } from '../../ui/LanguageChips.tsx';
+import { Notice } from '../../ui/Notice.tsx';
 import { OverPicture, PictureSpread } from '../../ui/PictureSpread.tsx';
 import { Column, Screen, Scroller } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { usePhrases } from '../../voice/usePhrases.ts';
 import { useVoice } from '../../voice/useVoice.ts';
+import { DownloadButton } from '../downloads/DownloadButton.tsx';
 import { ModeButtons } from './ModeButtons.tsx';
 import { StoryFacts } from './StoryFacts.tsx';
-import { usePairChoice } from './usePairChoice.ts';
+import { useReadingChoice, type Choosing } from './useReadingChoice.ts';
+import { VoiceChoice } from './VoiceChoice.tsx';
 
 export function StoryDetailScreen({
   route,
@@ -24,33 +29,24 @@ export function StoryDetailScreen({
   const { story } = route.params;
   const words = useWords();
   const phrase = usePhrases();
-  const choice = usePairChoice(story);
-  const advice = storyAccess(story) === 'open' ? 'tap-to-listen' : 'ask-a-grown-up';
-  useVoice([story.title[choice.pair.primary], phrase(advice)]);
+  const choosing = useReadingChoice(story);
+  const { pair } = choosing.choice;
+  const isAsleep = useIsBedtime() && !suitsBedtime(story);
+  const wayIn = useIsOpen()(story) ? 'tap-to-listen' : 'ask-a-grown-up';
+  const advice = phrase(isAsleep ? 'until-morning' : wayIn);
+  useVoice([story.title[pair.primary], advice]);
 
   return (
     <Screen>
       <PictureSpread picture={story.cover}>
         <Scroller>
           <Column>
-            <Titles story={story} pair={choice.pair} />
-            <ModeButtons story={story} pair={choice.pair} />
-            {choice.bothLanguages && (
-              <Toggle
-                label={words('story.bilingual')}
-                detail={nameLanguages(choice.bothLanguages)}
-                isOn={choice.pair.second !== null}
-                onChange={choice.setIsBilingual}
-              />
+            <Titles story={story} pair={pair} />
+            {isAsleep ? (
+              <Notice illustration="rest" title={words('bedtime.goodNight')} advice={advice.text} />
+            ) : (
+              <WaysIn choosing={choosing} />
             )}
-            <StoryFacts story={story} pair={choice.pair} />
-            <ChipGroup label={words('story.languages')}>
-              <LanguageChips
-                languages={story.languages}
-                chosen={choice.pair.primary}
-                onChoose={choice.setPrimary}
-              />
-            </ChipGroup>
             <Text kind="caption" color="softInk" language="en">
               {story.credits}
             </Text>
@@ -61,6 +57,34 @@ export function StoryDetailScreen({
         <RoundButton icon="back" label={words('common.back')} onPress={() => navigation.goBack()} />
       </OverPicture>
     </Screen>
+  );
+}
+
+function WaysIn({ choosing }: { choosing: Choosing }): ReactNode {
+  const words = useWords();
+  const { story, pair } = choosing.choice;
+  return (
+    <>
+      <ModeButtons choice={choosing.choice} />
+      <VoiceChoice choosing={choosing} />
+      {choosing.bothLanguages && (
+        <Toggle
+          label={words('story.bilingual')}
+          detail={nameLanguages(choosing.bothLanguages)}
+          isOn={pair.second !== null}
+          onChange={choosing.setIsBilingual}
+        />
+      )}
+      <StoryFacts story={story} pair={pair} />
+      <DownloadButton story={story} />
+      <ChipGroup label={words('story.languages')}>
+        <LanguageChips
+          languages={story.languages}
+          chosen={pair.primary}
+          onChoose={choosing.setPrimary}
+        />
+      </ChipGroup>
+    </>
   );
 }
 

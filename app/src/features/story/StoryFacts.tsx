@@ -2,14 +2,13 @@ import { languagesOf, type LanguagePair, type StorySummary } from '@story/core';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { MS_PER_MINUTE } from '../../device/clock.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { art, Art } from '../../ui/Art.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/theme.ts';
-
-const MS_PER_MINUTE = 60_000;
 
 export function StoryFacts({
   story,

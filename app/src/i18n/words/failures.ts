@@ -9,6 +9,8 @@ export const failures = inEveryLanguage({
     'too-many-requests': 'Too many tries. Please come back later.',
     'too-many-children': 'An account holds up to {{most}} profiles.',
     unexpected: 'Something went wrong. Please try again.',
+    'purchase-invalid': "The store didn't confirm this purchase.",
+    'purchase-taken': 'This subscription belongs to another account. Sign in with that one.',
   },
   hi: {
     offline: 'सर्वर से संपर्क नहीं हो सका। इंटरनेट जाँचकर फिर कोशिश करें।',
@@ -18,6 +20,8 @@ export const failures = inEveryLanguage({
     'too-many-requests': 'बहुत बार कोशिश हो चुकी है। कुछ समय बाद आएँ।',
     'too-many-children': 'एक खाते में ज़्यादा से ज़्यादा {{most}} प्रोफ़ाइल हो सकती हैं।',
     unexpected: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
+    'purchase-invalid': 'स्टोर ने इस ख़रीद की पुष्टि नहीं की।',
+    'purchase-taken': 'यह सदस्यता किसी दूसरे खाते की है। उसी से साइन इन करें।',
   },
   ta: {
     offline: 'சேவையகத்தை அணுக முடியவில்லை. இணைப்பைச் சரிபார்த்து மீண்டும் முயலுங்கள்.',
@@ -27,6 +31,8 @@ export const failures = inEveryLanguage({
     'too-many-requests': 'பல முறை முயன்றுவிட்டீர்கள். பிறகு முயலுங்கள்.',
     'too-many-children': 'ஒரு கணக்கில் அதிகபட்சம் {{most}} சுயவிவரங்கள் இருக்கலாம்.',
     unexpected: 'ஏதோ தவறாகிவிட்டது. மீண்டும் முயலுங்கள்.',
+    'purchase-invalid': 'இந்த வாங்குதலை ஸ்டோர் உறுதிசெய்யவில்லை.',
+    'purchase-taken': 'இந்தச் சந்தா வேறொரு கணக்குக்கு உரியது. அந்தக் கணக்கில் உள்நுழையுங்கள்.',
   },
   kn: {
     offline: 'ಸರ್ವರ್ ಸಂಪರ್ಕ ಸಿಗಲಿಲ್ಲ. ಇಂಟರ್ನೆಟ್ ಪರಿಶೀಲಿಸಿ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
@@ -36,6 +42,8 @@ export const failures = inEveryLanguage({
     'too-many-requests': 'ತುಂಬಾ ಸಲ ಪ್ರಯತ್ನಿಸಿದ್ದೀರಿ. ನಂತರ ಪ್ರಯತ್ನಿಸಿ.',
     'too-many-children': 'ಒಂದು ಖಾತೆಯಲ್ಲಿ ಗರಿಷ್ಠ {{most}} ಪ್ರೊಫೈಲ್ ಇರಬಹುದು.',
     unexpected: 'ಏನೋ ತಪ್ಪಾಯಿತು. ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
+    'purchase-invalid': 'ಈ ಖರೀದಿಯನ್ನು ಸ್ಟೋರ್ ದೃಢಪಡಿಸಲಿಲ್ಲ.',
+    'purchase-taken': 'ಈ ಚಂದಾ ಬೇರೆ ಖಾತೆಗೆ ಸೇರಿದೆ. ಆ ಖಾತೆಯಿಂದ ಸೈನ್ ಇನ್ ಮಾಡಿ.',
   },
   fr: {
     offline: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
@@ -45,6 +53,8 @@ export const failures = inEveryLanguage({
     'too-many-requests': 'Trop de tentatives. Revenez plus tard.',
     'too-many-children': 'Un compte peut avoir jusqu’à {{most}} profils.',
     unexpected: 'Un problème est survenu. Veuillez réessayer.',
+    'purchase-invalid': 'La boutique n’a pas confirmé cet achat.',
+    'purchase-taken': 'Cet abonnement appartient à un autre compte. Connectez-vous avec celui-ci.',
   },
   es: {
     offline: 'No pudimos conectar con el servidor. Revisa la conexión e inténtalo de nuevo.',
@@ -54,6 +64,8 @@ export const failures = inEveryLanguage({
     'too-many-requests': 'Demasiados intentos. Vuelve más tarde.',
     'too-many-children': 'Una cuenta admite hasta {{most}} perfiles.',
     unexpected: 'Algo ha fallado. Inténtalo de nuevo.',
+    'purchase-invalid': 'La tienda no confirmó esta compra.',
+    'purchase-taken': 'Esta suscripción es de otra cuenta. Inicia sesión con ella.',
   },
   de: {
     offline: 'Der Server ist nicht erreichbar. Prüfe die Verbindung und versuche es noch mal.',
@@ -63,5 +75,7 @@ export const failures = inEveryLanguage({
     'too-many-requests': 'Zu viele Versuche. Bitte komm später wieder.',
     'too-many-children': 'Ein Konto hat höchstens {{most}} Profile.',
     unexpected: 'Etwas ist schiefgegangen. Bitte versuche es noch mal.',
+    'purchase-invalid': 'Der Store hat diesen Kauf nicht bestätigt.',
+    'purchase-taken': 'Dieses Abo gehört zu einem anderen Konto. Melde dich damit an.',
   },
 });

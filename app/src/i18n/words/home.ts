@@ -9,6 +9,8 @@ export const home = inEveryLanguage({
     picks: "Today's picks for you",
     emptyTitle: 'No stories yet',
     emptyAdvice: 'Come back a little later.',
+    dailyStory: 'Story of the Day',
+    timeLeft: '{{hours}} h {{minutes}} min left',
   },
   hi: {
     tab: 'होम',
@@ -18,6 +20,8 @@ export const home = inEveryLanguage({
     picks: 'आज तुम्हारे लिए',
     emptyTitle: 'अभी कोई कहानी नहीं',
     emptyAdvice: 'थोड़ी देर बाद आना।',
+    dailyStory: 'आज की कहानी',
+    timeLeft: '{{hours}} घंटे {{minutes}} मिनट बाकी',
   },
   ta: {
     tab: 'முகப்பு',
@@ -27,6 +31,8 @@ export const home = inEveryLanguage({
     picks: 'இன்று உனக்காக',
     emptyTitle: 'இன்னும் கதைகள் இல்லை',
     emptyAdvice: 'கொஞ்ச நேரம் கழித்து வா.',
+    dailyStory: 'இன்றைய கதை',
+    timeLeft: 'இன்னும் {{hours}} மணி {{minutes}} நிமிடம்',
   },
   kn: {
     tab: 'ಮುಖಪುಟ',
@@ -36,6 +42,8 @@ export const home = inEveryLanguage({
     picks: 'ಇಂದು ನಿನಗಾಗಿ',
     emptyTitle: 'ಇನ್ನೂ ಕಥೆಗಳಿಲ್ಲ',
     emptyAdvice: 'ಸ್ವಲ್ಪ ಹೊತ್ತಿನ ನಂತರ ಬಾ.',
+    dailyStory: 'ಇಂದಿನ ಕಥೆ',
+    timeLeft: 'ಇನ್ನೂ {{hours}} ಗಂಟೆ {{minutes}} ನಿಮಿಷ',
   },
   fr: {
     tab: 'Accueil',
@@ -45,6 +53,8 @@ export const home = inEveryLanguage({
     picks: 'Pour toi aujourd’hui',
     emptyTitle: 'Pas encore d’histoires',
     emptyAdvice: 'Reviens un peu plus tard.',
+    dailyStory: 'L’histoire du jour',
+    timeLeft: 'Encore {{hours}} h {{minutes}} min',
   },
   es: {
     tab: 'Inicio',
@@ -54,6 +64,8 @@ export const home = inEveryLanguage({
     picks: 'Hoy para ti',
     emptyTitle: 'Aún no hay cuentos',
     emptyAdvice: 'Vuelve un poco más tarde.',
+    dailyStory: 'El cuento del día',
+    timeLeft: 'Quedan {{hours}} h {{minutes}} min',
   },
   de: {
     tab: 'Start',
@@ -63,5 +75,7 @@ export const home = inEveryLanguage({
     picks: 'Heute für dich',
     emptyTitle: 'Noch keine Geschichten',
     emptyAdvice: 'Schau später noch mal vorbei.',
+    dailyStory: 'Geschichte des Tages',
+    timeLeft: 'Noch {{hours}} Std. {{minutes}} Min.',
   },
 });

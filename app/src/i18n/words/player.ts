@@ -10,6 +10,10 @@ export const player = inEveryLanguage({
     page: 'Page {{page}} of {{pages}}',
     speed: 'Speed',
     voiceFailed: "The voice didn't load. Check the internet, then tap the yellow button.",
+    hearLine: 'Hear this line',
+    showTranslation: 'Show the translation',
+    timesUp: "Time's up",
+    moreTime: '{{minutes}} more minutes',
   },
   hi: {
     exit: 'कहानी बंद करो',
@@ -20,6 +24,10 @@ export const player = inEveryLanguage({
     page: '{{pages}} में से पन्ना {{page}}',
     speed: 'रफ़्तार',
     voiceFailed: 'आवाज़ लोड नहीं हुई। इंटरनेट देखो, फिर पीला बटन दबाओ।',
+    hearLine: 'यह पंक्ति सुनो',
+    showTranslation: 'अनुवाद दिखाओ',
+    timesUp: 'समय पूरा हुआ',
+    moreTime: '{{minutes}} मिनट और',
   },
   ta: {
     exit: 'கதையை மூடு',
@@ -30,6 +38,10 @@ export const player = inEveryLanguage({
     page: 'பக்கம் {{page}}, மொத்தம் {{pages}}',
     speed: 'வேகம்',
     voiceFailed: 'குரல் வரவில்லை. இணையத்தைச் சரிபார்த்து மஞ்சள் பொத்தானைத் தொடு.',
+    hearLine: 'இந்த வரியைக் கேள்',
+    showTranslation: 'மொழிபெயர்ப்பைக் காட்டு',
+    timesUp: 'நேரம் முடிந்தது',
+    moreTime: 'மேலும் {{minutes}} நிமிடம்',
   },
   kn: {
     exit: 'ಕಥೆ ಮುಚ್ಚು',
@@ -40,6 +52,10 @@ export const player = inEveryLanguage({
     page: 'ಪುಟ {{page}}, ಒಟ್ಟು {{pages}}',
     speed: 'ವೇಗ',
     voiceFailed: 'ಧ್ವನಿ ಬರಲಿಲ್ಲ. ಇಂಟರ್ನೆಟ್ ನೋಡಿ ಹಳದಿ ಗುಂಡಿ ಒತ್ತು.',
+    hearLine: 'ಈ ಸಾಲು ಕೇಳು',
+    showTranslation: 'ಅನುವಾದ ತೋರಿಸು',
+    timesUp: 'ಸಮಯ ಮುಗಿಯಿತು',
+    moreTime: 'ಇನ್ನೂ {{minutes}} ನಿಮಿಷ',
   },
   fr: {
     exit: 'Fermer l’histoire',
@@ -50,6 +66,10 @@ export const player = inEveryLanguage({
     page: 'Page {{page}} sur {{pages}}',
     speed: 'Vitesse',
     voiceFailed: 'La voix n’a pas chargé. Vérifie Internet, puis touche le bouton jaune.',
+    hearLine: 'Écouter cette ligne',
+    showTranslation: 'Voir la traduction',
+    timesUp: 'C’est fini pour aujourd’hui',
+    moreTime: '{{minutes}} minutes de plus',
   },
   es: {
     exit: 'Cerrar el cuento',
@@ -60,6 +80,10 @@ export const player = inEveryLanguage({
     page: 'Página {{page}} de {{pages}}',
     speed: 'Velocidad',
     voiceFailed: 'La voz no se cargó. Revisa internet y toca el botón amarillo.',
+    hearLine: 'Escuchar esta línea',
+    showTranslation: 'Ver la traducción',
+    timesUp: 'Se acabó el tiempo',
+    moreTime: '{{minutes}} minutos más',
   },
   de: {
     exit: 'Geschichte schließen',
@@ -71,5 +95,9 @@ export const player = inEveryLanguage({
     speed: 'Tempo',
     voiceFailed:
       'Die Stimme wurde nicht geladen. Prüfe das Internet und tippe auf den gelben Knopf.',
+    hearLine: 'Diese Zeile hören',
+    showTranslation: 'Übersetzung zeigen',
+    timesUp: 'Die Zeit ist um',
+    moreTime: '{{minutes}} Minuten mehr',
   },
 });

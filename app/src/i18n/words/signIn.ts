@@ -14,6 +14,8 @@ export const signIn = inEveryLanguage({
     codeIncomplete: 'The code has six digits.',
     signIn: 'Sign in',
     sendNewCode: 'Send a new code',
+    consent:
+      "By going on, you confirm that you are the child's parent or guardian and agree to the privacy policy and terms.",
   },
   hi: {
     tagline: 'हर कहानी, आपकी दोनों भाषाओं में',
@@ -28,6 +30,8 @@ export const signIn = inEveryLanguage({
     codeIncomplete: 'कोड में छह अंक होते हैं।',
     signIn: 'साइन इन करें',
     sendNewCode: 'नया कोड भेजें',
+    consent:
+      'आगे बढ़कर आप पुष्टि करते हैं कि आप बच्चे के माता-पिता या अभिभावक हैं, और निजता नीति व शर्तों से सहमत हैं।',
   },
   ta: {
     tagline: 'ஒவ்வொரு கதையும் உங்கள் இரு மொழிகளில்',
@@ -42,6 +46,8 @@ export const signIn = inEveryLanguage({
     codeIncomplete: 'குறியீட்டில் ஆறு இலக்கங்கள் இருக்கும்.',
     signIn: 'உள்நுழை',
     sendNewCode: 'புதிய குறியீட்டை அனுப்பு',
+    consent:
+      'தொடர்வதன் மூலம், நீங்கள் குழந்தையின் பெற்றோர் அல்லது பாதுகாவலர் என்றும், தனியுரிமைக் கொள்கையையும் விதிமுறைகளையும் ஏற்கிறீர்கள் என்றும் உறுதிசெய்கிறீர்கள்.',
   },
   kn: {
     tagline: 'ಪ್ರತಿ ಕಥೆಯೂ ನಿಮ್ಮ ಎರಡೂ ಭಾಷೆಗಳಲ್ಲಿ',
@@ -56,6 +62,7 @@ export const signIn = inEveryLanguage({
     codeIncomplete: 'ಕೋಡಿನಲ್ಲಿ ಆರು ಅಂಕಿಗಳಿರುತ್ತವೆ.',
     signIn: 'ಸೈನ್ ಇನ್ ಮಾಡಿ',
     sendNewCode: 'ಹೊಸ ಕೋಡ್ ಕಳುಹಿಸಿ',
+    consent: 'ಮುಂದುವರಿದರೆ, ನೀವು ಮಗುವಿನ ಪೋಷಕರು ಎಂದು ದೃಢಪಡಿಸಿ, ಗೌಪ್ಯತಾ ನೀತಿ ಮತ್ತು ನಿಯಮಗಳನ್ನು ಒಪ್ಪುತ್ತೀರಿ.',
   },
   fr: {
     tagline: 'Chaque histoire dans vos deux langues',
@@ -70,6 +77,8 @@ export const signIn = inEveryLanguage({
     codeIncomplete: 'Le code compte six chiffres.',
     signIn: 'Se connecter',
     sendNewCode: 'Envoyer un nouveau code',
+    consent:
+      'En continuant, vous confirmez être le parent ou le tuteur de l’enfant et accepter la politique de confidentialité et les conditions.',
   },
   es: {
     tagline: 'Cada cuento, en tus dos idiomas',
@@ -84,6 +93,8 @@ export const signIn = inEveryLanguage({
     codeIncomplete: 'El código tiene seis cifras.',
     signIn: 'Entrar',
     sendNewCode: 'Enviar otro código',
+    consent:
+      'Al continuar, confirmas que eres madre, padre o tutor y aceptas la política de privacidad y las condiciones.',
   },
   de: {
     tagline: 'Jede Geschichte in euren beiden Sprachen',
@@ -98,5 +109,7 @@ export const signIn = inEveryLanguage({
     codeIncomplete: 'Der Code hat sechs Ziffern.',
     signIn: 'Anmelden',
     sendNewCode: 'Neuen Code senden',
+    consent:
+      'Wenn du fortfährst, bestätigst du, dass du sorgeberechtigt bist, und stimmst Datenschutzerklärung und Bedingungen zu.',
   },
 });

@@ -1,8 +1,8 @@
 import type { ReadingPosition, ReadingSession } from '@story/core';
-import { saveAchievement } from '../../data/progress/achievements.ts';
-import type { Records } from '../../data/progress/records.ts';
-import { todayOn } from '../../device/clock.ts';
-import type { Services } from '../../device/services.ts';
+import { saveAchievement } from '../../../data/progress/achievements.ts';
+import type { Records } from '../../../data/progress/records.ts';
+import { todayOn } from '../../../device/clock.ts';
+import type { Services } from '../../../device/services.ts';
 
 type Reading = Pick<ReadingSession, 'childId' | 'storyId' | 'mode' | 'languages'>;
 

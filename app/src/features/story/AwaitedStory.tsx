@@ -1,8 +1,8 @@
-import type { StoryContent, StorySummary } from '@story/core';
+import type { StorySummary } from '@story/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { failureCodeOf } from '../../data/api/failure.ts';
 import { useChild } from '../../data/contexts.ts';
-import { useStoryContent } from '../../data/useStoryContent.ts';
 import { useChildNavigation } from '../../navigation/routes.ts';
 import { TitleAwning } from '../../ui/Awning.tsx';
 import { FailureNotice, Loading } from '../../ui/Notice.tsx';
@@ -11,23 +11,21 @@ import { usePhrases } from '../../voice/usePhrases.ts';
 import { useVoice } from '../../voice/useVoice.ts';
 import { storyTitle } from './storyTitle.ts';
 
-interface WithContentProps {
+/** The screen while a story's pages or film are on their way, or have failed to come. */
+export function AwaitedStory({
+  story,
+  query,
+}: {
   story: StorySummary;
-  children: (content: StoryContent) => ReactNode;
-}
-
-/** Shows its children once a story's pages and quizzes are here, and says why if they are not. */
-export function WithContent({ story, children }: WithContentProps): ReactNode {
+  query: UseQueryResult;
+}): ReactNode {
   const navigation = useChildNavigation();
   const title = storyTitle(story, useChild().languages);
-  const { data: content, error, isFetching, refetch } = useStoryContent(story);
-
-  if (content) return children(content);
   return (
     <Screen>
       <TitleAwning title={title.text} onBack={() => navigation.goBack()} />
-      {error && !isFetching ? (
-        <SpokenFailure error={error} onRetry={() => void refetch()} />
+      {query.error && !query.isFetching ? (
+        <SpokenFailure error={query.error} onRetry={() => void query.refetch()} />
       ) : (
         <Loading />
       )}

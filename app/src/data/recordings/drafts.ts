@@ -1,0 +1,100 @@
+import type { Language, OwnVoice, RecordingDetails } from '@story/core';
+import { sortBy } from 'es-toolkit';
+import type { StoreApi } from 'zustand';
+import { failureCodeOf } from '../api/failure.ts';
+import type { MediaStore } from '../api/familyApi.ts';
+import type { Parts } from '../parts.ts';
+import { openSavedValue } from '../savedValues.ts';
+import { takingTurns } from '../takingTurns.ts';
+import { fileNameOf, keepTake, uploadTakes, type NewTake } from './takes.ts';
+
+/** A recording that is on this phone only. Once the parent has saved it, children can play it. */
+export interface Draft extends OwnVoice {
+  status: 'editing' | 'waiting' | 'refused';
+}
+
+export interface Drafts {
+  list: StoreApi<Draft[]>;
+  /** Gives the new draft's id. */
+  begin: (name: string, storyId: string, language: Language) => Promise<string>;
+  /** Keeps a page at once, in place of an earlier take of it. */
+  keepPage: (draftId: string, take: NewTake) => Promise<void>;
+  /** Uploads a draft. If that fails, the draft stays, and its status says why. */
+  save: (draftId: string) => Promise<void>;
+  uploadWaiting: () => Promise<void>;
+  discard: (draftId: string) => Promise<void>;
+}
+
+type DraftParts = Pick<Parts, 'services' | 'database' | 'mirror'> & { mediaStore: MediaStore };
+
+export async function openDrafts({
+  services,
+  database,
+  mirror,
+  mediaStore,
+}: DraftParts): Promise<Drafts> {
+  const { takes } = services.files.folders;
+  const list = await openSavedValue<Draft[]>(database, 'drafts', []);
+  const inTurn = takingTurns();
+
+  function clipsOf(draftId: string): Draft['pageClips'] {
+    return list.store.getState().find(({ id }) => id === draftId)?.pageClips ?? [];
+  }
+
+  function change(draftId: string, edit: Partial<Draft>): Promise<void> {
+    return list.update((all) => all.map((one) => (one.id === draftId ? { ...one, ...edit } : one)));
+  }
+
+  async function begin(name: string, storyId: string, language: Language): Promise<string> {
+    const draft: Draft = {
+      id: services.newId(),
+      name,
+      storyId,
+      language,
+      pageClips: [],
+      status: 'editing',
+    };
+    await list.update((all) => [...all.filter(({ pageClips }) => pageClips.length > 0), draft]);
+    return draft.id;
+  }
+
+  async function keepPage(draftId: string, take: NewTake): Promise<void> {
+    const clip = await keepTake(take, takes, services.newId());
+    const replaced = clipsOf(draftId).find(({ index }) => index === take.index);
+    const others = clipsOf(draftId).filter((other) => other !== replaced);
+    await change(draftId, { pageClips: sortBy([...others, clip], ['index']) });
+    if (replaced) takes.remove(fileNameOf(replaced));
+  }
+
+  async function forget(draftId: string): Promise<void> {
+    const clips = clipsOf(draftId);
+    await list.update((all) => all.filter(({ id }) => id !== draftId));
+    for (const clip of clips) takes.remove(fileNameOf(clip));
+  }
+
+  async function upload(draft: Draft): Promise<void> {
+    const { id, name, storyId, language } = draft;
+    try {
+      const pageClips = await uploadTakes(draft.pageClips, takes, mediaStore);
+      const details: RecordingDetails = { name, storyId, language, pageClips };
+      await mirror.change((api) => api.saveRecording(id, details));
+      await forget(id);
+    } catch (error) {
+      if (failureCodeOf(error) !== 'offline') await change(id, { status: 'refused' });
+    }
+  }
+
+  function uploadWaiting(): Promise<void> {
+    return inTurn(async () => {
+      const waiting = list.store.getState().filter(({ status }) => status === 'waiting');
+      for (const draft of waiting) await upload(draft);
+    });
+  }
+
+  async function save(draftId: string): Promise<void> {
+    await change(draftId, { status: 'waiting' });
+    await uploadWaiting();
+  }
+
+  return { list: list.store, begin, keepPage, save, uploadWaiting, discard: forget };
+}

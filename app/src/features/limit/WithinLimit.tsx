@@ -1,0 +1,88 @@
+import { EXTRA_MINUTES, minutesToGrant, secondsLeft, type ExtraTime } from '@story/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useChild, useFamily, useServices } from '../../data/contexts.ts';
+import { useReader } from '../../data/useReader.ts';
+import { todayOn } from '../../device/clock.ts';
+import { useWords } from '../../i18n/useWords.ts';
+import { useChildNavigation } from '../../navigation/routes.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Problem } from '../../ui/Problem.tsx';
+import { Screen, Scroller } from '../../ui/Screen.tsx';
+import { usePhrases } from '../../voice/usePhrases.ts';
+import { useVoice } from '../../voice/useVoice.ts';
+import { PinSheet } from '../pin/PinSheet.tsx';
+import type { Playback } from '../player/playback.ts';
+
+interface WithinLimitProps {
+  /** What goes on playing once a parent grants more time. */
+  playback: Playback | null;
+  children: ReactNode;
+}
+
+/** Shows "Time's up" in place of its children once the day's reading time is used. */
+export function WithinLimit({ playback, children }: WithinLimitProps): ReactNode {
+  const child = useChild();
+  const { records } = useFamily();
+  const { clock, newId } = useServices();
+  const { progress, today } = useReader();
+  const left = secondsLeft(child.dailyLimitMinutes, progress, today);
+
+  const grant = useMutation({
+    async mutationFn() {
+      const minutes = minutesToGrant(left);
+      const extra: ExtraTime = {
+        kind: 'extra-time',
+        id: newId(),
+        childId: child.id,
+        localDay: todayOn(clock),
+        minutes,
+      };
+      await records.merge([extra], 'this-phone');
+      playback?.send({ kind: 'line-restarted' });
+    },
+  });
+
+  return left > 0 ? (
+    children
+  ) : (
+    <TimesUp hasGrantFailed={grant.isError} onGrant={() => grant.mutate()} />
+  );
+}
+
+function TimesUp({
+  hasGrantFailed,
+  onGrant,
+}: {
+  hasGrantFailed: boolean;
+  onGrant: () => void;
+}): ReactNode {
+  const words = useWords();
+  const navigation = useChildNavigation();
+  const goodbye = usePhrases()('times-up');
+  const [isAskingForPin, setIsAskingForPin] = useState(false);
+  useVoice([goodbye]);
+
+  return (
+    <Screen>
+      <Scroller>
+        <Notice illustration="rest" title={words('player.timesUp')} advice={goodbye.text}>
+          <Button
+            tone="lamp"
+            icon="home"
+            label={words('home.tab')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+          />
+          <Button
+            icon="lock"
+            label={words('player.moreTime', { minutes: EXTRA_MINUTES })}
+            onPress={() => setIsAskingForPin(true)}
+          />
+          {hasGrantFailed && <Problem message={words('common.notSaved')} />}
+        </Notice>
+      </Scroller>
+      {isAskingForPin && <PinSheet onUnlocked={onGrant} onClose={() => setIsAskingForPin(false)} />}
+    </Screen>
+  );
+}

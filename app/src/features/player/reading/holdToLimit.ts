@@ -1,0 +1,32 @@
+import { LIMIT_WARNING_SECONDS, progressOf, secondsLeft } from '@story/core';
+import { phrases } from '../../../../assets/bundle/phrases.ts';
+import { todayOn } from '../../../device/clock.ts';
+import { profileNow, stopAll, type Companion, type Reading } from './reading.ts';
+
+export function secondsLeftIn(reading: Reading): number {
+  const { id, dailyLimitMinutes } = profileNow(reading);
+  if (dailyLimitMinutes === null) return Infinity;
+  const progress = progressOf(id, reading.family.records.store.getState().values());
+  return secondsLeft(dailyLimitMinutes, progress, todayOn(reading.phone.services.clock));
+}
+
+/** Warns two minutes before the daily limit, and keeps the story paused from the limit on. */
+export const holdToLimit: Companion = (reading) => {
+  const { playback, family, child } = reading;
+  let lastLeft = secondsLeftIn(reading);
+
+  function look(): void {
+    const left = secondsLeftIn(reading);
+    const isWarningDue =
+      left > 0 && left <= LIMIT_WARNING_SECONDS && lastLeft > LIMIT_WARNING_SECONDS;
+    lastLeft = left;
+    if (isWarningDue) playback.announce(phrases['almost-time'][child.languages.primary].audio);
+    if (left <= 0 && playback.queue.getState().status === 'playing')
+      playback.send({ kind: 'paused' });
+  }
+
+  return stopAll([
+    family.records.store.subscribe(look),
+    playback.queue.subscribe(({ status }, before) => status !== before.status && look()),
+  ]);
+};
