@@ -6,9 +6,15 @@ import cors from '@fastify/cors';
 import { systemClock } from '@story/server/clock.ts';
 import type { Database } from '@story/server/database/connection.ts';
 import type { Server } from '@story/server/http/httpServer.ts';
+import { startJobs } from '@story/server/jobs/jobs.ts';
+import { deriveKeys } from '@story/server/keys.ts';
 import type { Mailer } from '@story/server/mail/mailer.ts';
 import { folderMediaStorage, type MediaStorage } from '@story/server/media/storage.ts';
+import type { PushSender } from '@story/server/push/sender.ts';
 import { buildServer } from '@story/server/server.ts';
+import type { Services } from '@story/server/services.ts';
+import { DATABASE_URL } from './database.ts';
+import { sandboxProviders } from './sandboxProviders.ts';
 import { sandboxStores } from './sandboxStore.ts';
 
 const LOCAL_FOLDER = resolve(import.meta.dirname, '../../.local');
@@ -23,6 +29,13 @@ const terminalMailer: Mailer = {
   },
 };
 
+const terminalPush: PushSender = {
+  send(_token, { title, body }) {
+    console.log(`\nPush: ${title}: ${body}\n`);
+    return Promise.resolve('sent');
+  },
+};
+
 export async function openMediaFolder(): Promise<MediaStorage> {
   await mkdir(MEDIA_FOLDER, { recursive: true });
   return folderMediaStorage(MEDIA_FOLDER);
@@ -30,14 +43,20 @@ export async function openMediaFolder(): Promise<MediaStorage> {
 
 /** The real API with stand-ins for outside services, open to phones on the local network. */
 export async function startApi(db: Database, media: MediaStorage, port: number): Promise<Server> {
-  const server = buildServer({
+  const services: Services = {
     db,
     media,
     clock: systemClock,
     mailer: terminalMailer,
     stores: sandboxStores,
-    secret: await checkoutSecret(),
+    providers: sandboxProviders,
+    push: { ios: terminalPush, android: terminalPush },
+    keys: deriveKeys(await checkoutSecret()),
+  };
+  const server = buildServer(services, {
     logger: { level: 'warn' },
+    trustedProxies: [],
+    signInCallsPerHour: Infinity,
   });
   // Only the browser preview needs this: Expo serves it from another port.
   await server.register(cors, {
@@ -45,6 +64,7 @@ export async function startApi(db: Database, media: MediaStorage, port: number):
     exposedHeaders: 'ETag',
   });
   await server.listen({ host: '0.0.0.0', port });
+  await startJobs(services, DATABASE_URL, server.log);
   return server;
 }
 

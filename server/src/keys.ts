@@ -8,6 +8,8 @@ export interface Keys {
   accessTokens: Uint8Array;
   refreshTokens: Uint8Array;
   mediaPasses: Uint8Array;
+  linkTickets: Uint8Array;
+  clientAddresses: Uint8Array;
 }
 
 export function deriveKeys(secret: string): Keys {
@@ -18,6 +20,8 @@ export function deriveKeys(secret: string): Keys {
     accessTokens: keyFor('access tokens'),
     refreshTokens: keyFor('refresh tokens'),
     mediaPasses: keyFor('media passes'),
+    linkTickets: keyFor('link tickets'),
+    clientAddresses: keyFor('client addresses'),
   };
 }
 

@@ -1,61 +1,43 @@
 import assert from 'node:assert/strict';
-import { spawn, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
-import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { test, type TestContext } from 'node:test';
-import { sql } from 'kysely';
-import type { SMTPServerOptions } from 'smtp-server';
-import { createTestDatabase } from '../../test/support/database.ts';
-import { createApi } from '../test/api.ts';
-import { ANA } from '../test/examples.ts';
-import { startSmtpServer } from '../test/smtp.ts';
-
-const NODE_ARGUMENTS = ['--import', 'tsx', join(import.meta.dirname, 'main.ts')];
+import { test } from 'node:test';
+import type { SyncReply } from '@story/core';
+import { range } from 'es-toolkit';
+import { bearer } from '../test/api.ts';
+import { ANA, aStory } from '../test/examples.ts';
+import { NODE_ARGUMENTS, prepareDeployment } from '../test/processes.ts';
+import { saveStories } from './catalog/queries.ts';
 
 // Shorter than the 72 seconds after which a connection that was kept alive would end by itself.
 const HANG_MS = 60_000;
 
-async function startOnEmptyDatabase(t: TestContext, smtpOptions?: SMTPServerOptions) {
-  const database = await createTestDatabase();
-  t.after(database.drop);
-  await sql`drop schema public cascade; create schema public`.execute(database.db);
-  const smtp = await startSmtpServer(t, smtpOptions);
-  const env = {
-    DATABASE_URL: database.url,
-    HOST: '127.0.0.1',
-    PORT: '0',
-    SECRET: 's'.repeat(32),
-    SMTP_URL: smtp.url,
-    MAIL_FROM: 'hello@example.com',
-    MEDIA_FOLDER: import.meta.dirname,
-  };
-  const server = spawn(process.execPath, NODE_ARGUMENTS, {
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  t.after(() => server.kill('SIGKILL'));
+test('two processes that start together on an empty database serve a family as one', async (t) => {
+  const { db, startProcess } = await prepareDeployment(t);
+  const [one, other] = await Promise.all([startProcess(), startProcess()]);
+  await saveStories(
+    db,
+    range(9).map((n) => aStory(`story-${n}`, { isFree: false, publishedOn: '2020-01-01' })),
+  );
 
-  const lastCodeFor = () => String(smtp.received.at(-1)?.text?.match(/\d{6}/));
-  for await (const line of createInterface(server.stdout)) {
-    const url = /listening at (http:[^"]+)/.exec(line)?.[1];
-    if (url) return { server, api: createApi(url, { lastCodeFor }) };
-  }
-  throw new Error('The server ended before it listened.');
-}
+  const { tokens } = (await other.api.signIn(ANA, await one.api.mailedCode(ANA))).body;
+  const request = { headers: bearer(tokens.accessToken), body: { cursor: 0, records: [] } };
+  const [first, second] = await Promise.all(
+    [one, other].map(({ api }) => api.call<SyncReply>('POST', '/sync', request)),
+  );
 
-test('from an empty database, a parent signs in with a code sent over SMTP', async (t) => {
-  const { api } = await startOnEmptyDatabase(t);
-  assert.equal((await api.signedInPhone(ANA)).account.email, ANA);
+  assert.equal(first?.body.dailyStories.length, 1);
+  assert.deepEqual(second?.body.dailyStories, first.body.dailyStories);
 });
 
 test('SIGTERM lets the request in hand finish before the process ends', async (t) => {
   const smtp = new EventEmitter();
-  const { server, api } = await startOnEmptyDatabase(t, {
+  const { startProcess } = await prepareDeployment(t, {
     onRcptTo(_address, _session, done) {
       smtp.once('released', done).emit('holding');
     },
   });
+  const { server, api } = await startProcess();
   const isListening = () => api.call('GET', '/health').then(Boolean, () => false);
   const exit = once(server, 'exit', { signal: AbortSignal.timeout(HANG_MS) });
   const reply = api.requestCode(ANA);

@@ -1,12 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertRefused, type Phone, type Reply } from '../test/api.ts';
-import { aChild, ANA, aReading, aStory, BEN } from '../test/examples.ts';
-import { dumpDatabase, serveThisFile } from '../test/harness.ts';
-import { saveStories } from './catalog/queries.ts';
+import { recordingsFolderOf } from '@story/core';
+import { sandboxToken } from '../../dev/sandboxPurchase.ts';
+import { assertRefused, type Reply } from '../test/api.ts';
+import { clipFile } from '../test/clips.ts';
+import { aChild, ANA, aReading, aRecording, aStory, BEN, NEXT_YEAR } from '../test/examples.ts';
+import { publishWithFiles, rowsOf, serveThisFile } from '../test/harness.ts';
 
 const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /openapi.json',
+  'GET /delete-account',
+  'POST /delete-account',
+  'POST /store-notifications/:store',
+  'POST /auth/nonces',
+  'POST /auth/provider-sign-in',
   'POST /auth/codes',
   'POST /auth/sign-in',
   'POST /auth/refresh',
@@ -14,53 +22,61 @@ const PUBLIC_ROUTES = [
   'GET /media/:expires/:signature/:folder/:fileName',
 ];
 
-// Taken from the server itself, so that a new route is tested without anybody listing it.
-const privateRoutes: { name: string; method: string; url: string }[] = [];
-const { api, db } = await serveThisFile({
-  prepare(server) {
-    server.addHook('onRoute', ({ method: methods, url }) => {
-      for (const method of [methods].flat()) {
-        const name = `${method} ${url}`;
-        if (method === 'HEAD' || PUBLIC_ROUTES.includes(name)) continue;
-        privateRoutes.push({ name, method, url });
-      }
-    });
-  },
-});
+const { api, db, media, routes } = await serveThisFile();
+const privateRoutes = routes.filter(({ name }) => !PUBLIC_ROUTES.includes(name));
 
 const meera = aChild();
 const reading = aReading(meera);
+const clip = clipFile('phone.m4a');
+const token = sandboxToken({ id: 'anas', plan: 'yearly', expiresAt: NEXT_YEAR, willRenew: true });
 
 async function twoFamilies() {
-  await saveStories(db, [aStory('crow')]);
+  await publishWithFiles({ db, media }, aStory('crow', { hasMagic: true }));
   const ana = await api.signedInPhone(ANA);
+  await ana.handOver({ store: 'play', token });
   await ana.addChild(meera);
+  const recording = aRecording([(await ana.upload(clip)).body]);
+  assert.equal((await ana.saveRecording(recording)).status, 200);
   assert.deepEqual((await ana.sync([reading])).body.records, [reading]);
-  return { ana, ben: await api.signedInPhone(BEN) };
+  return { ana, recording, ben: await api.premiumPhone(BEN) };
 }
+
+type Families = Awaited<ReturnType<typeof twoFamilies>>;
 
 // For each private route, the nearest that another account can come to Ana's data.
-const TRIES_BY_BEN: Record<string, [status: number, (ben: Phone) => Promise<Reply>]> = {
-  'POST /children': [404, (ben) => ben.addChild({ ...meera, name: 'Taken' })],
-  'PUT /children/:childId': [404, (ben) => ben.editChild({ ...meera, name: 'Taken' })],
-  'DELETE /children/:childId': [200, (ben) => ben.deleteChild(meera.id)],
-  'PATCH /account/settings': [200, (ben) => ben.changeSettings({ announcements: true })],
-  'PUT /account/consent': [200, (ben) => ben.consent('1')],
-  'DELETE /account': [204, (ben) => ben.deleteAccount()],
-  'GET /catalog': [200, (ben) => ben.catalog()],
-  'GET /stories/:storyId': [200, (ben) => ben.story('crow')],
-  'GET /media-passes/:folder': [200, (ben) => ben.mediaPass('crow')],
-  'POST /sync': [200, (ben) => ben.sync([{ ...reading, seconds: 999 }, aReading(meera)])],
+const TRIES_BY_BEN: Record<string, [status: number, (families: Families) => Promise<Reply>]> = {
+  'POST /children': [404, ({ ben }) => ben.addChild({ ...meera, name: 'Taken' })],
+  'PUT /children/:childId': [404, ({ ben }) => ben.editChild({ ...meera, name: 'Taken' })],
+  'DELETE /children/:childId': [200, ({ ben }) => ben.deleteChild(meera.id)],
+  'PATCH /account/settings': [200, ({ ben }) => ben.changeSettings({ announcements: true })],
+  'PUT /account/consent': [200, ({ ben }) => ben.consent('1')],
+  'DELETE /account': [204, ({ ben }) => ben.deleteAccount()],
+  'GET /catalog': [200, ({ ben }) => ben.catalog()],
+  'GET /stories/:storyId': [200, ({ ben }) => ben.story('crow')],
+  'GET /media-passes/:folder': [
+    404,
+    ({ ana, ben }) => ben.mediaPass(recordingsFolderOf(ana.account.id)),
+  ],
+  'GET /stories/:storyId/film': [200, ({ ben }) => ben.call('GET', '/stories/crow/film')],
+  'GET /stories/:storyId/files': [200, ({ ben }) => ben.call('GET', '/stories/crow/files')],
+  'GET /account/export': [200, ({ ben }) => ben.call('GET', '/account/export')],
+  'POST /purchases': [409, ({ ben }) => ben.handOver({ store: 'play', token })],
+  'POST /recording-clips': [200, ({ ben }) => ben.upload(clip)],
+  'PUT /recordings/:recordingId': [409, ({ ben, recording }) => ben.saveRecording(recording)],
+  'DELETE /recordings/:recordingId': [
+    200,
+    ({ ben, recording }) => ben.deleteRecording(recording.id),
+  ],
+  'PUT /push-token': [
+    204,
+    ({ ben }) => ben.registerPush({ platform: 'ios', token: 'b2', language: 'en' }),
+  ],
+  'POST /sync': [200, ({ ben }) => ben.sync([{ ...reading, seconds: 999 }, aReading(meera)])],
 };
 
-async function rowsOf({ account }: Phone) {
-  const rows = Object.values(await dumpDatabase(db)).flat();
-  return rows.filter((row) => JSON.stringify(row).includes(account.id));
-}
-
-async function tryRoute(name: string, ben: Phone) {
+async function tryRoute(name: string, families: Families) {
   const [status, attempt] = TRIES_BY_BEN[name] ?? assert.fail(`Add ${name} to TRIES_BY_BEN.`);
-  const reply = await attempt(ben);
+  const reply = await attempt(families);
   assert.equal(reply.status, status);
   return reply;
 }
@@ -77,19 +93,24 @@ for (const { name, method, url } of privateRoutes) {
     assertRefused(await api.call(method, url), 401, 'not-signed-in');
   });
 
-  test(`${name} shows nothing of another account`, async () => {
-    const { ana, ben } = await twoFamilies();
+  test(`${name} neither shows nor changes anything of another account`, async () => {
+    const families = await twoFamilies();
+    const { ana } = families;
+    const before = await rowsOf(db, ana);
     const anasData = new RegExp([ANA, ana.account.id, meera.id, meera.name, reading.id].join('|'));
-    assert.doesNotMatch(JSON.stringify((await tryRoute(name, ben)).body), anasData);
-  });
-
-  test(`${name} changes nothing of another account`, async () => {
-    const { ana, ben } = await twoFamilies();
-    const before = await rowsOf(ana);
-    await tryRoute(name, ben);
-    assert.deepEqual(await rowsOf(ana), before);
+    assert.doesNotMatch(JSON.stringify((await tryRoute(name, families)).body), anasData);
+    assert.deepEqual(await rowsOf(db, ana), before);
   });
 }
+
+test('the OpenAPI document asks for a token on exactly the private routes', async () => {
+  type Paths = Record<string, Record<string, { security?: unknown }>>;
+  const { paths } = (await api.call<{ paths: Paths }>('GET', '/openapi.json')).body;
+  const secured = routes.filter(
+    ({ method, url }) => paths[url.replace(/:(\w+)/g, '{$1}')]?.[method.toLowerCase()]?.security,
+  );
+  assert.deepEqual(secured, privateRoutes);
+});
 
 test("sync answers for another account's child as for one that never was", async () => {
   const { ben } = await twoFamilies();

@@ -1,36 +1,48 @@
+import compress from '@fastify/compress';
+import { addDeletionPage } from './account/deletionPage/routes.ts';
 import { addAccountRoutes } from './account/routes.ts';
+import { limitByClient } from './auth/clientLimit.ts';
 import { requireSignIn } from './auth/requireSignIn.ts';
-import { addAuthRoutes } from './auth/routes.ts';
+import { addDeviceRoutes, addSignInRoutes } from './auth/routes.ts';
 import { addPurchaseRoutes, addStoreNotificationRoutes } from './billing/routes.ts';
 import { addCatalogRoutes } from './catalog/routes.ts';
 import { addFamilyRoutes } from './family/routes.ts';
 import { addHealthRoutes } from './health/routes.ts';
-import { createHttpServer, type LoggerOption, type Server } from './http/httpServer.ts';
-import { deriveKeys } from './keys.ts';
+import { addScope, createHttpServer, type HttpOptions, type Server } from './http/httpServer.ts';
+import { addOpenApi } from './http/openApi.ts';
 import { addMediaFileRoutes, addMediaPassRoutes } from './media/routes.ts';
 import { addProgressRoutes } from './progress/routes.ts';
+import { addPushRoutes } from './push/routes.ts';
 import { addRecordingRoutes } from './recordings/routes.ts';
 import type { Services } from './services.ts';
 
-interface ServerOptions extends Omit<Services, 'keys'> {
-  secret: string;
-  logger: LoggerOption;
+export interface ServerOptions extends HttpOptions {
+  /** For each client address. */
+  signInCallsPerHour: number;
 }
 
 /** The caller listens and closes. Closing the server leaves the database open. */
-export function buildServer({ secret, logger, ...given }: ServerOptions): Server {
-  const services: Services = { ...given, keys: deriveKeys(secret) };
-  const server = createHttpServer(logger);
+export function buildServer(services: Services, options: ServerOptions): Server {
+  const server = createHttpServer(options);
+  addOpenApi(server);
 
-  server.register((open: Server, _options, done) => {
+  addScope(server, (open) => {
     addHealthRoutes(open, services);
-    addAuthRoutes(open, services);
+    addDeviceRoutes(open, services);
     addMediaFileRoutes(open, services);
     addStoreNotificationRoutes(open, services);
-    done();
   });
 
-  server.register((signedIn: Server, _options, done) => {
+  addScope(server, (limited) => {
+    limitByClient(limited, services, options.signInCallsPerHour);
+    addSignInRoutes(limited, services);
+    addScope(limited, (page) => {
+      addDeletionPage(page, services);
+    });
+  });
+
+  server.register(async (signedIn: Server) => {
+    await signedIn.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
     requireSignIn(signedIn, services);
     addAccountRoutes(signedIn, services);
     addFamilyRoutes(signedIn, services);
@@ -39,7 +51,7 @@ export function buildServer({ secret, logger, ...given }: ServerOptions): Server
     addProgressRoutes(signedIn, services);
     addPurchaseRoutes(signedIn, services);
     addRecordingRoutes(signedIn, services);
-    done();
+    addPushRoutes(signedIn, services);
   });
 
   return server;

@@ -9,6 +9,7 @@ import type {
   Language,
   MediaPass,
   Purchase,
+  PushRegistration,
   RecordingDetails,
   RecordingsReply,
   SettingsChange,
@@ -64,6 +65,7 @@ export interface Phone extends SignInReply {
   moveTo(timeZone: string): Promise<Reply<SyncReply>>;
   changeSettings(change: SettingsChange): Promise<Reply<AccountSettings>>;
   consent(policyVersion: string): Promise<Reply<AccountSettings>>;
+  registerPush(registration: PushRegistration): Promise<Reply>;
   deleteAccount(): Promise<Reply>;
   handOver(purchase: Purchase): Promise<Reply<Entitlement>>;
   entitlement(): Promise<Entitlement>;
@@ -135,6 +137,7 @@ function createPhone(url: string, signedIn: SignInReply): Phone {
     moveTo: (timeZone) => call('POST', '/sync', { body: { records: [], cursor: 0, timeZone } }),
     changeSettings: (body) => call('PATCH', '/account/settings', { body }),
     consent: (policyVersion) => call('PUT', '/account/consent', { body: { policyVersion } }),
+    registerPush: (body) => call('PUT', '/push-token', { body }),
     deleteAccount: () => call('DELETE', '/account'),
     handOver: (body) => call('POST', '/purchases', { body }),
     entitlement: async () => (await phone.sync()).body.entitlement,

@@ -2,19 +2,20 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { sandboxProviders } from '@story/dev/server/sandboxProviders.ts';
 import { sandboxStores } from '@story/dev/server/sandboxStore.ts';
 import type { Database } from '@story/server/database/connection.ts';
-import type { LoggerOption, Server } from '@story/server/http/httpServer.ts';
+import type { Server } from '@story/server/http/httpServer.ts';
 import { deriveKeys } from '@story/server/keys.ts';
 import { folderMediaStorage, type MediaStorage } from '@story/server/media/storage.ts';
-import { buildServer } from '@story/server/server.ts';
+import type { PushSender } from '@story/server/push/sender.ts';
+import { buildServer, type ServerOptions } from '@story/server/server.ts';
 import type { Services } from '@story/server/services.ts';
 import { createTestClock, type TestClock } from './clock.ts';
 import { createTestDatabase } from './database.ts';
 import { createMailbox, type Mailbox } from './mailbox.ts';
 
-export interface TestServerOptions {
-  logger?: LoggerOption;
+export interface TestServerOptions extends Partial<ServerOptions> {
   /** Runs before the routes are added, so that it can add hooks or plugins. */
   prepare?: (server: Server) => void;
   /** A database to start from a copy of, and the folder that holds its media. */
@@ -22,7 +23,7 @@ export interface TestServerOptions {
   mediaFolder?: string;
   clock?: TestClock;
   /** Take the place of the usual stand-ins. */
-  services?: Partial<Pick<Services, 'media' | 'stores'>>;
+  services?: Partial<Pick<Services, 'media' | 'stores' | 'providers' | 'push'>>;
 }
 
 export interface TestServer {
@@ -38,9 +39,13 @@ export interface TestServer {
   stop: () => Promise<void>;
 }
 
+const silentPush: PushSender = { send: () => Promise.resolve('sent') };
+
 /** The real API on a free loopback port, with a database and a media folder of its own. */
 export async function startTestServer({
   logger = false,
+  trustedProxies = [],
+  signInCallsPerHour = Infinity,
   prepare,
   template,
   mediaFolder: sharedFolder,
@@ -58,10 +63,12 @@ export async function startTestServer({
     mailer: mailbox,
     media: folderMediaStorage(mediaFolder),
     stores: sandboxStores,
+    providers: sandboxProviders,
+    push: { ios: silentPush, android: silentPush },
     keys: deriveKeys(secret),
     ...replacements,
   };
-  const server = buildServer({ ...services, secret, logger });
+  const server = buildServer(services, { logger, trustedProxies, signInCallsPerHour });
 
   async function stop(): Promise<void> {
     // A reply that a test never read would otherwise hold the server open.

@@ -1,11 +1,13 @@
 import {
   accountSettingsSchema,
   consentRequestSchema,
+  familyExportSchema,
   settingsChangeSchema,
 } from '@story/core/schemas';
 import { NO_CONTENT, type Server } from '../http/httpServer.ts';
 import type { Services } from '../services.ts';
 import { deleteAccount } from './deletion.ts';
+import { exportFamily } from './export.ts';
 import { changeSettings, recordConsent } from './settings.ts';
 
 export function addAccountRoutes(server: Server, services: Services): void {
@@ -19,6 +21,12 @@ export function addAccountRoutes(server: Server, services: Services): void {
     '/account/consent',
     { schema: { body: consentRequestSchema, response: { 200: accountSettingsSchema } } },
     ({ accountId, body }) => recordConsent(services, accountId, body),
+  );
+
+  server.get(
+    '/account/export',
+    { schema: { response: { 200: familyExportSchema } } },
+    ({ accountId }) => exportFamily(services, accountId),
   );
 
   server.delete('/account', { schema: { response: NO_CONTENT } }, async ({ accountId }, reply) => {

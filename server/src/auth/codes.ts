@@ -28,7 +28,7 @@ export async function sendCode(
   { email, language }: CodeRequest,
 ): Promise<void> {
   const now = clock.now();
-  await deleteSignInCodesRequestedBefore(db, earlier(now, FORGET_ADDRESS_AFTER_MS));
+  await forgetOldAddresses(db, now);
 
   // Counted first and taken back on failure, so that no lock waits for the mail server.
   await countSend(db, email, now);
@@ -76,6 +76,10 @@ export async function redeemCode(
   });
   // Thrown after the commit, or the wrong try would be rolled back and never counted.
   if (!isRight) throw new Refusal('wrong-code', 'That is not the code that was mailed.');
+}
+
+export function forgetOldAddresses(db: Database, now: Date): Promise<void> {
+  return deleteSignInCodesRequestedBefore(db, earlier(now, FORGET_ADDRESS_AFTER_MS));
 }
 
 function countSend(db: Database, email: string, now: Date): Promise<void> {

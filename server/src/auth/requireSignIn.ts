@@ -16,6 +16,9 @@ declare module 'fastify' {
 export function requireSignIn(server: Server, { db, clock, keys }: Services): void {
   server.decorateRequest('accountId', '');
   server.decorateRequest('device');
+  server.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
   server.addHook('onRequest', async (request, reply) => {
     const token = bearerTokenIn(request.headers.authorization);
     const deviceId = token && (await deviceIdOf(keys, token, clock.now()));

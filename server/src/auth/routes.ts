@@ -1,19 +1,22 @@
 import {
   codeRequestSchema,
+  nonceReplySchema,
+  providerSignInReplySchema,
+  providerSignInRequestSchema,
   refreshRequestSchema,
   signInReplySchema,
   signInRequestSchema,
   tokensSchema,
 } from '@story/core/schemas';
-import { findOrCreateAccount } from '../family/queries.ts';
 import { NO_CONTENT, type Server } from '../http/httpServer.ts';
+import { createNonce } from '../providers/nonces.ts';
+import { signInWithProvider } from '../providers/signIn.ts';
 import type { Services } from '../services.ts';
-import { redeemCode, sendCode } from './codes.ts';
-import { refreshDevice, signInDevice, signOutDevice } from './devices.ts';
+import { sendCode } from './codes.ts';
+import { refreshDevice, signOutDevice } from './devices.ts';
+import { signInWithCode } from './signIn.ts';
 
-export function addAuthRoutes(server: Server, services: Services): void {
-  const { db, clock } = services;
-
+export function addSignInRoutes(server: Server, services: Services): void {
   server.post(
     '/auth/codes',
     { schema: { body: codeRequestSchema, response: NO_CONTENT } },
@@ -26,13 +29,21 @@ export function addAuthRoutes(server: Server, services: Services): void {
   server.post(
     '/auth/sign-in',
     { schema: { body: signInRequestSchema, response: { 200: signInReplySchema } } },
-    async ({ body }) => {
-      await redeemCode(services, body);
-      const account = await findOrCreateAccount(db, body.email, clock.now());
-      return signInDevice(services, account.id);
-    },
+    ({ body }) => signInWithCode(services, body),
   );
 
+  server.post('/auth/nonces', { schema: { response: { 200: nonceReplySchema } } }, async () => ({
+    nonce: await createNonce(services),
+  }));
+
+  server.post(
+    '/auth/provider-sign-in',
+    { schema: { body: providerSignInRequestSchema, response: { 200: providerSignInReplySchema } } },
+    ({ body }) => signInWithProvider(services, body),
+  );
+}
+
+export function addDeviceRoutes(server: Server, services: Services): void {
   server.post(
     '/auth/refresh',
     { schema: { body: refreshRequestSchema, response: { 200: tokensSchema } } },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { AutoRenewStatus, Status } from '@apple/app-store-server-library';
 import { NO_ENTITLEMENT } from '@story/core';
+import { sandboxPurchase, sandboxToken } from '../../../dev/sandboxPurchase.ts';
 import { sandboxStores } from '../../../dev/server/sandboxStore.ts';
 import { createTestClock } from '../../../test/support/clock.ts';
 import { assertRefused, type Phone } from '../../test/api.ts';
@@ -148,4 +149,9 @@ test("a deleted account's purchase can be restored to a new one", async () => {
 test('while Apple is down, a purchase is to be tried again', async () => {
   apple.outage.isDown = true;
   assertRefused(await handOver(apple.buy()), 502, 'store-unavailable');
+});
+
+test('a token of the dev billing stand-in is refused', async () => {
+  const token = sandboxToken(sandboxPurchase('one', 'trial', clock.now()));
+  assertRefused(await phone.handOver({ store, token }), 400, 'purchase-invalid');
 });

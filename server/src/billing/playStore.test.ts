@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { NO_ENTITLEMENT, PRODUCT_IDS } from '@story/core';
+import { sandboxPurchase, sandboxToken } from '../../../dev/sandboxPurchase.ts';
 import { sandboxStores } from '../../../dev/server/sandboxStore.ts';
 import { createTestClock } from '../../../test/support/clock.ts';
 import { assertRefused, type Phone } from '../../test/api.ts';
@@ -142,4 +143,9 @@ test('a renewal whose notification was lost is found by itself', async () => {
   clock.set(NEXT_MONTH);
   await recheckRenewals(services);
   assert.equal((await (await api.signedInPhone(ANA)).entitlement()).expiresAt, NEXT_YEAR);
+});
+
+test('a token of the dev billing stand-in is refused', async () => {
+  const token = sandboxToken(sandboxPurchase('one', 'trial', clock.now()));
+  assertRefused(await handOver({ token }), 400, 'purchase-invalid');
 });

@@ -6,6 +6,7 @@ import { DAY_MS, earlier, HOUR_MS, later } from '../clock.ts';
 import type { Database } from '../database/connection.ts';
 import { withAccountLock } from '../family/accountLock.ts';
 import { Refusal, unlessRefusal } from '../http/refusal.ts';
+import { tryEach } from '../jobs/tryEach.ts';
 import type { Services } from '../services.ts';
 import { entitlementOf } from './entitlement.ts';
 import {
@@ -27,10 +28,7 @@ export async function handOverPurchase(
   { store, token }: Purchase,
 ): Promise<Entitlement> {
   const reference = await services.stores[store].referenceInToken(token).catch(storeFailed);
-  const ownerId = await refreshSubscription(services, store, reference, accountId);
-  if (ownerId && ownerId !== accountId) {
-    throw new Refusal('purchase-taken', 'This subscription belongs to another account.');
-  }
+  await refreshSubscription(services, store, reference, accountId);
   return entitlementOf(services.db, accountId, services.clock.now());
 }
 
@@ -50,28 +48,24 @@ export async function recheckRenewals(services: Services): Promise<void> {
   const now = services.clock.now();
   const from = earlier(now, RECHECK_AFTER_EXPIRY_MS);
   const due = await listRenewalsDue(services.db, from, later(now, RECHECK_BEFORE_EXPIRY_MS));
-  const failures: unknown[] = [];
-  for (const { store, reference } of due) {
-    await refreshSubscription(services, store, reference).catch((error: unknown) =>
-      failures.push(error),
-    );
-  }
-  if (failures.length > 0)
-    throw new Error('Some renewals were not checked.', { cause: failures[0] });
+  await tryEach(due, ({ store, reference }) => refreshSubscription(services, store, reference));
 }
 
-/** Saves what the store says now, and gives the id of the account that it belongs to. */
+/** Saves what the store says now. A subscription that is nobody's yet goes to the claimant. */
 async function refreshSubscription(
   { db, stores }: Services,
   store: StoreName,
   reference: string,
   claimantId?: string,
-): Promise<string | undefined> {
+): Promise<void> {
   const lookupNumber = await nextLookupNumber(db);
   const subscription = await stores[store].lookUp(reference).catch(storeFailed);
-  if (!subscription) return undefined;
+  if (!subscription) return;
   const accountId = (await findOwnerId(db, store, subscription)) ?? claimantId;
-  if (!accountId) return undefined;
+  if (!accountId) return;
+  if (claimantId && claimantId !== accountId) {
+    throw new Refusal('purchase-taken', 'This subscription belongs to another account.');
+  }
 
   const state = pick(subscription, ['id', 'plan', 'expiresAt', 'willRenew', 'replaces']);
   await withAccountLock(db, accountId, (transaction) =>

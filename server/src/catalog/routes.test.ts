@@ -82,3 +82,9 @@ test('a reinstated story opens again', async () => {
   await reinstateStory(db, 'free');
   assert.equal((await phone.story('free')).status, 200);
 });
+
+test('a large catalog is compressed', async () => {
+  await saveStories(db, [aStory('one'), aStory('two'), aStory('three')]);
+  const { headers, body } = await phone.catalog({ 'accept-encoding': 'gzip' });
+  assert.deepEqual([headers.get('content-encoding'), body.stories.length], ['gzip', 5]);
+});

@@ -7,6 +7,8 @@ import type {
   LocalDay,
   Plan,
   ProgressRecord,
+  Provider,
+  PushRegistration,
   StoreName,
   StoryContent,
   StorySummary,
@@ -27,6 +29,11 @@ export interface Tables {
   clips: ClipsTable;
   recordings: RecordingsTable;
   pageClips: PageClipsTable;
+  clientLimits: { addressHash: string; requests: number; expiresAt: Date };
+  nonces: { hash: string; expiresAt: Date };
+  identities: IdentitiesTable;
+  revocations: { provider: Provider; grantToken: string };
+  pushTokens: PushTokensTable;
 }
 
 interface AccountsTable {
@@ -100,6 +107,8 @@ interface StoriesTable {
   summary: JSONColumnType<StorySummary>;
   content: JSONColumnType<StoryContent>;
   film: Film | null;
+  /** When the announcements first found it published. */
+  releasedAt: Date | null;
   isWithdrawn: Generated<boolean>;
   ageBand: GeneratedAlways<AgeBand>;
   isFree: GeneratedAlways<boolean>;
@@ -150,4 +159,18 @@ interface PageClipsTable {
   recordingId: string;
   index: number;
   handle: string;
+}
+
+interface IdentitiesTable {
+  provider: Provider;
+  subject: string;
+  accountId: string;
+  /** What revokes the sign-in at the provider. */
+  grantToken: string | null;
+}
+
+interface PushTokensTable extends PushRegistration {
+  deviceId: string;
+  registeredAt: Date;
+  announcedAt: Date | null;
 }

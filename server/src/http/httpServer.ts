@@ -20,7 +20,11 @@ const STALLED_CONNECTION_MS = 60_000;
 /** The `response` of a route that answers with no body. */
 export const NO_CONTENT = { 204: z.undefined() };
 
-export type LoggerOption = NonNullable<FastifyServerOptions['logger']>;
+export interface HttpOptions {
+  logger: NonNullable<FastifyServerOptions['logger']>;
+  /** The address ranges whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
+}
 
 export type Server = FastifyInstance<
   NodeServer,
@@ -31,9 +35,10 @@ export type Server = FastifyInstance<
 >;
 
 /** Fastify with what every route shares: zod schemas, one shape of refusal and private logs. */
-export function createHttpServer(logger: LoggerOption): Server {
+export function createHttpServer({ logger, trustedProxies }: HttpOptions): Server {
   const server = fastify({
     logger,
+    trustProxy: trustedProxies,
     logController: new RouteLogController(),
     childLoggerFactory: createRequestLogger,
     bodyLimit: MAX_BODY_BYTES,
@@ -64,4 +69,12 @@ export function createHttpServer(logger: LoggerOption): Server {
   });
 
   return server;
+}
+
+/** Hooks, parsers and error handlers that are added to a scope hold for its routes alone. */
+export function addScope(server: Server, fill: (scope: Server) => void): void {
+  server.register((scope: Server, _options, done) => {
+    fill(scope);
+    done();
+  });
 }

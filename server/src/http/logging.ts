@@ -38,7 +38,7 @@ export const createRequestLogger: FastifyServerOptions['childLoggerFactory'] = (
 ) => logger.child(bindings, { ...options, serializers: { err: describeError } });
 
 /** Leaves the message out: databases and mail servers quote the values that they refuse. */
-function describeError(error: unknown): Record<string, unknown> {
+export function describeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { type: typeof error };
   const fields = Object.entries(error).filter(([field]) => SAFE_ERROR_FIELDS.includes(field));
   return {

@@ -49,9 +49,15 @@ export function replyToError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, cause } = asRefusal(error);
-  if (status >= 500) request.log.error({ err: cause }, message);
+  const { status, code, message } = noteRefusal(error, request);
   reply.code(status).send({ code, message } satisfies ErrorReply);
+}
+
+/** Gives the refusal for any error, and logs it if the fault is not the caller's. */
+export function noteRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  const refusal = asRefusal(error);
+  if (refusal.status >= 500) request.log.error({ err: refusal.cause }, refusal.message);
+  return refusal;
 }
 
 function asRefusal(error: FastifyError): Refusal {

@@ -3,17 +3,14 @@ import { mkdir, mkdtemp, open, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { testStorageRules } from '../../test/storageRules.ts';
 import { folderMediaStorage } from './storage.ts';
 
 const folder = await mkdtemp(join(tmpdir(), 'story-media-'));
 after(() => rm(folder, { recursive: true }));
 const media = folderMediaStorage(folder);
 
-test('storage has a file only once it is put', async () => {
-  assert.equal(await media.has('crow/a1.m4a'), false);
-  await media.put('crow/a1.m4a', Buffer.from('caw'));
-  assert.equal(await media.has('crow/a1.m4a'), true);
-});
+await testStorageRules(media);
 
 test('putting a file again does not disturb its reader', async (t) => {
   await media.put('fox/a1.m4a', Buffer.from('first'));
@@ -27,8 +24,4 @@ test('a failed put leaves no draft behind', async () => {
   await mkdir(join(folder, 'owl/a1.m4a'), { recursive: true });
   await assert.rejects(media.put('owl/a1.m4a', Buffer.from('hoot')));
   assert.deepEqual(await readdir(join(folder, 'owl')), ['a1.m4a']);
-});
-
-test('a path that leaves its folder is refused', async () => {
-  await assert.rejects(media.put('crow/../fox/b2.m4a', Buffer.from('')), /folder\/hash/);
 });

@@ -7,8 +7,9 @@ import { callService } from './callService.ts';
 // Google's access tokens last an hour.
 const RENEW_TOKEN_AFTER_MS = 50 * MINUTE_MS;
 
-/** The part of a service account's JSON key that signs in. */
+/** What we use of a service account's JSON key. */
 export const serviceAccountSchema = z.object({
+  project_id: z.string(),
   client_email: z.string(),
   private_key: z.string(),
   token_uri: z.url(),

@@ -63,3 +63,8 @@ export function listChangesAfter(
     .limit(limit)
     .execute();
 }
+
+export async function listRecords(db: Database, accountId: string): Promise<ProgressRecord[]> {
+  const changes = await listChangesAfter(db, accountId, 0, Number.MAX_SAFE_INTEGER);
+  return changes.map(({ record }) => record);
+}

@@ -3,6 +3,7 @@ import { MAX_RECORDED_BYTES, type UploadedClip } from '@story/core';
 import { DAY_MS, earlier } from '../clock.ts';
 import { withAccountLock } from '../family/accountLock.ts';
 import { Refusal } from '../http/refusal.ts';
+import { tryEach } from '../jobs/tryEach.ts';
 import type { Services } from '../services.ts';
 import {
   bytesOfOtherClips,
@@ -69,7 +70,7 @@ export function removeUnusedClips(
 
 export async function removeAbandonedClips(services: Services): Promise<void> {
   const cutoff = earlier(services.clock.now(), ABANDONED_AFTER_MS);
-  for (const { accountId } of await listOwnersOfUnusedClips(services.db, cutoff)) {
-    await removeUnusedClips(services, accountId, ({ uploadedAt }) => uploadedAt < cutoff);
-  }
+  await tryEach(await listOwnersOfUnusedClips(services.db, cutoff), ({ accountId }) =>
+    removeUnusedClips(services, accountId, ({ uploadedAt }) => uploadedAt < cutoff),
+  );
 }

@@ -6,7 +6,7 @@ import {
 } from '@story/core/schemas';
 import { z } from 'zod';
 import { requirePremium } from '../billing/entitlement.ts';
-import type { Server } from '../http/httpServer.ts';
+import { addScope, type Server } from '../http/httpServer.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { uploadClip } from './clips.ts';
@@ -17,9 +17,8 @@ const params = z.object({ recordingId: idSchema });
 const response = { 200: recordingsReplySchema };
 
 export function addRecordingRoutes(server: Server, services: Services): void {
-  server.register((uploads: Server, _options, done) => {
+  addScope(server, (uploads) => {
     addUploadRoute(uploads, services);
-    done();
   });
 
   server.put(

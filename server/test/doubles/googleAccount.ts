@@ -33,6 +33,7 @@ export async function startGoogleAccount(scope: string, clock: Clock) {
   }
 
   const account = {
+    project_id: 'stories',
     client_email: EMAIL,
     private_key: pemOf(privateKey),
     token_uri: `${url}/token`,
