@@ -174,7 +174,7 @@ pages:
       start:
         krishna: { at: [590, 834], show: { face: sly }, turn: { far-foot: 0, near-foot: 0, head: 0, near-arm: 12, near-forearm: -14, near-hand: 0, far-arm: -12, far-forearm: -10 } }
         jingles: { hidden: true }
-        camera: { at: [620, 620], zoom: 1.6 }
+        camera: { at: [640, 580], zoom: 1.45 }
         monkey: { show: { face: smiling, far-hand: open }, turn: { far-arm: 31, far-forearm: -93, far-hand: 0 } }
       line 1:
         - krishna: { move: [590, 812], show: { face: happy }, turn: { far-foot: 38, near-foot: 38, near-arm: 48, near-forearm: 36, near-hand: 10, far-arm: -42, far-forearm: -46, far-hand: -10 } }
@@ -293,6 +293,7 @@ pages:
           monkey: { show: { face: eager }, turn: { head: -10 } }
         - monkey: { jump: [622, 534], show: { pose: aloft }, turn: { near-arm: 48, near-forearm: 36, near-hand: 10, far-arm: -42, far-forearm: -46, far-hand: -10 } }
           krishna: settle
+          camera: settle
       line 2:
         - monkey: { settle, wave: far-forearm }
           camera: { at: [640, 340], zoom: 1.35 }
