@@ -184,7 +184,7 @@ pages:
         - mouse: { show: { face: eager }, turn: { head: -18 } }
           ganesha: { settle, wobble }
         - mouse: { settle, tremble }
-          camera: { at: [440, 720], zoom: 2.1 }
+          camera: { at: [400, 650], zoom: 1.8 }
 
   - backdrop: kailash-ledge
     show: { view: sea }
@@ -283,10 +283,10 @@ pages:
         peacock: { at: [300, 400] }
         ganesha: { at: [560, 842], flip: true, show: { pose: riding, face: worried }, turn: { body: 0, far-arm: -42, far-forearm: -46, far-hand: -10 } }
         mouse: { show: { face: straining } }
-        camera: { at: [600, 340], zoom: 1.6 }
+        camera: { at: [600, 480], zoom: 1.1 }
       line 1:
-        - peacock: { fly: [620, 450], tilt: -6 }
-          camera: { at: [760, 400], zoom: 1.5 }
+        - peacock: { fly: [620, 370], tilt: -6 }
+          camera: { at: [680, 500], zoom: 1.15 }
         - peacock: { fly, settle }
           kartikeya: { wave: near-forearm }
       line 2:
@@ -547,17 +547,18 @@ pages:
       start:
         parvati: { at: [170, 800], show: { far-hand: cupped }, turn: { far-arm: -62, far-forearm: -22, far-hand: -6 } }
         shiva: { at: [50, 780] }
-        ganesha: { at: [400, 850], flip: true, show: { face: smiling }, turn: { far-arm: -12, far-forearm: -10, far-hand: 0 } }
+        ganesha: { at: [480, 850], show: { face: smiling }, turn: { far-arm: -12, far-forearm: -10, far-hand: 0 } }
         mango: { hidden: true }
         mouse: { at: [200, 876] }
-        peacock: { flip: false, at: [560, 620], show: { pose: flying } }
-        kartikeya: { size: 0.62, at: [556, 582], show: { pose: riding, face: cross } }
-        camera: { at: [360, 540], zoom: 1.3 }
+        peacock: { flip: false, at: [660, 520], show: { pose: flying } }
+        kartikeya: { size: 0.62, at: [656, 482], show: { pose: riding, face: cross } }
+        camera: { at: [400, 520], zoom: 1.2 }
       line 1:
         - parvati: nod
           mango: { appear, pulse }
+          ganesha: nod
         - kartikeya: shake
-          ganesha: { flip: false, show: { face: worried } }
+          ganesha: { show: { face: worried } }
           parvati: { show: { far-hand: open }, turn: { far-arm: -12, far-forearm: -10, far-hand: 0 } }
         - kartikeya: { move: [826, 634] }
           peacock: { fly: [830, 672] }
