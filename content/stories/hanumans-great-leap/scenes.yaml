@@ -22,6 +22,7 @@ cover:
       at: [912, 146]
       tilt: 191
       size: 1.15
+      show: { pose: raised }
 
 pages:
   - backdrop: southern-shore
@@ -34,7 +35,7 @@ pages:
         turn: { near-arm: 12, near-forearm: -14, far-arm: -78, far-forearm: -14 }
       small:
         puppet: vanara-scout
-        at: [620, 690]
+        at: [670, 680]
         size: 0.5
         show: { near-hand: fist }
         turn: { near-arm: -27, near-forearm: -134, far-arm: -12, far-forearm: -10 }
@@ -55,18 +56,18 @@ pages:
         size: 0.85
         show: { face: longing }
         turn: { near-arm: 19, near-forearm: -130, far-arm: -12, far-forearm: -10 }
-      scout:
-        puppet: vanara-scout
-        at: [700, 790]
-        size: 0.66
-        show: { face: surprised }
-        turn: { near-arm: 48, near-forearm: 36, near-hand: 10, far-arm: -42, far-forearm: -46, far-hand: -10 }
       angada:
         puppet: angada
         at: [840, 850]
         size: 0.9
         show: { near-hand: fist, far-hand: pointing }
-        turn: { near-arm: 62, near-forearm: -105, far-arm: -78, far-forearm: -14 }
+        turn: { tail: -50, near-arm: 62, near-forearm: -105, far-arm: -78, far-forearm: -14 }
+      scout:
+        puppet: vanara-scout
+        at: [686, 876]
+        size: 0.66
+        show: { face: surprised }
+        turn: { near-arm: 48, near-forearm: 36, near-hand: 10, far-arm: -42, far-forearm: -46, far-hand: -10 }
       lanka:
         prop: lanka-vision
         at: [900, 210]
@@ -77,13 +78,13 @@ pages:
         angada: { at: [480, 830], show: { far-hand: open }, turn: { far-arm: -12, far-forearm: -10 } }
         hanuman: { at: [260, 860] }
         jambavan: { at: [40, 850] }
-        scout: { at: [400, 730], show: { face: worried }, turn: { near-arm: 12, near-forearm: -14, near-hand: 0, far-arm: -12, far-forearm: -10, far-hand: 0 } }
+        scout: { at: [380, 876], show: { face: worried }, turn: { near-arm: 12, near-forearm: -14, near-hand: 0, far-arm: -12, far-forearm: -10, far-hand: 0 } }
         camera: { at: [400, 600], zoom: 1.4 }
       line 1:
         - angada: { walk: [840, 850] }
           hanuman: { walk: [520, 860] }
           jambavan: { walk: [230, 850] }
-          scout: { walk: [700, 790] }
+          scout: { walk: [686, 876] }
           camera: settle
           length: 2
         - scout: { settle, hop }
@@ -192,6 +193,7 @@ pages:
           hanuman: { show: { face: wondering } }
       line 3:
         - hanuman: { nod, show: { face: smiling } }
+          memory: vanish
           camera: { at: [560, 540], zoom: 1.6 }
         - hanuman: { talk, show: { face: happy, far-hand: cupped }, turn: { far-arm: -28, far-forearm: -64, far-hand: 2 } }
           length: 2
@@ -292,7 +294,7 @@ pages:
           jambavan: settle
           scout: bounce
           camera: tremble
-        - hanuman: { jump: [1000, 420], size: 0.8, tilt: 42, show: { pose: aloft }, turn: { near-leg: 22, near-shin: 30, far-leg: -50, far-shin: 85, far-arm: -125, far-forearm: -8 } }
+        - hanuman: { jump: [800, 500], size: 0.85, tilt: 42, show: { pose: aloft }, turn: { near-leg: 22, near-shin: 30, far-leg: -50, far-shin: 85, far-arm: -125, far-forearm: -8 } }
 
   - backdrop: sea-to-lanka
     cast:
@@ -343,10 +345,10 @@ pages:
           hanuman: { fly, show: { face: happy } }
       line 3:
         - hanuman: { fly, settle }
-          camera: { at: [740, 440], zoom: 1.3 }
+          camera: { at: [740, 400], zoom: 1.2 }
         - hanuman: { talk, shake }
           mainaka: { show: { face: calm } }
-        - hanuman: { fly: [760, 330], show: { face: bold, far-hand: fist }, turn: { far-arm: -125, far-forearm: -8 } }
+        - hanuman: { fly: [660, 370], show: { face: bold, far-hand: fist }, turn: { far-arm: -125, far-forearm: -8 } }
           mainaka: { show: { face: laughing } }
           camera: settle
 
@@ -611,7 +613,7 @@ pages:
         - hanuman: { show: { face: calm }, turn: { body: 24 } }
           sita: settle
           camera: settle
-        - hanuman: { flip: true, walk: [330, 800], show: { face: bold }, turn: { body: 0 } }
-        - hanuman: { jump: [260, 440], size: 0.36, tilt: 42, show: { pose: aloft, near-hand: fist }, turn: { near-leg: 22, near-shin: 30, far-leg: -50, far-shin: 85, near-arm: 55, near-forearm: -30 } }
+        - hanuman: { flip: true, walk: [450, 820], show: { face: bold }, turn: { body: 0 } }
+        - hanuman: { jump: [430, 440], size: 0.36, tilt: 42, show: { pose: aloft, near-hand: fist }, turn: { near-leg: 22, near-shin: 30, far-leg: -50, far-shin: 85, near-arm: 55, near-forearm: -30 } }
           camera: { at: [420, 480], zoom: 1.25 }
           length: 1.5
