@@ -66,6 +66,7 @@ pages:
           akbar: { show: { face: surprised } }
           length: 0.6
         - akbar: { settle, tremble }
+          splash: vanish
       line 2:
         - akbar: { flip: true, talk, shake, show: { face: worried, near-hand: fist, far-hand: fist }, turn: { near-arm: 3, near-forearm: -120, far-arm: -13, far-forearm: 116, far-hand: 0 } }
           camera: settle
@@ -242,7 +243,7 @@ pages:
         size: 0.9
         flip: true
         show: { face: thinking, near-hand: fist, far-hand: fist }
-        turn: { near-arm: -46, near-forearm: -150, far-arm: -53, far-forearm: 91 }
+        turn: { near-arm: 52, near-forearm: -91, far-arm: -62, far-forearm: -137 }
       madho:
         puppet: madho
         at: [250, 860]
@@ -269,7 +270,7 @@ pages:
         - madho: { settle, walk }
           birbal: { flip: true }
           length: 1.5
-        - birbal: { settle, wave: near-hand }
+        - birbal: { settle, wave: far-hand }
           camera: { at: [470, 440], zoom: 1.9 }
 
   - backdrop: akbars-court
@@ -298,7 +299,7 @@ pages:
       start:
         guard: { show: { face: smiling }, turn: { head: 0, near-arm: 12, near-forearm: -14, near-hand: 0, far-arm: -12, far-forearm: -10, far-hand: 0 } }
         akbar: { show: { face: thinking, far-hand: open }, turn: { far-arm: 18, far-hand: 0 } }
-        camera: { at: [620, 640], zoom: 1.7 }
+        camera: { at: [600, 560], zoom: 1.3 }
       line 1:
         - cushion: wobble
         - akbar: { talk, show: { face: cross, far-hand: pointing }, turn: { far-arm: -78, far-forearm: -14 } }
@@ -555,15 +556,15 @@ pages:
         size: 0.7
     film:
       start:
-        akbar: { at: [230, 846], show: { far-hand: open }, turn: { body: 0, near-arm: 12, near-forearm: -14, far-arm: -12, far-forearm: -10, far-hand: 0 } }
+        akbar: { at: [320, 846], flip: true, show: { far-hand: open }, turn: { body: 0, near-arm: 12, near-forearm: -14, far-arm: -12, far-forearm: -10, far-hand: 0 } }
         coins: { hidden: true }
         madho: { show: { face: sad, far-hand: open }, turn: { head: 12, near-arm: 12, near-forearm: -14, far-arm: -12, far-forearm: -10, far-hand: 0 } }
-        guard: { show: { face: weary }, turn: { body: 20 } }
+        guard: { show: { face: weary }, turn: { body: 10 } }
         camera: { at: [300, 560], zoom: 1.6 }
       line 1:
         - guard: { talk, show: { far-hand: pointing }, turn: { far-arm: -78, far-forearm: -14 } }
         - akbar: shake
-        - akbar: { walk: [390, 846] }
+        - akbar: { flip: false, walk: [390, 846] }
           guard: settle
           madho: { show: { face: surprised }, turn: { head: 0 } }
           camera: settle
@@ -587,9 +588,9 @@ pages:
     cast:
       pole:
         prop: tall-bamboo
-        at: [1090, 730]
+        at: [938, 760]
         size: 0.8
-        show: { rope: loose }
+        show: { rope: lowered }
       children:
         puppet: madhos-children
         at: [236, 810]
@@ -610,10 +611,10 @@ pages:
         size: 0.95
         at: [680, 956]
         show: { pose: sitting, face: happy, far-hand: cupped }
-        turn: { near-arm: 27, near-forearm: -94, far-arm: -28, far-forearm: -64, far-hand: 2 }
+        turn: { near-arm: 27, near-forearm: -94, far-arm: 45, far-forearm: -124, far-hand: -11 }
       bowl:
         prop: khichdi-bowl
-        at: [852, 690]
+        at: [764, 692]
         on: akbar.far-hand
         show: { bowl: empty }
       birbal:
@@ -621,8 +622,8 @@ pages:
         size: 0.95
         at: [1010, 1004]
         flip: true
-        show: { pose: sitting, face: sly, near-hand: fist }
-        turn: { near-arm: -46, near-forearm: -150, far-arm: 19, far-forearm: -64 }
+        show: { pose: sitting, face: sly, far-hand: pointing }
+        turn: { near-arm: 37, near-forearm: -67, far-arm: -42, far-forearm: -100, far-hand: -20 }
       fire:
         prop: very-small-fire
         at: [810, 884]
@@ -639,19 +640,23 @@ pages:
         show: { face: awake }
     film:
       start:
-        pot: { at: [930, 340], show: { lid: closed } }
-        birbal: { show: { face: eager, near-hand: open }, turn: { far-arm: -138, far-forearm: -24, near-arm: 37, near-forearm: -67 } }
-        bowl: { show: { bowl: full } }
+        pot: { at: [810, 368], show: { lid: closed } }
+        pole: { show: { rope: hung } }
+        birbal: { show: { face: eager, far-hand: open }, turn: { far-arm: -138, far-forearm: -24, far-hand: 0 } }
+        supper: { show: { bowl: empty } }
         akbar: { show: { face: smiling } }
         camera: { at: [300, 660], zoom: 2 }
       line 1:
         - children: wobble
           length: 1.3
         - pot: { move: [810, 850] }
+          pole: { show: { rope: lowered } }
           birbal: { show: { face: smiling }, turn: { far-arm: -42, far-forearm: -38 } }
           camera: settle
           length: 1.3
         - pot: { show: { lid: lifted } }
+          bowl: { show: { bowl: full } }
+          supper: { show: { bowl: full } }
           pigeon: hop
       line 2:
         - madho: { talk, nod }
@@ -661,7 +666,7 @@ pages:
           bowl: { show: { bowl: empty } }
           fire: pulse
       line 3:
-        - akbar: { talk, show: { face: happy }, turn: { far-arm: -62, far-forearm: -22, far-hand: -6 } }
+        - akbar: { talk, show: { face: happy }, turn: { far-arm: -28, far-forearm: -64, far-hand: 2 } }
           camera: { at: [840, 640], zoom: 1.8 }
         - birbal: { settle, talk }
           akbar: { show: { face: surprised } }
