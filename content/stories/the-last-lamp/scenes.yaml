@@ -271,10 +271,10 @@ pages:
         turn: { head: -6, near-arm: 56, near-forearm: -91, near-hand: -8, far-arm: -13, far-forearm: -71, far-hand: -2 }
     film:
       start:
-        lamp: { at: [652, 560] }
+        lamp: { at: [648, 538] }
         velu: { turn: { head: 10, far-arm: 4, far-forearm: -62, far-hand: -22 } }
         meera: { show: { face: tender }, turn: { head: 0, far-arm: 6, far-forearm: -30 } }
-        camera: { at: [690, 450], zoom: 1.8 }
+        camera: { at: [656, 450], zoom: 1.8 }
       line 1:
         - velu: talk
         - velu: { talk, shake, turn: { head: 3 } }

@@ -12,7 +12,7 @@ import { BACKDROP, type Script } from './script.ts';
 
 type Layer = FilmPage['layers'][number];
 
-const LAYER_DEPTHS: Record<string, number> = { sky: 0.1, distance: 0.04, foreground: -0.07 };
+const LAYER_DEPTHS: Record<string, number> = { sky: 0.1, distance: 0.04, foreground: -0.04 };
 
 export async function cutFilmPage(script: Script, scissors: Scissors): Promise<FilmPage> {
   const [[behind, inFront], cast] = await Promise.all([

@@ -1,5 +1,5 @@
 import type { Piece } from '@story/core';
-import type { Moment } from '@story/core/magic';
+import { atRest, placingAt, type Moment } from '@story/core/magic';
 import { Image } from 'expo-image';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,8 +24,15 @@ export const Pieces = memo(function Pieces({
 function PieceView({ piece, moment, images }: { piece: Piece } & SharedProps): ReactNode {
   const { motion } = piece;
   const box = 'image' in piece ? piece.box : STAGE_BOX;
-  const moving = useAnimatedStyle(() => pieceStyle(motion, box, moment.get()));
-  const style = [styles.piece, box, moving];
+  const { moves = [], swings = [] } = motion;
+  const shifts = [...moves, ...swings].some(({ channel }) => channel !== 'opacity');
+  // Reanimated skips an unchanged opacity, but sends a transform to the view on every frame.
+  const changing = useAnimatedStyle(() =>
+    shifts
+      ? pieceStyle(motion, box, moment.get())
+      : { opacity: placingAt(motion, moment.get()).opacity },
+  );
+  const style = [styles.piece, box, pieceStyle(motion, box, atRest(0)), changing];
 
   if ('image' in piece) {
     return (
