@@ -8,7 +8,12 @@ export * from './magic.ts';
 const mediaPathSchema = z.string();
 
 /** A text and the clip that says it. */
-const spokenSchema = z.object({ text: z.string(), audio: mediaPathSchema });
+const spokenSchema = z.object({
+  text: z.string(),
+  /** The text in Latin letters, for a language that has another script. */
+  latin: z.string().optional(),
+  audio: mediaPathSchema,
+});
 export type Spoken = z.infer<typeof spokenSchema>;
 
 const wordingsSchema = z.partialRecord(languageSchema, spokenSchema);
