@@ -1,4 +1,4 @@
-const PACKAGES_TO_COMPILE = 'moti|@formatjs|phosphor-react-native';
+const PACKAGES_TO_COMPILE = 'moti|@noble|@formatjs|phosphor-react-native';
 
 /** Runs the real app under one of jest-expo's presets, against the real server. */
 function phoneProject(platform, testMatch) {

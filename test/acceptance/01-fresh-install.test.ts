@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { signIn } from '../app/family.ts';
 import { newPhone } from '../app/testPhone.ts';
-import { choose, launch, tap, type } from '../app/user.ts';
+import { choose, launch, tap, type, typePin } from '../app/user.ts';
 
 async function openFreshInstall() {
   const phone = await newPhone();
@@ -21,6 +21,8 @@ test('on a fresh install no story is in progress', async () => {
   await type('Name', 'Mia');
   await choose('2023');
   await tap('Save');
+  await typePin();
+  await typePin();
   await tap('Mia');
 
   await screen.findByText("Today's picks for you");

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { clipOf, listen } from '../app/listening.ts';
 import { APPU, questionOnScreen, readToTheEnd } from '../app/reading.ts';
-import { atHome, clipOf, listen } from '../app/user.ts';
+import { atHome } from '../app/user.ts';
 
-const FOUR_YEARS_OLD = { birthYear: 2023 };
+const FOUR_YEARS_OLD = { child: { birthYear: 2023 } };
 
 test('after a story, a four-year-old chooses among pictures', async () => {
   await atHome(FOUR_YEARS_OLD);

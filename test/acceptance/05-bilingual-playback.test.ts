@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { clipOf, listen, nowPlaying } from '../app/listening.ts';
 import { APPU, lineOf, openStory } from '../app/reading.ts';
-import { atHome, clipOf, listen, nowPlaying } from '../app/user.ts';
+import { atHome } from '../app/user.ts';
 
 const PAGE_ONE = [
   lineOf(APPU, 'en', 1, 1),
@@ -10,7 +11,7 @@ const PAGE_ONE = [
 ];
 
 async function playInEnglishAndHindi() {
-  const phone = await atHome({ languages: { primary: 'en', second: 'hi' } });
+  const phone = await atHome({ child: { languages: { primary: 'en', second: 'hi' } } });
   await openStory(APPU, 'Play');
   return phone;
 }

@@ -1,16 +1,26 @@
-import type { AudioPlayer, ClipEvent, ClipListener } from '@story/app/src/device/audio.ts';
+import type {
+  AudioPlayer,
+  ClipEvent,
+  ClipListener,
+  ClipPart,
+  LockScreenCard,
+  Sound,
+} from '@story/app/src/device/audio.ts';
 
 export interface FakeAudio extends AudioPlayer {
-  /** The file name of every clip that was started, oldest first. */
+  /** The hash of every clip that was started, oldest first. */
   started: string[];
   isPlaying: boolean;
-  speed: number;
+  sound: Sound;
+  part: ClipPart | undefined;
+  lockScreen: LockScreenCard | null;
   /** Tells the app something about the clip in hand, as the phone would. */
   report: (event: ClipEvent) => void;
 }
 
-export function fileNameOf(source: string | number): string {
-  return String(source).replace(/.*\//, '');
+/** Media paths, bundled clips and the test phone's URIs all hold the hash of their file. */
+export function hashIn(source: string | number): string {
+  return /[0-9a-f]{32}/.exec(String(source))?.[0] ?? String(source);
 }
 
 export function fakeAudio(): FakeAudio {
@@ -18,22 +28,19 @@ export function fakeAudio(): FakeAudio {
   const audio: FakeAudio = {
     started: [],
     isPlaying: false,
-    speed: 1,
-    play(source, speed, newListener) {
-      audio.started.push(fileNameOf(source));
+    sound: { speed: 1, volume: 1 },
+    part: undefined,
+    lockScreen: null,
+    play(source, newListener, part) {
+      audio.started.push(hashIn(source));
       audio.isPlaying = true;
-      audio.speed = speed;
+      audio.part = part;
       listener = newListener;
     },
-    pause() {
-      audio.isPlaying = false;
-    },
-    resume() {
-      audio.isPlaying = listener !== null;
-    },
-    setSpeed(speed) {
-      audio.speed = speed;
-    },
+    pause: () => void (audio.isPlaying = false),
+    resume: () => void (audio.isPlaying = listener !== null),
+    setSound: (sound) => void (audio.sound = sound),
+    showOnLockScreen: (card) => void (audio.lockScreen = card),
     report(event) {
       const told = listener;
       audio.isPlaying = event.kind === 'progressed' || event.kind === 'resumed';

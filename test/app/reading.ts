@@ -1,7 +1,8 @@
 import { bundledStories } from '@story/app/assets/bundle/stories.ts';
 import type { AgeBand, Answer, Language, Line, Question, Story } from '@story/core';
 import { screen } from '@testing-library/react-native';
-import { openTab, tap, type } from './user.ts';
+import { compact } from 'es-toolkit';
+import { tap, tapLabelled, type } from './user.ts';
 
 export const APPU = bundled('appu-and-the-moon');
 export const CROW = bundled('the-thirsty-crow');
@@ -24,15 +25,30 @@ export function lineOf(story: Story, language: Language, page: number, line: num
   return found;
 }
 
+export function linesOf({ content }: Story, language: Language = 'en'): Line[] {
+  return compact(content.pages.flatMap((page) => page.lines[language]));
+}
+
+export async function searchFor(text: string): Promise<void> {
+  await tapLabelled('Library');
+  await type('Find a story', text);
+}
+
 /** From any tab to the story's Story Detail. */
 export async function findStory(story: Story): Promise<void> {
-  await openTab('Library');
-  await type('Find a story', titleOf(story));
+  await searchFor(titleOf(story));
   await tap(titleOf(story));
 }
 
-export async function openStory(story: Story, mode: 'Play' | 'Read'): Promise<void> {
+type Mode = 'Play' | 'Read' | 'Magic';
+
+export async function openStory(story: Story, mode: Mode): Promise<void> {
   await findStory(story);
+  await startReading(mode);
+}
+
+/** From Story Detail into the player. */
+export async function startReading(mode: Mode): Promise<void> {
   await tap(mode);
   await screen.findByLabelText(/^Page \d+ of/);
 }
@@ -53,7 +69,9 @@ export function questionOnScreen(story: Story, band: AgeBand): Question {
 }
 
 export function answerTo(question: Question, verdict: 'right' | 'wrong'): Answer {
-  const answer = question.answers.find(({ id }) => (id === question.rightAnswerId) === (verdict === 'right'));
+  const answer = question.answers.find(
+    ({ id }) => (id === question.rightAnswerId) === (verdict === 'right'),
+  );
   if (!answer) throw new Error(`The question has no ${verdict} answer.`);
   return answer;
 }
@@ -63,7 +81,11 @@ export async function tapAnswer(answer: Answer): Promise<void> {
 }
 
 /** Answers each question in turn, and gives the questions that were asked. */
-export async function answerQuiz(story: Story, band: AgeBand, verdicts: ('right' | 'wrong')[]): Promise<Question[]> {
+export async function answerQuiz(
+  story: Story,
+  band: AgeBand,
+  verdicts: ('right' | 'wrong')[],
+): Promise<Question[]> {
   const asked = [];
   for (const verdict of verdicts) {
     const question = questionOnScreen(story, band);

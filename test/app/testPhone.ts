@@ -1,12 +1,18 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { Display } from '@story/app/src/device/display.ts';
-import type { MediaCache } from '@story/app/src/device/mediaCache.ts';
-import type { Network } from '@story/app/src/device/network.ts';
 import type { SecureStore } from '@story/app/src/device/secureStore.ts';
 import type { Services } from '@story/app/src/device/services.ts';
+import type { SystemScreens } from '@story/app/src/device/system.ts';
+import { memoryFiles, type MemoryFiles } from '@story/dev/app/memoryFiles.ts';
+import {
+  memoryNotifications,
+  type MemoryNotifications,
+} from '@story/dev/app/memoryNotifications.ts';
+import { sandboxBilling, type SandboxBilling } from '@story/dev/app/sandboxBilling.ts';
 import type { Backend } from '../support/backend.ts';
 import { seededRandom } from '../support/seededRandom.ts';
 import { fakeAudio, type FakeAudio } from './fakeAudio.ts';
+import { fakeMicrophone, type FakeMicrophone } from './fakeMicrophone.ts';
 import { fakeNetwork, type FakeNetwork } from './fakeNetwork.ts';
 import { memoryDatabases, type MemoryDatabases } from './memoryDatabases.ts';
 
@@ -16,36 +22,50 @@ declare const outside: { fetch: typeof fetch; startBackend: () => Promise<Backen
 export interface TestPhone extends Services {
   backend: Backend;
   audio: FakeAudio;
+  billing: SandboxBilling;
   databases: MemoryDatabases;
   display: Display & { isKeptAwake: boolean };
+  files: MemoryFiles;
+  microphone: FakeMicrophone;
   network: FakeNetwork;
+  notifications: MemoryNotifications;
   secureStore: SecureStore & { values: Map<string, string> };
+  system: SystemScreens & { hasOpenedSettings: boolean; shared: string | null };
 }
 
 const backends: Backend[] = [];
+const stopBackends = (): Promise<unknown> =>
+  Promise.all(backends.splice(0).map((backend) => backend.stop()));
 
-afterAll(() => Promise.all(backends.splice(0).map((backend) => backend.stop())));
-beforeEach(() => Promise.all(backends.splice(0).map((backend) => backend.stop())));
+afterAll(stopBackends);
+beforeEach(stopBackends);
 
 /** A phone with the app freshly installed. Give it another phone's backend to share a server. */
 export async function newPhone(sharedBackend?: Backend): Promise<TestPhone> {
   const backend = sharedBackend ?? (await outside.startBackend());
   if (!sharedBackend) backends.push(backend);
   const network = fakeNetwork(outside.fetch);
+  const files = memoryFiles(network, (bytes) => `file:///${hash('sha256', bytes)}`);
   const nowMs = (): number => backend.clock.now().getTime();
   return {
     backend,
     apiAddress: backend.url,
     audio: fakeAudio(),
+    billing: sandboxBilling(backend.clock),
     clock: { now: () => new Date(nowMs()), elapsedMs: nowMs, timeZone: () => 'Asia/Kolkata' },
     databases: memoryDatabases(),
     display: fakeDisplay(),
-    mediaCache: memoryMediaCache(network),
+    files,
+    microphone: fakeMicrophone(files),
     network,
+    notifications: memoryNotifications(),
     secureStore: memorySecureStore(),
+    signInProviders: [],
+    system: fakeSystemScreens(),
     newId: randomUUID,
     random: seededRandom(1),
     phoneLanguages: () => ['en'],
+    pushToken: async () => ({ platform: 'ios', token: 'test-token' }),
   };
 }
 
@@ -58,6 +78,16 @@ function fakeDisplay(): TestPhone['display'] {
   return display;
 }
 
+function fakeSystemScreens(): TestPhone['system'] {
+  const system: TestPhone['system'] = {
+    hasOpenedSettings: false,
+    shared: null,
+    openSettings: async () => void (system.hasOpenedSettings = true),
+    shareJson: async (_fileName, json) => void (system.shared = json),
+  };
+  return system;
+}
+
 function memorySecureStore(): TestPhone['secureStore'] {
   const values = new Map<string, string>();
   return {
@@ -65,20 +95,5 @@ function memorySecureStore(): TestPhone['secureStore'] {
     read: async (key) => values.get(key) ?? null,
     write: async (key, value) => void values.set(key, value),
     remove: async (key) => void values.delete(key),
-  };
-}
-
-function memoryMediaCache(network: Network): MediaCache {
-  const fileNames = new Set<string>();
-  return {
-    find: (fileName) => (fileNames.has(fileName) ? `file:///cache/${fileName}` : null),
-    async download(address, fileName, signal) {
-      const response = await network.fetch(address, { signal });
-      await response.arrayBuffer();
-      if (!response.ok) throw new Error(`The download was refused with ${response.status}.`);
-      fileNames.add(fileName);
-      return `file:///cache/${fileName}`;
-    },
-    clear: () => fileNames.clear(),
   };
 }

@@ -1,12 +1,9 @@
 import { createApp } from '@story/app/src/App.tsx';
-import type { ClipEvent } from '@story/app/src/device/audio.ts';
-import type { Child, Spoken } from '@story/core';
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { createElement } from 'react';
-import { fileNameOf } from './fakeAudio.ts';
-import { aChild, signIn } from './family.ts';
-import { newPhone, type TestPhone } from './testPhone.ts';
-
+import { sendAppTo } from './appState.ts';
+import { PIN, setUpFamily, type Household } from './family.ts';
+import type { TestPhone } from './testPhone.ts';
 
 export function launch(phone: TestPhone): void {
   render(createElement(createApp(phone)));
@@ -18,21 +15,30 @@ export function relaunch(phone: TestPhone): void {
   launch(phone);
 }
 
-/** A signed-in phone with one profile, showing the Profile Picker. */
-export async function atProfilePicker(details: Partial<Child> = {}): Promise<TestPhone> {
-  const phone = await newPhone();
-  const family = await signIn(phone);
-  await family.addChild(aChild(details));
-  await family.library.refreshCatalog();
+export async function atProfilePicker(household?: Household): Promise<TestPhone> {
+  const { phone, family } = await setUpFamily(household);
+  await family.close();
   launch(phone);
-  await screen.findByRole('button', { name: 'Parents' });
+  await screen.findByText('Parents');
   return phone;
 }
 
-export async function atHome(details: Partial<Child> = {}): Promise<TestPhone> {
-  const phone = await atProfilePicker(details);
-  await tap(aChild(details).name);
+export async function atHome(household?: Household): Promise<TestPhone> {
+  const phone = await atProfilePicker(household);
+  await tap('Mia');
   return phone;
+}
+
+export async function inParentArea(household?: Household): Promise<TestPhone> {
+  const phone = await atProfilePicker(household);
+  await tap('Parents');
+  await typePin();
+  await screen.findByText('Subscription');
+  return phone;
+}
+
+export async function typePin(digits = PIN): Promise<void> {
+  for (const digit of digits) await tapLabelled(digit);
 }
 
 export async function tap(name: string | RegExp): Promise<void> {
@@ -40,14 +46,14 @@ export async function tap(name: string | RegExp): Promise<void> {
   await act(async () => fireEvent.press(button));
 }
 
-export async function openTab(label: string): Promise<void> {
-  const tab = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(tab));
+export async function tapLabelled(label: string): Promise<void> {
+  const target = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(target));
 }
 
-export async function choose(name: string, group?: string): Promise<void> {
+export async function choose(name: string | RegExp, group?: string): Promise<void> {
   const scope = group ? within(await screen.findByLabelText(group)) : screen;
-  const choice = await scope.findByRole('radio', { name });
+  const choice = await scope.findByRole(/radio|checkbox/, { name });
   await act(async () => fireEvent.press(choice));
 }
 
@@ -65,29 +71,13 @@ export async function setConnected(phone: TestPhone, isConnected: boolean): Prom
   await act(async () => phone.network.setConnected(isConnected));
 }
 
-/** The name under which the fake audio lists a text's clip. */
-export function clipOf(spoken: Spoken | null | undefined): string {
-  if (!spoken) throw new Error('The story has no such text.');
-  return fileNameOf(spoken.audio);
+/** Leaves the app, and comes back at a time in Kolkata, such as "2027-03-16T19:06". */
+export async function comeBackAt(phone: TestPhone, time: string): Promise<void> {
+  await sendAppTo('background');
+  phone.backend.clock.set(`${time}+05:30`);
+  await sendAppTo('active');
 }
 
-export async function nowPlaying({ audio }: TestPhone): Promise<string | undefined> {
-  await waitFor(() => expect(audio.isPlaying).toBe(true));
-  return audio.started.at(-1);
-}
-
-/** Lets so many clips play to their ends, and gives their names. */
-export async function listen(phone: TestPhone, clipCount: number): Promise<(string | undefined)[]> {
-  const heard = [];
-  while (heard.length < clipCount) {
-    heard.push(await nowPlaying(phone));
-    phone.backend.clock.advance({ seconds: 1 });
-    await reportAudio(phone, { kind: 'progressed', positionMs: 1000 });
-    await reportAudio(phone, { kind: 'ended' });
-  }
-  return heard;
-}
-
-export async function reportAudio(phone: TestPhone, event: ClipEvent): Promise<void> {
-  await act(async () => phone.audio.report(event));
+export async function expectToSee(text: string | RegExp): Promise<void> {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 }

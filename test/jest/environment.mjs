@@ -5,10 +5,23 @@ import { tsImport } from 'tsx/esm/api';
 const backendModule = tsImport('../support/backend.ts', import.meta.url);
 
 export default class extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
     const { startBackend } = await backendModule;
     // jest-expo replaces the global fetch with a stub, so the real one is handed in as well.
     this.global.outside = { fetch, startBackend };
+    this.global.setTimeout = (...parameters) => {
+      const timer = setTimeout(...parameters);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  /** An app's timers end with its process. Here they would keep Jest waiting for minutes. */
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
   }
 }

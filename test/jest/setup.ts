@@ -12,4 +12,14 @@ jest.mock(
 setUpTests();
 
 // Generous, so that a busy machine makes a test slow and never red.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: Number(process.env.T ?? 20_000) });
+
+// A real server answers when it likes, and so outside act(). moti imports a deprecated view.
+const EXPECTED_COMPLAINTS = /not wrapped in act|SafeAreaView has been deprecated/;
+
+for (const level of ['warn', 'error'] as const) {
+  const print = console[level];
+  console[level] = (message, ...rest) => {
+    if (!EXPECTED_COMPLAINTS.test(String(message))) print(message, ...rest);
+  };
+}

@@ -1,6 +1,6 @@
 import type { Story } from '@story/core';
 import { MEDIA_FOLDER } from '@story/dev/server/api.ts';
-import { saveStories } from '@story/server/catalog/queries.ts';
+import { getStory, saveStories } from '@story/server/catalog/queries.ts';
 import { startTestServer, type TestServer, type TestServerOptions } from './server.ts';
 
 export interface Backend extends TestServer {
@@ -12,14 +12,15 @@ export interface Backend extends TestServer {
 const START = '2027-03-15T05:00:00Z';
 
 /** The real API with the real library. Media is named by its hash, so all tests share one folder. */
-export async function startBackend(options: Pick<TestServerOptions, 'prepare'> = {}): Promise<Backend> {
+export async function startBackend(
+  options: Pick<TestServerOptions, 'prepare'> = {},
+): Promise<Backend> {
   const template = process.env.LIBRARY_TEMPLATE;
   const server = await startTestServer({ ...options, template, mediaFolder: MEDIA_FOLDER });
   server.clock.set(START);
-  const stories = server.db.selectFrom('stories').select(['summary', 'content']);
   return {
     ...server,
-    story: (id) => stories.where('id', '=', id).executeTakeFirstOrThrow(),
+    story: (id) => getStory(server.db, id),
     publish: (story) => saveStories(server.db, [story]),
   };
 }

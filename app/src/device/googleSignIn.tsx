@@ -22,6 +22,7 @@ function GoogleButton({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <GoogleSignInButton
       size="wide"
+      disabled={false}
       colorScheme="light"
       signInBehavior="none"
       style={{ alignSelf: 'center' }}

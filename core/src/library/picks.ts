@@ -55,6 +55,7 @@ function bandsBetween(one: AgeBand, other: AgeBand): number {
 
 const FNV_OFFSET = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
+const MIXING_PRIME = 0x85ebca6b;
 
 /** The text's FNV-1a hash as a number from 0 to 1, which is the same on every phone. */
 function luckOf(text: string): number {
@@ -62,5 +63,6 @@ function luckOf(text: string): number {
   for (let index = 0; index < text.length; index += 1) {
     hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
   }
-  return (hash >>> 0) / 2 ** 32;
+  // Mixed once more, or texts that differ only at the end would get nearly the same number.
+  return (Math.imul(hash ^ (hash >>> 16), MIXING_PRIME) >>> 0) / 2 ** 32;
 }

@@ -16,12 +16,18 @@ const JOINERS_AND_NUKTAS = /\u200c|\u200d|\u093c|\u0cbc/g;
 const CHANDRABINDU = /\u0901/g;
 const ANUSVARA = '\u0902';
 const NOT_PART_OF_A_WORD = /[^\p{L}\p{M}\p{N}]+/gu;
+const DOUBLED_VOWEL = /([aeiou])\1/g;
 const DECOMPOSED_UMLAUT = /([aou])\u0308/gi;
 
 /** Folds every title once, so that a key press only has to compare. */
 export function buildSearchIndex(stories: StorySummary[]): SearchIndex {
   return stories.map((story) => {
-    const titles = Object.values(story.title).map((title) => title.text);
+    // A Latin spelling doubles its long vowels, and many people do not.
+    const titles = Object.values(story.title).flatMap(({ text, latin }) => [
+      text,
+      latin,
+      latin?.replace(DOUBLED_VOWEL, '$1'),
+    ]);
     // Without umlaut keys, German is typed as "Kraehe" as often as "Krahe".
     const spelledOut = story.title.de?.text.normalize('NFD').replace(DECOMPOSED_UMLAUT, '$1e');
     return { story, titles: fold([...titles, spelledOut].join(' ')) };

@@ -42,6 +42,8 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
     const after = advanceQueue(before, event);
     if (after === before) return;
     aside?.pause();
+    // By the time that the story goes on, an announcement would be old news.
+    if (after.status === 'paused') announcement = null;
     if (after.playId !== before.playId || after.status === 'paused') line?.pause();
     if (after.playId !== before.playId) line = null;
     queue.setState(after, true);

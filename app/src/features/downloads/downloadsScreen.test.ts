@@ -1,0 +1,93 @@
+import { downloadStory, dragonStory } from '@story/test/app/premium.ts';
+import { clipOf, listen } from '@story/test/app/listening.ts';
+import {
+  answerQuiz,
+  findStory,
+  linesOf,
+  openStory,
+  readToTheEnd,
+  titleOf,
+} from '@story/test/app/reading.ts';
+import {
+  atHome,
+  comeBackAt,
+  expectToSee,
+  relaunch,
+  setConnected,
+  tap,
+  tapLabelled,
+  typePin,
+} from '@story/test/app/user.ts';
+
+async function withDownload() {
+  const phone = await atHome({ isPremium: true });
+  const story = await dragonStory(phone);
+  await downloadStory(story);
+  await tap('Back');
+  await tapLabelled('Downloads');
+  return { phone, story };
+}
+
+async function coldStartOffline(phone) {
+  await setConnected(phone, false);
+  phone.files.folders.cache.clear();
+  relaunch(phone);
+  await tap('Mia');
+}
+
+test('the Downloads tab shows the size of a story', async () => {
+  await withDownload();
+
+  await expectToSee(/^\d(\.\d)? MB$/);
+});
+
+test('deleting a download takes the PIN, and frees its files', async () => {
+  const { phone, story } = await withDownload();
+
+  await tap(`Delete: ${titleOf(story)}`);
+  await typePin();
+
+  await expectToSee('No saved stories yet');
+  expect(phone.files.folders.downloads.list()).toEqual([]);
+});
+
+test('offline, a download plays in Magic Mode', async () => {
+  const { phone, story } = await withDownload();
+  await coldStartOffline(phone);
+
+  await openStory(story, 'Magic');
+
+  expect(await listen(phone, linesOf(story).length)).toEqual(linesOf(story).map(clipOf));
+});
+
+test('offline, a download is read, its quiz is taken and a milestone is earned', async () => {
+  const { phone, story } = await withDownload();
+  await coldStartOffline(phone);
+
+  await readToTheEnd(story);
+  await answerQuiz(story, '3-5', ['right', 'right', 'right']);
+
+  await expectToSee('First Story');
+});
+
+test('once premium has ended, a download leads to the paywall', async () => {
+  const { phone, story } = await withDownload();
+
+  await comeBackAt(phone, '2027-03-26T10:30');
+  await tap(titleOf(story));
+
+  await expectToSee('Ask a grown-up');
+});
+
+test('a full disk is named, and the download finishes once there is room', async () => {
+  const phone = await atHome({ isPremium: true });
+  await findStory(await dragonStory(phone));
+  phone.files.capacity = 0;
+  await tap('Download');
+  await expectToSee(/^The phone is full/);
+
+  phone.files.capacity = Infinity;
+  await tap('Try again');
+
+  await expectToSee('Saved on this phone');
+});

@@ -1,0 +1,88 @@
+import { aReading, miasProgress, reopen, setUpFamily, signIn } from '@story/test/app/family.ts';
+import {
+  expectToSee,
+  inParentArea,
+  launch,
+  setSwitch,
+  tap,
+  typePin,
+} from '@story/test/app/user.ts';
+import { screen, waitFor } from '@testing-library/react-native';
+
+test('a daily limit and a bedtime are saved for the child', async () => {
+  const phone = await inParentArea();
+  await tap('Settings');
+
+  await setSwitch('Daily limit', true);
+  await tap('Daily limit: next');
+  await setSwitch('Bedtime mode', true);
+  await tap('Bedtime mode: previous');
+  await tap('Save');
+  await screen.findByText('Subscription');
+
+  const [mia] = (await reopen(phone)).children.getState();
+  expect(mia).toMatchObject({ dailyLimitMinutes: 45, bedtime: { start: '19:45', windDown: true } });
+});
+
+test("Progress shows an earlier week's minutes on their day", async () => {
+  await inParentArea({
+    readings: [aReading({ localDay: '2027-03-10', seconds: 600 }), aReading()],
+  });
+  await tap('Progress');
+
+  await tap('Week: previous');
+
+  expect(screen.getByLabelText('Wednesday')).toHaveAccessibilityValue({ text: '10' });
+});
+
+test("the export holds the family's profiles and reading", async () => {
+  const reading = aReading();
+  const phone = await inParentArea({ readings: [reading] });
+
+  await tap('Export our data');
+
+  await waitFor(() =>
+    expect(JSON.parse(phone.system.shared)).toMatchObject({
+      children: [{ name: 'Mia' }],
+      records: [reading],
+    }),
+  );
+});
+
+test('signing out warns about reading that has not been uploaded', async () => {
+  const { phone, family } = await setUpFamily();
+  phone.network.setConnected(false);
+  await family.records.merge([aReading()], 'this-phone');
+  launch(phone);
+  await tap('Parents');
+  await typePin();
+
+  await tap('Sign out');
+
+  await expectToSee(/hasn't been uploaded yet/);
+});
+
+test('the next account on a phone sees nothing of the last one', async () => {
+  const { phone } = await setUpFamily({ readings: [aReading()], isPremium: true });
+
+  const next = await signIn(phone, 'ben@example.com');
+
+  expect(next.children.getState()).toEqual([]);
+  expect(miasProgress(next).sessions).toEqual([]);
+  expect(next.grants.getState().entitlement.premium).toBe(false);
+});
+
+test('deleting the account leaves nothing of it on the server or the phone', async () => {
+  const phone = await inParentArea({ readings: [aReading()] });
+
+  await tap('Delete account');
+  await tap('Yes, erase everything');
+  await screen.findByText('Send me a code');
+
+  expect(await phone.backend.db.selectFrom('accounts').select('id').execute()).toEqual([]);
+  await waitFor(() =>
+    expect([...phone.databases.files.keys(), ...phone.secureStore.values.keys()]).toEqual([
+      'phone.db',
+    ]),
+  );
+});
