@@ -35,7 +35,7 @@ pages:
         size: 0.95
         flip: true
         show: { face: eager, far-hand: open, near-hand: fist }
-        turn: { far-arm: -78, far-forearm: -46, near-arm: 76, near-forearm: -23, head: -5, far-leg: -14 }
+        turn: { far-arm: -78, far-forearm: -46, near-arm: 77, near-forearm: -26, head: -5, far-leg: -14 }
     film:
       start:
         papa: { at: [90, 850], show: { face: smiling } }
@@ -63,10 +63,10 @@ pages:
         at: [380, 779]
         size: 1.14
         show: { pose: sitting, face: munching, near-hand: fist }
-        turn: { far-arm: 17, far-forearm: -88, near-arm: -35, near-forearm: -139, head: -3 }
+        turn: { far-arm: 22, far-forearm: -92, near-arm: -35, near-forearm: -138, head: -3 }
       rice:
         prop: charus-lemon-rice
-        at: [496, 575]
+        at: [497, 575]
         size: 0.95
         on: charu.far-hand
       papa:
@@ -75,20 +75,20 @@ pages:
         size: 1.08
         flip: true
         show: { pose: sitting, face: eager }
-        turn: { far-arm: 15, far-forearm: -76, near-arm: 5, near-forearm: -103, head: 5 }
+        turn: { far-arm: 19, far-forearm: -80, near-arm: 5, near-forearm: -103, head: 5 }
       bowl:
         prop: charus-lemon-rice
-        at: [720, 567]
+        at: [721, 566]
         on: papa.far-hand
     film:
       start:
         backdrop: { turn: { scenery: 0.9 } }
-        charu: { show: { face: smiling }, turn: { near-arm: -43, near-forearm: -64 } }
+        charu: { show: { face: smiling }, turn: { near-arm: -44, near-forearm: -63 } }
       line 1:
-        - charu: { nod, show: { face: munching }, turn: { near-arm: -35, near-forearm: -139 } }
+        - charu: { nod, show: { face: munching }, turn: { near-arm: -36, near-forearm: -138 } }
           backdrop: { turn: { scenery: 0.5 } }
           papa: { show: { face: munching }, turn: { near-arm: -35, near-forearm: -132 } }
-        - charu: { show: { face: amazed }, turn: { near-arm: -43, near-forearm: -64 } }
+        - charu: { show: { face: amazed }, turn: { near-arm: -44, near-forearm: -63 } }
           backdrop: { turn: { scenery: 0 } }
           papa: { nod, turn: { near-arm: -22, near-forearm: -78 } }
       line 2:
@@ -114,7 +114,7 @@ pages:
         size: 1.08
         flip: true
         show: { face: laughing, near-hand: fist, far-hand: fist }
-        turn: { head: 6, far-arm: -5, far-forearm: -70, near-arm: 5, near-forearm: -101 }
+        turn: { head: 6, far-arm: -1, far-forearm: -74, near-arm: 5, near-forearm: -101 }
       blanket:
         prop: charus-blanket
         at: [890, 690]
@@ -126,7 +126,7 @@ pages:
         at: [660, 794]
         size: 1.25
         show: { pose: sitting, face: staring, near-hand: pointing, far-hand: pointing }
-        turn: { near-arm: 76, near-forearm: 129, near-hand: 20, far-arm: -72, far-forearm: -86, far-hand: -24 }
+        turn: { near-arm: 76, near-forearm: 129, near-hand: 20, far-arm: -72, far-forearm: -90, far-hand: -24 }
     film:
       start:
         backdrop: { show: { berth: seat }, turn: { scenery: 0.6 } }
@@ -165,22 +165,22 @@ pages:
         size: 1.15
         on: carriage
         show: { face: yawning, far-hand: open, pose: sitting }
-        turn: { head: -6, far-arm: -11, far-forearm: -138 }
+        turn: { head: -6, far-arm: -9, far-forearm: -142 }
       carriage:
         prop: charus-carriage-window
         at: [340, 846]
     film:
       start:
-        carriage: { at: [200, 846] }
+        carriage: { at: [250, 846] }
         charu: { show: { face: eager, far-hand: pointing }, turn: { far-arm: -84, far-forearm: -8 } }
-        camera: { at: [700, 560], zoom: 1.2 }
+        camera: { at: [500, 500], zoom: 1.1 }
       line 1:
-        - carriage: { move: [270, 846] }
-          backdrop: { wave: near-buffalo }
-          camera: { at: [800, 640], zoom: 1.45 }
         - charu: { show: { face: amazed, far-hand: pointing }, turn: { far-arm: -108, far-forearm: -8 } }
           carriage: { move: [340, 846] }
-          camera: { at: [800, 360], zoom: 1.3 }
+          length: 0.7
+        - backdrop: { wave: [near-buffalo, far-buffalo] }
+          camera: { at: [880, 640], zoom: 1.45 }
+        - camera: { at: [950, 360], zoom: 1.4 }
       line 2:
         - carriage: tremble
           charu: { show: { face: sleepy }, turn: { far-arm: 0, far-forearm: 0, head: 8 } }
@@ -199,7 +199,7 @@ pages:
         size: 1.08
         flip: true
         show: { pose: sitting, face: snoring }
-        turn: { head: -12, body: -4, near-arm: -24, near-forearm: -36, far-arm: 20, far-forearm: 30 }
+        turn: { head: -12, body: -4, near-arm: -24, near-forearm: -36, far-arm: 24, far-forearm: 30 }
       blanket:
         prop: charus-blanket
         at: [968, 636]
@@ -215,7 +215,7 @@ pages:
         at: [730, 776]
         size: 1.12
         show: { pose: sitting, face: tender }
-        turn: { body: 12, head: -2, far-arm: -66, far-forearm: -67, near-arm: -73, near-forearm: -27 }
+        turn: { body: 12, head: -2, far-arm: -64, far-forearm: -73, near-arm: -75, near-forearm: -24 }
     film:
       start:
         papa: { show: { face: eager, near-hand: resting }, turn: { head: 4, body: 0, near-arm: -8, near-forearm: -112 } }
@@ -251,7 +251,7 @@ pages:
         size: 1.08
         flip: true
         show: { pose: sitting, face: snoring }
-        turn: { head: -12, body: -4, near-arm: -24, near-forearm: -36, far-arm: 20, far-forearm: 30 }
+        turn: { head: -12, body: -4, near-arm: -24, near-forearm: -36, far-arm: 24, far-forearm: 30 }
       blanket:
         prop: charus-blanket
         at: [1048, 636]
@@ -271,30 +271,30 @@ pages:
         puppet: charu
         at: [380, 776]
         size: 1.12
-        show: { pose: sitting, face: sleepy, near-hand: fist }
-        turn: { head: 6, near-arm: -111, near-forearm: -105, far-arm: -4, far-forearm: -26 }
-      collector:
-        puppet: charus-ticket-collector
-        at: [760, 860]
-        size: 1.1
-        flip: true
-        show: { face: tender, near-hand: pointing }
-        turn: { body: 9, head: 6, near-arm: -26, near-forearm: -124, near-hand: -20, far-arm: -24, far-forearm: -50, near-leg: 14 }
+        show: { pose: sitting, face: sleepy, near-hand: fist, far-hand: fist }
+        turn: { head: 6, near-arm: 95, near-forearm: 129, near-hand: 30, far-arm: -60, far-forearm: -111, far-hand: -20 }
       pad:
         prop: charus-picture
-        at: [538, 589]
+        at: [549, 580]
         size: 0.45
         tilt: -12
         show: { drawing: blank }
         on: collector.far-hand
+      collector:
+        puppet: charus-ticket-collector
+        at: [790, 860]
+        size: 1.1
+        flip: true
+        show: { face: tender, near-hand: pointing }
+        turn: { body: 9, head: 6, near-arm: -26, near-forearm: -124, near-hand: -20, far-arm: -24, far-forearm: -50, near-leg: 9, far-leg: -6 }
     film:
       start:
         collector: { at: [1480, 860], show: { face: smiling }, turn: { body: 4, near-arm: 0, near-forearm: 0, near-hand: 0 } }
-        charu: { show: { near-hand: resting, far-hand: resting }, turn: { near-arm: -18, near-forearm: -36, far-arm: -4, far-forearm: -26 } }
+        charu: { show: { near-hand: resting, far-hand: resting }, turn: { near-arm: -18, near-forearm: -36, near-hand: 0, far-arm: -4, far-forearm: -26, far-hand: 0 } }
         backdrop: { turn: { scenery: 0.6 } }
         camera: { at: [860, 440], zoom: 1.35 }
       line 1:
-        - collector: { walk: [760, 860] }
+        - collector: { walk: [790, 860] }
           snore: pulse
           backdrop: { turn: { scenery: 0.1 } }
           camera: settle
@@ -303,9 +303,9 @@ pages:
       line 2:
         - charu: { settle, talk }
           camera: { at: [520, 460], zoom: 1.5 }
-        - charu: { wave: near-hand, show: { face: yawning } }
+        - charu: { wave: [near-hand, far-hand], show: { face: yawning } }
           backdrop: { turn: { scenery: -0.3 } }
-        - charu: { talk, show: { face: sleepy, far-hand: pointing }, turn: { far-arm: -108, far-forearm: -8 } }
+        - charu: { talk, show: { face: sleepy, near-hand: resting, far-hand: pointing }, turn: { near-arm: -18, near-forearm: -36, near-hand: 0, far-arm: -108, far-forearm: -8, far-hand: 0 } }
           collector: nod
           backdrop: { turn: { scenery: -0.7 } }
           length: 1.5
@@ -415,10 +415,10 @@ pages:
         size: 1.1
         flip: true
         show: { face: tender, near-hand: resting }
-        turn: { body: 14, head: 8, far-arm: -1, far-forearm: -100, near-arm: -8, near-forearm: -112 }
+        turn: { body: 14, head: 8, far-arm: 3, far-forearm: -104, near-arm: -8, near-forearm: -112 }
       picture:
         prop: charus-picture
-        at: [609, 618]
+        at: [610, 619]
         size: 0.72
         tilt: -6
         on: collector.far-hand
@@ -436,7 +436,7 @@ pages:
         hills: { hidden: false }
         train: { hidden: false }
         picture: { show: { drawing: blank } }
-        collector: { turn: { body: 4, far-arm: 61, far-forearm: -130 } }
+        collector: { turn: { body: 4, far-arm: 66, far-forearm: -132 } }
         camera: { at: [600, 450], zoom: 1 }
       line 1:
         - train: { move: [400, 704], tremble }
@@ -476,14 +476,14 @@ pages:
         at: [530, 880]
         size: 1.2
         show: { face: tender }
-        turn: { head: 6, near-arm: -10, near-forearm: -60, far-arm: -3, far-forearm: -59 }
+        turn: { head: 6, near-arm: -10, near-forearm: -60, far-arm: 1, far-forearm: -64 }
       charu:
         puppet: charu-in-shawl
         at: [500, 610]
         on: grandpa.body
       picture:
         prop: charus-picture
-        at: [740, 559]
+        at: [739, 558]
         size: 0.8
         tilt: 6
         on: grandpa.far-hand
