@@ -35,7 +35,7 @@ pages:
         turn: { head: -9, near-arm: 50, near-forearm: 84, far-arm: -44, far-forearm: -66, far-hand: -30 }
       brush:
         prop: nakuls-brush
-        at: [200, 503]
+        at: [198, 503]
         size: 1.2
         tilt: -14
         on: nakul.near-hand
@@ -48,7 +48,7 @@ pages:
         turn: { head: 7, far-arm: -26, far-forearm: -66 }
       carrot:
         prop: nakuls-bite
-        at: [698, 581]
+        at: [690, 581]
         size: 1.4
         show: { food: carrot }
         on: zoya.far-hand
@@ -67,11 +67,11 @@ pages:
       start:
         nakul: { show: { face: tender }, turn: { head: 8, near-arm: 10, near-forearm: 30, far-arm: -10, far-forearm: -50, far-hand: 0 } }
         zoya: { show: { face: smiling }, turn: { far-arm: 0, far-forearm: -110 } }
-        camera: { at: [440, 560], zoom: 1.5 }
+        camera: { at: [440, 520], zoom: 1.3 }
       line 1:
         - nakul: { nod, show: { face: eager, far-hand: open }, turn: { far-arm: -38, far-forearm: -42 } }
           lunch: pulse
-        - nakul: { wobble, show: { face: munching }, turn: { far-arm: 63, far-forearm: -161 } }
+        - nakul: { wobble, show: { face: munching, far-hand: fist }, turn: { far-arm: 43, far-forearm: -147 } }
           length: 1.5
       line 2:
         - nakul: { talk, wave: near-forearm, show: { face: eager }, turn: { head: -4, near-arm: 50, near-forearm: 84, far-arm: 0, far-forearm: -30 } }
@@ -89,7 +89,7 @@ pages:
         at: [470, 762]
         size: 1.15
         show: { pose: sitting, face: wondering, far-hand: open }
-        turn: { head: -16, body: -4, far-arm: -64, far-forearm: -44, near-arm: 51, near-forearm: -105 }
+        turn: { head: -16, body: -4, far-arm: -64, far-forearm: -44, near-arm: 50, near-forearm: -105 }
       painting:
         prop: nakuls-painting
         at: [490, 640]
@@ -101,7 +101,7 @@ pages:
         size: 1.12
         flip: true
         show: { pose: sitting, face: munching, near-hand: resting, far-hand: fist }
-        turn: { near-arm: -18, near-forearm: -36, far-arm: 16, far-forearm: -139, head: 3 }
+        turn: { near-arm: -18, near-forearm: -36, far-arm: 22, far-forearm: -144, head: 3 }
       carrot:
         prop: nakuls-bite
         at: [703, 497]
@@ -205,14 +205,14 @@ pages:
         at: [420, 1010]
         size: 1.95
         show: { face: surprised, far-hand: fist, near-hand: open }
-        turn: { head: -5, far-arm: 5, far-forearm: -137, near-arm: 40, near-forearm: 70 }
+        turn: { head: -5, far-arm: 9, far-forearm: -142, near-arm: 40, near-forearm: 70 }
       zoya:
         puppet: zoya
         at: [950, 940]
         size: 1.55
         flip: true
         show: { face: laughing, near-hand: fist, far-hand: fist }
-        turn: { head: -8, body: -5, near-arm: -14, near-forearm: -96, far-arm: 4, far-forearm: 128 }
+        turn: { head: -8, body: -5, near-arm: 10, near-forearm: -118, far-arm: -8, far-forearm: 140 }
       table:
         prop: nakuls-table
         at: [600, 940]
@@ -227,11 +227,11 @@ pages:
         hidden: true
       squirt:
         prop: nakuls-tomato-squirt
-        at: [556, 507]
+        at: [556, 506]
         size: 1.25
       tomato:
         prop: nakuls-bite
-        at: [550, 533]
+        at: [550, 532]
         size: 1.7
         on: nakul.far-hand
     film:
@@ -240,7 +240,7 @@ pages:
         tomato: { hidden: true }
         squirt: { hidden: true }
         gift: { hidden: false, at: [740, 590] }
-        zoya: { show: { face: eager, far-hand: open }, turn: { body: 3, head: 0, near-arm: 0, near-forearm: 0, far-arm: -25, far-forearm: -79 } }
+        zoya: { show: { face: eager, far-hand: open }, turn: { body: 3, head: 0, near-arm: 0, near-forearm: 0, far-arm: -21, far-forearm: -85 } }
       line 1:
         - gift: { jump: [530, 764] }
           zoya: { turn: { body: 9 } }
@@ -251,7 +251,7 @@ pages:
           gift: vanish
           length: 0.4
       line 2:
-        - nakul: { nod, show: { far-hand: fist }, turn: { far-arm: 29, far-forearm: -142, body: 0 } }
+        - nakul: { nod, show: { far-hand: fist }, turn: { far-arm: 38, far-forearm: -147, body: 0 } }
           tomato: appear
           camera: { at: [520, 400], zoom: 1.3 }
         - nakul: talk
@@ -275,7 +275,7 @@ pages:
         turn: { head: 4, far-arm: -38, far-forearm: -42, near-arm: 38, near-forearm: -88 }
       mango:
         prop: nakuls-bite
-        at: [478, 605]
+        at: [485, 605]
         size: 1.7
         show: { food: mango }
         on: zoya.far-hand
@@ -289,10 +289,10 @@ pages:
         size: 1.75
         flip: true
         show: { face: munching, far-hand: fist, near-hand: open }
-        turn: { head: -7, far-arm: 1, far-forearm: -136, near-arm: 66, near-forearm: 60 }
+        turn: { head: -7, far-arm: 4, far-forearm: -141, near-arm: 66, near-forearm: 60 }
       carrot:
         prop: nakuls-bite
-        at: [647, 547]
+        at: [648, 546]
         size: 1.7
         flip: true
         tilt: -24
@@ -300,7 +300,7 @@ pages:
         on: nakul.far-hand
       slice:
         prop: nakuls-bite
-        at: [1026, 491]
+        at: [1027, 491]
         size: 1.6
         show: { food: mango }
         on: nakul.near-hand
@@ -330,7 +330,7 @@ pages:
         - nakul: { talk, show: { face: smiling }, turn: { far-arm: -20, far-forearm: -80 } }
           carrot: appear
       line 2:
-        - nakul: { tremble, show: { face: surprised, far-hand: fist }, turn: { head: -7, far-arm: 1, far-forearm: -136 } }
+        - nakul: { tremble, show: { face: surprised, far-hand: fist }, turn: { head: -7, far-arm: 4, far-forearm: -141 } }
           crunch: { appear, pulse }
           camera: tremble
         - nakul: { show: { face: eager }, turn: { far-arm: -20, far-forearm: -50, near-arm: 66, near-forearm: 60 } }
@@ -338,8 +338,8 @@ pages:
           slice: appear
           mango: vanish
           length: 0.7
-        - nakul: { nod, show: { face: munching }, turn: { near-arm: -2, near-forearm: -135 } }
-          zoya: { bounce, show: { face: laughing, near-hand: fist, far-hand: fist }, turn: { near-arm: -14, near-forearm: -96, far-arm: 4, far-forearm: 128 } }
+        - nakul: { nod, show: { face: munching }, turn: { near-arm: -3, near-forearm: -134 } }
+          zoya: { bounce, show: { face: laughing, near-hand: fist, far-hand: fist }, turn: { near-arm: 10, near-forearm: -118, far-arm: -8, far-forearm: 140 } }
           length: 1.6
 
   - backdrop: nakul-taste-burst
@@ -354,14 +354,14 @@ pages:
         turn: { head: -8, body: -3, far-arm: -26, far-forearm: -84, near-arm: -10, near-forearm: -120 }
       spinach:
         prop: nakuls-bite
-        at: [700, 579]
+        at: [711, 578]
         size: 1.7
         tilt: 14
         show: { food: spinach }
         on: nakul.far-hand
       pod:
         prop: nakuls-bite
-        at: [700, 585]
+        at: [711, 584]
         size: 1.7
         hidden: true
         show: { food: peas }
@@ -375,7 +375,7 @@ pages:
         turn: { head: 8, far-arm: -10, far-forearm: -70 }
       peas:
         prop: nakuls-bite
-        at: [806, 660]
+        at: [798, 660]
         size: 1.5
         show: { food: peas }
         on: zoya.far-hand
@@ -395,7 +395,7 @@ pages:
       line 1:
         - nakul: nod
           spinach: wobble
-        - nakul: { show: { face: munching }, turn: { far-arm: 38, far-forearm: -134 } }
+        - nakul: { show: { face: munching }, turn: { far-arm: 46, far-forearm: -138 } }
         - nakul: { settle, tremble }
           camera: { at: [480, 380], zoom: 1.4 }
       line 2:
@@ -407,7 +407,7 @@ pages:
           peas: appear
           spinach: vanish
           nakul: { show: { face: doubtful }, turn: { head: 3 } }
-        - nakul: { show: { face: munching }, turn: { far-arm: 49, far-forearm: -145 } }
+        - nakul: { show: { face: munching }, turn: { far-arm: 61, far-forearm: -149 } }
           pod: appear
           peas: vanish
         - nakul: { bounce, show: { face: laughing } }
@@ -462,7 +462,7 @@ pages:
       line 2:
         - zoya: { talk, show: { face: sad, far-hand: open }, turn: { body: 5, head: 10, near-arm: 0, near-forearm: 0, far-arm: -38, far-forearm: -42, near-leg: 0, far-leg: 0, near-braid: 0, far-braid: 0 } }
           splash: { vanish, size: 0.4 }
-        - zoya: { talk, tremble, show: { near-hand: fist }, turn: { near-arm: -94, near-forearm: -120, far-arm: 0, far-forearm: 0 } }
+        - zoya: { talk, tremble, show: { near-hand: fist }, turn: { near-arm: 89, near-forearm: 139, far-arm: 0, far-forearm: 0 } }
           lost: wobble
           camera: { at: [560, 540], zoom: 1.5 }
           length: 1.4
@@ -475,14 +475,14 @@ pages:
         at: [400, 758]
         size: 1.12
         show: { pose: sitting, face: laughing, near-hand: fist }
-        turn: { head: -5, near-arm: 38, near-forearm: -88, far-arm: 24, far-forearm: -88 }
+        turn: { head: -5, near-arm: 38, near-forearm: -88, far-arm: 29, far-forearm: -92 }
       zoya:
         puppet: zoya
         at: [846, 756]
         size: 1.1
         flip: true
         show: { pose: sitting, face: surprised }
-        turn: { head: 5, near-arm: -43, near-forearm: -165, far-arm: 3, far-forearm: -136 }
+        turn: { head: 5, near-arm: -38, near-forearm: -165, far-arm: 8, far-forearm: -141 }
       shut:
         prop: nakuls-lunchbox
         at: [622, 626]
@@ -513,7 +513,7 @@ pages:
           zoya: { show: { face: worried } }
           camera: settle
       line 2:
-        - nakul: { turn: { far-arm: -14, far-forearm: -40 } }
+        - nakul: { turn: { far-arm: -8, far-forearm: -48 } }
           shut: { wobble, vanish }
         - box: { appear, settle }
           shine: appear
@@ -542,7 +542,7 @@ pages:
         size: 1.62
         flip: true
         show: { face: surprised, far-hand: pointing, near-hand: fist }
-        turn: { head: 10, body: 4, far-arm: -131, far-forearm: 124, far-hand: 20, near-arm: 38, near-forearm: -88 }
+        turn: { head: 10, body: 4, far-arm: -70, far-forearm: -14, far-hand: 40, near-arm: 38, near-forearm: -88 }
       table:
         prop: nakuls-table
         at: [600, 900]
@@ -564,7 +564,7 @@ pages:
     film:
       start:
         thought: { hidden: true }
-        zoya: { show: { near-hand: fist, far-hand: fist }, turn: { near-arm: -14, near-forearm: -96, far-arm: 4, far-forearm: 128, far-hand: 0, body: 0 } }
+        zoya: { turn: { near-arm: 0, near-forearm: 0, far-arm: 0, far-forearm: 0, far-hand: 0, body: 0 } }
         nakul: { show: { face: smiling }, turn: { far-arm: 0, far-forearm: 0 } }
         camera: { at: [700, 480], zoom: 1.15 }
       line 1:
@@ -579,9 +579,9 @@ pages:
         - hers: { appear, jump: [780, 440], size: 1.3 }
           mine: appear
           box: { show: { idlis: none } }
-          zoya: { show: { face: eager, far-hand: open }, turn: { head: 0, far-arm: -28, far-forearm: -81, far-hand: 0 } }
+          zoya: { show: { face: eager, far-hand: open }, turn: { head: 0, far-arm: -25, far-forearm: -87, far-hand: 0 } }
           nakul: talk
-        - mine: { jump: [484, 399], size: 1.3 }
+        - mine: { jump: [492, 400], size: 1.3 }
           nakul: { nod, show: { face: laughing } }
           zoya: { show: { face: laughing } }
 
@@ -597,7 +597,7 @@ pages:
         turn: { head: -12, near-arm: -18, near-forearm: -36, far-arm: -64, far-forearm: -56, near-shin: -18 }
       carrot:
         prop: nakuls-bite
-        at: [593, 449]
+        at: [599, 449]
         size: 1.05
         tilt: 36
         show: { food: carrot }
@@ -611,7 +611,7 @@ pages:
         turn: { head: -6, far-arm: -14, far-forearm: -96, near-arm: 96, near-forearm: 40, far-shin: -22 }
       mango:
         prop: nakuls-bite
-        at: [676, 499]
+        at: [671, 499]
         size: 0.95
         show: { food: mango }
         on: zoya.far-hand
@@ -624,14 +624,14 @@ pages:
       start:
         backdrop: { show: { sky: clear } }
         box: { show: { stripes: six } }
-        nakul: { show: { face: munching, far-hand: fist }, turn: { head: 3, far-arm: 22, far-forearm: -141 } }
-        zoya: { show: { face: munching, near-hand: resting, far-hand: fist }, turn: { near-arm: -18, near-forearm: -36, far-arm: 3, far-forearm: -137 } }
+        nakul: { show: { face: munching, far-hand: fist }, turn: { head: 3, far-arm: 30, far-forearm: -146 } }
+        zoya: { show: { face: munching, near-hand: resting, far-hand: fist }, turn: { near-arm: -18, near-forearm: -36, far-arm: 7, far-forearm: -142 } }
         camera: { at: [620, 500], zoom: 1.7 }
       line 1:
         - nakul: { nod, wave: near-shin }
           zoya: { nod, wave: far-shin }
           box: { show: { stripes: four } }
-        - box: { show: { stripes: two } }
+        - box: wobble
           backdrop: { show: { sky: rainbow } }
           zoya: nod
           camera: { at: [620, 400], zoom: 1.05 }
@@ -640,5 +640,5 @@ pages:
           zoya: { show: { face: amazed }, turn: { head: -12 } }
         - nakul: { talk, show: { face: smiling }, turn: { head: -4 } }
           camera: settle
-        - nakul: { nod, show: { face: munching, far-hand: fist }, turn: { far-arm: 7, far-forearm: -138 } }
+        - nakul: { nod, show: { face: munching, far-hand: fist }, turn: { far-arm: 12, far-forearm: -143 } }
           zoya: { settle, bounce }
