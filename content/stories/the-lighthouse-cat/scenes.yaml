@@ -171,17 +171,17 @@ pages:
     show: { weather: fog }
     camera: { at: [520, 440], zoom: 1.3 }
     cast:
+      lantern:
+        prop: pompons-lantern
+        at: [403, 365]
+        size: 0.9
+        on: yann.far-hand
       yann:
         puppet: pompons-keeper-yann
         at: [230, 712]
         size: 0.92
         show: { face: worried, near-hand: open, far-hand: fist }
         turn: { body: 6, head: 6, near-arm: 70, near-forearm: 137, far-arm: -50, far-forearm: -76 }
-      lantern:
-        prop: pompons-lantern
-        at: [403, 365]
-        size: 0.9
-        on: yann.far-hand
       pompon:
         puppet: pompon
         at: [480, 722]
@@ -210,7 +210,7 @@ pages:
         - yann: { shake, show: { face: worried } }
       line 2:
         - pompon: { settle, wave: [near-ear, far-ear] }
-          camera: { at: [620, 500], zoom: 1.65 }
+          camera: { at: [560, 480], zoom: 1.4 }
         - bell: { appear, wobble }
           rings: { appear, pulse }
           pompon: { wave: [near-ear, far-ear] }
@@ -247,8 +247,8 @@ pages:
         flip: true
       thought:
         prop: pompons-thought-of-annick
-        at: [630, 470]
-        size: 0.9
+        at: [560, 450]
+        size: 0.84
         hidden: true
     film:
       start:
@@ -407,20 +407,20 @@ pages:
     cast:
       mast:
         prop: annicks-boat
-        at: [130, 680]
+        at: [150, 676]
         size: 0.62
         on: hull
         show: { side: far }
       annick:
         puppet: pompons-friend-annick
-        at: [205, 674]
+        at: [235, 670]
         size: 0.62
         on: hull
         show: { face: worried, near-hand: fist, far-hand: fist }
         turn: { near-arm: 10, near-forearm: -118, far-arm: -8, far-forearm: 140 }
       hull:
         prop: annicks-boat
-        at: [130, 680]
+        at: [150, 676]
         size: 0.62
       hold:
         prop: pompons-rowing-boat
@@ -491,13 +491,6 @@ pages:
         flip: true
         show: { face: laughing, near-hand: fist, far-hand: fist }
         turn: { head: -4, near-arm: 38, near-forearm: -88, far-arm: -42, far-forearm: 104 }
-      annick:
-        puppet: pompons-friend-annick
-        at: [650, 860]
-        size: 1.05
-        flip: true
-        show: { face: laughing }
-        turn: { body: 8, head: 2, far-arm: -20, far-forearm: -47, near-arm: -37, near-forearm: -27 }
       stool:
         prop: pompons-stool
         at: [370, 850]
@@ -507,9 +500,16 @@ pages:
         size: 1.15
         show: { pose: wrapped, face: happy }
         turn: { head: -6 }
+      annick:
+        puppet: pompons-friend-annick
+        at: [650, 860]
+        size: 1.05
+        flip: true
+        show: { face: laughing }
+        turn: { body: 8, head: 2, far-arm: -44, far-forearm: -32, near-arm: -47, near-forearm: 1 }
       supper:
         prop: pompons-pancakes
-        at: [545, 622]
+        at: [554, 638]
         size: 1.1
         show: { dish: sardines }
         on: annick.near-hand
@@ -626,7 +626,7 @@ pages:
 
   - backdrop: pompon-jetty
     show: { weather: morning }
-    camera: { at: [780, 540], zoom: 1.45 }
+    camera: { at: [780, 510], zoom: 1.32 }
     cast:
       mast:
         prop: annicks-boat
@@ -637,8 +637,8 @@ pages:
         show: { side: far }
       annick:
         puppet: pompons-friend-annick
-        at: [970, 830]
-        size: 0.95
+        at: [1030, 836]
+        size: 0.93
         flip: true
         on: hull
         show: { face: laughing, near-hand: fist, far-hand: open }
