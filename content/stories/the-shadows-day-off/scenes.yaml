@@ -238,17 +238,16 @@ pages:
         size: 0.8
         flip: true
         show: { far-hand: fist }
-        turn: { near-arm: -4, near-forearm: -56, far-arm: -30, far-forearm: -52, head: 6 }
+        turn: { near-arm: -4, near-forearm: -56, far-arm: 2, far-forearm: -92, far-hand: -30, head: 6 }
       notes:
-        prop: music-notes
-        at: [905, 480]
-        size: 0.6
+        prop: pilars-guitar-notes
+        at: [925, 480]
       pilar:
         puppet: pilar
         at: [780, 738]
         size: 1.05
         show: { dress: spotted, face: scared, near-hand: fist, far-hand: fist }
-        turn: { near-arm: 10, near-forearm: -118, far-arm: -8, far-forearm: 140, head: 4, near-leg: -6, far-leg: 6 }
+        turn: { near-arm: 10, near-forearm: -118, far-arm: -8, far-forearm: 140, head: 4 }
     film:
       start:
         backdrop: { show: { light: lanterns } }
@@ -279,13 +278,13 @@ pages:
         size: 0.82
         flip: true
         show: { dress: spotted, face: scared, near-hand: fist, far-hand: fist }
-        turn: { near-arm: 10, near-forearm: -118, far-arm: -8, far-forearm: 140, near-leg: -7, far-leg: 7 }
+        turn: { near-arm: 10, near-forearm: -118, far-arm: -8, far-forearm: 140 }
       shadow:
         puppet: pilars-shadow
         at: [240, 856]
         size: 1.12
         show: { face: worried }
-        turn: { body: 17, head: 6, near-arm: 30, near-forearm: 30, far-arm: -8, far-forearm: 130 }
+        turn: { body: 17, head: 6, near-arm: -6, near-forearm: -100, far-arm: -8, far-forearm: 130 }
       tree:
         prop: pilars-orange-tree
         at: [160, 896]
@@ -347,7 +346,7 @@ pages:
         size: 0.8
         flip: true
         show: { far-hand: fist, face: laughing }
-        turn: { near-arm: -4, near-forearm: -56, far-arm: -30, far-forearm: -52, head: 6 }
+        turn: { near-arm: -4, near-forearm: -56, far-arm: 2, far-forearm: -92, far-hand: -30, head: 6 }
       shadow:
         puppet: pilars-shadow
         at: [800, 716]
