@@ -262,8 +262,8 @@ pages:
     cast:
       train:
         prop: mums-train-thought
-        at: [730, 380]
-        size: 0.8
+        at: [850, 440]
+        size: 0.9
         hidden: true
       dream:
         prop: farhans-dream
@@ -288,12 +288,12 @@ pages:
         dream: { hidden: true, size: 0.2 }
         mum: { show: { far-hand: open }, turn: { body: 0, far-arm: -26, far-forearm: -58, far-hand: -6 } }
         farhan: { show: { face: puzzled } }
-        camera: { at: [720, 420], zoom: 1.45 }
+        camera: { at: [720, 430], zoom: 1.35 }
       line 1:
         - mum: { talk, shake }
           train: appear
-        - mum: { talk, turn: { near-arm: 6, near-forearm: -116, near-hand: -10 } }
-          train: pulse
+        - train: pulse
+          mum: { talk, turn: { near-arm: 6, near-forearm: -116, near-hand: -10, far-arm: -8, far-forearm: -10, far-hand: 0 } }
       line 2:
         - farhan: { talk, wave: [near-forearm, far-forearm], show: { face: groaning, near-hand: open, far-hand: open }, turn: { near-arm: 24, near-forearm: 80, near-hand: 10, far-arm: -26, far-forearm: -84, far-hand: 10 } }
           train: vanish
