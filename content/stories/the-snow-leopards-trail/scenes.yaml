@@ -183,7 +183,7 @@ pages:
           grandfather: { walk: [390, 860] }
         - paw: pulse
           dolma: { show: { face: noticing }, turn: { body: 14 } }
-          camera: { at: [840, 660], zoom: 2 }
+          camera: { at: [780, 590], zoom: 1.55 }
           length: 2
       line 2:
         - dolma: { talk, tremble, show: { face: afraid }, turn: { body: -8, near-arm: 24, near-forearm: 80, near-hand: 10, far-arm: -26, far-forearm: -84, far-hand: 10 } }
@@ -323,6 +323,10 @@ pages:
   - backdrop: leopards-ledge
     camera: { at: [560, 580], zoom: 1.36 }
     cast:
+      rock:
+        prop: leopard-like-rock
+        at: [870, 404]
+        size: 0.95
       rope:
         prop: momos-lead-rope
         at: [440, 620]
@@ -399,6 +403,11 @@ pages:
         size: 0.92
         flip: true
         turn: { head: 8 }
+      rock:
+        prop: leopard-like-rock
+        at: [870, 404]
+        size: 0.95
+        hidden: true
       momo:
         puppet: momo-the-yak
         at: [160, 850]
@@ -418,15 +427,21 @@ pages:
         turn: { head: -12, near-arm: 52, near-forearm: 34, far-arm: -8, far-forearm: -10 }
     film:
       start:
-        leopard: { show: { eyes: shut }, turn: { head: 34 } }
+        rock: { hidden: false }
+        leopard: { hidden: true, show: { eyes: shut }, turn: { head: 24 } }
         dolma: { at: [640, 866], show: { face: laughing }, turn: { head: 0, near-arm: 6, near-forearm: -10, near-hand: 0 } }
         grandfather: { show: { face: content }, turn: { near-arm: 6, near-forearm: -10, near-hand: 0 } }
         momo: { at: [300, 860], show: { face: happy } }
-        camera: { at: [840, 340], zoom: 1.6 }
+        camera: { at: [700, 440], zoom: 1.2 }
       line 1:
-        - leopard: { turn: { head: 24 } }
+        - rock: tremble
+          camera: { at: [860, 270], zoom: 2 }
+        - leopard: appear
+          length: 0.3
+        - rock: vanish
+          leopard: { turn: { head: 16 } }
         - leopard: { show: { eyes: open }, turn: { head: 8 } }
-          camera: { at: [780, 280], zoom: 2.3 }
+          camera: { at: [800, 240], zoom: 2.5 }
       line 2:
         - grandfather: { settle, talk }
           dolma: { show: { face: afraid } }
@@ -551,7 +566,7 @@ pages:
         flip: true
       momo:
         puppet: momo-the-yak
-        at: [566, 706]
+        at: [552, 694]
         size: 1.1
         show: { mouth: empty }
         turn: { head: 4 }
@@ -565,7 +580,7 @@ pages:
         at: [290, 850]
         size: 0.98
         show: { face: content, far-hand: pointing }
-        turn: { head: 6, near-arm: 42, near-forearm: -88, far-arm: -50, far-forearm: -12 }
+        turn: { head: 6, near-arm: 42, near-forearm: -88, far-arm: -21, far-forearm: -9 }
       dolma:
         puppet: dolma
         at: [900, 866]
@@ -577,7 +592,7 @@ pages:
       start:
         gate: { show: { knots: none } }
         dolma: { at: [820, 866], show: { face: determined }, turn: { near-arm: -43, near-forearm: -75, near-hand: 0, far-arm: -6, far-forearm: -126, far-hand: 0 } }
-        momo: { at: [500, 706], turn: { head: -6 } }
+        momo: { at: [500, 694], turn: { head: -6 } }
         grandfather: { show: { face: smiling }, turn: { near-arm: 6, near-forearm: -10, near-hand: 0, far-arm: -8, far-forearm: -10, far-hand: 0 } }
         camera: { at: [690, 620], zoom: 1.9 }
       line 1:
@@ -591,7 +606,7 @@ pages:
           dolma: { walk: [900, 866], show: { face: wry }, turn: { body: 0, near-arm: 42, near-forearm: -88, near-hand: 0, far-arm: -8, far-forearm: -10, far-hand: 0 } }
           length: 2
       line 2:
-        - grandfather: { turn: { far-arm: -50, far-forearm: -12, far-hand: 0 } }
+        - grandfather: { turn: { far-arm: -21, far-forearm: -9, far-hand: 0 } }
           camera: { at: [520, 570], zoom: 1.35 }
         - grandfather: talk
           trails: pulse
