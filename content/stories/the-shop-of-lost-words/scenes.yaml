@@ -100,6 +100,12 @@ pages:
         prop: nikhils-hung-coat
         at: [836, 346]
         size: 0.9
+      grandmother:
+        puppet: nikhils-grandmother
+        at: [440, 850]
+        size: 1.1
+        show: { face: gentle }
+        turn: { body: 3, head: 4, near-arm: 6, near-forearm: -116, near-hand: -10, far-arm: 11, far-forearm: -109, far-hand: -18 }
       nikhil:
         puppet: nikhil
         at: [640, 860]
@@ -107,12 +113,6 @@ pages:
         flip: true
         show: { face: sad }
         turn: { head: 0, near-arm: 6, near-forearm: -10, far-arm: -8, far-forearm: -10 }
-      grandmother:
-        puppet: nikhils-grandmother
-        at: [440, 850]
-        size: 1.1
-        show: { face: gentle }
-        turn: { body: 3, head: 4, near-arm: 6, near-forearm: -116, near-hand: -10, far-arm: -4, far-forearm: -107, far-hand: -2 }
       leaving:
         puppet: nikhil-raincoat
         at: [800, 840]
