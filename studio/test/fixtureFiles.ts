@@ -25,6 +25,7 @@ water: { en: Water, hi: पानी, ta: நீர், kn: ನೀರು, fr: Ea
   'phrases/phrases.yaml': `\
 well-done: { en: Well done, hi: शाबाश, ta: அருமை, kn: ಭೇಷ್, fr: Bravo, es: Muy bien, de: Prima }
 `,
+  'spellings.yaml': 'hi:\n  काला: Kala\n',
   'interface/avatars/red-fox.svg': disc('red'),
   'interface/launcher/icon.svg': disc('orange'),
   'interface/launcher/splash.svg': disc('orange'),

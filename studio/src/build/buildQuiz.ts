@@ -10,6 +10,7 @@ import { hashOf } from '../hash.ts';
 import type { AnswerSource, QuestionSource } from '../library/quiz.ts';
 import type { Library } from '../library/readLibrary.ts';
 import type { StorySource } from '../library/story.ts';
+import type { Wording } from '../library/wordings.ts';
 import type { MediaSet } from './mediaSet.ts';
 
 const ANSWER_PICTURE_WIDTH = 384;
@@ -18,6 +19,7 @@ const ANSWER_ID_LENGTH = 12;
 export interface StoryBuild {
   story: StorySource;
   pictures: Library['pictures'];
+  spellings: Library['spellings'];
   media: MediaSet;
 }
 
@@ -41,7 +43,7 @@ async function buildQuestion(
     id,
     kind: source.kind,
     prompt: build.media.addPhrase(build.story.id, source.prompt),
-    // The ids are hashes, so neither they nor their order tell which answer is right.
+    // Sorted, so that their order does not tell which answer is right.
     answers: sortBy(answers, ['id']),
     rightAnswerId: right.id,
   };
@@ -54,18 +56,18 @@ async function buildAnswer(
 ): Promise<Answer> {
   if (answer.kind === 'text') {
     const label = media.addPhrase(story.id, answer.label);
-    return { id: answerId(questionId, answer), label, picture: null };
+    return { id: textAnswerId(questionId, answer.label), label, picture: null };
   }
   const shared = pictures.get(answer.pictureId);
   invariant(shared, `The picture "${answer.pictureId}" is missing.`);
   return {
-    id: answerId(questionId, answer),
+    id: answer.pictureId,
     label: media.addPhrase(OPEN_MEDIA_FOLDER, shared.label),
     picture: await media.addPicture(OPEN_MEDIA_FOLDER, shared.picture, ANSWER_PICTURE_WIDTH),
   };
 }
 
-function answerId(questionId: string, answer: AnswerSource): string {
-  const content = answer.kind === 'text' ? answer.label.map(({ text }) => text) : answer.pictureId;
-  return hashOf(JSON.stringify([questionId, content])).slice(0, ANSWER_ID_LENGTH);
+function textAnswerId(questionId: string, label: Wording[]): string {
+  const texts = label.map(({ text }) => text);
+  return hashOf(JSON.stringify([questionId, texts])).slice(0, ANSWER_ID_LENGTH);
 }

@@ -82,6 +82,25 @@ test('the ids and the order of the answers are the same whichever is right', asy
   assert.deepEqual(question.answers, content.quizzes['3-5'].questions[0].answers);
 });
 
+test("a picture answer has its picture's id", () => {
+  const [{ answers, rightAnswerId }] = content.quizzes['3-5'].questions;
+  assert.deepEqual(
+    [answers.map(({ id }) => id), rightAnswerId],
+    [['crow', 'moon', 'water'], 'crow'],
+  );
+});
+
+test('a Hindi title and line carry their Latin spelling', () => {
+  assert.equal(summary.title.hi.latin, 'Pyaasa kaua');
+  assert.equal(content.pages[1].lines.hi[0].latin, 'Usne paani piya.');
+});
+
+test("an editor's spelling of a word is used", async () => {
+  const library = await createLibrary();
+  library.write('spellings.yaml', 'hi: { पानी: pani }');
+  assert.equal((await build(library)).content.pages[1].lines.hi[0].latin, 'Usne pani piya.');
+});
+
 test('a line with no translation keeps its place', async () => {
   const library = await createLibrary();
   library.replace('stories/crow/hi.md', 'गर्मी थी।', '-');

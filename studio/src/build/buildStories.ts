@@ -1,15 +1,18 @@
 import {
   OPEN_MEDIA_FOLDER,
   type Language,
+  type Line,
   type Page,
   type Story,
   type StorySummary,
 } from '@story/core';
-import { mapAsync, sumBy } from 'es-toolkit';
+import { mapAsync, omit, sumBy } from 'es-toolkit';
 import type { Picture } from '../art/picture.ts';
 import type { Library } from '../library/readLibrary.ts';
 import type { OnProgress } from '../progress.ts';
 import { hashOf } from '../hash.ts';
+import type { Wording } from '../library/wordings.ts';
+import { latinSpelling } from '../spelling/latinSpelling.ts';
 import { buildFilmPages } from './buildFilm.ts';
 import { buildQuiz, type StoryBuild } from './buildQuiz.ts';
 import type { MediaSet } from './mediaSet.ts';
@@ -22,7 +25,7 @@ const STORIES_AT_ONCE = 2;
 
 /** Turns checked stories into what the API serves, and adds their files to the media set. */
 export async function buildStories(
-  { stories, pictures }: Pick<Library, 'stories' | 'pictures'>,
+  { stories, pictures, spellings }: Library,
   media: MediaSet,
   onProgress: OnProgress,
 ): Promise<Story[]> {
@@ -30,7 +33,7 @@ export async function buildStories(
   return mapAsync(
     stories,
     async (story) => {
-      const built = await buildStory({ story, pictures, media });
+      const built = await buildStory({ story, pictures, spellings, media });
       done += 1;
       onProgress({ label: 'Building stories', done, total: stories.length });
       return built;
@@ -59,29 +62,39 @@ async function buildStory(build: StoryBuild): Promise<Story> {
   };
 }
 
-async function buildPage(
-  scene: Picture,
-  index: number,
-  { story, media }: StoryBuild,
-): Promise<Page> {
+async function buildPage(scene: Picture, index: number, build: StoryBuild): Promise<Page> {
+  const { story, media } = build;
   const lines: Page['lines'] = {};
   for (const { language, pages } of story.texts) {
-    lines[language] = pages[index]?.lines.map((line) => line && media.addLine(story.id, line));
+    lines[language] = pages[index]?.lines.map((line) => line && buildLine(story.id, line, build));
   }
   return { picture: await media.addPicture(story.id, scene, PAGE_WIDTH), lines };
 }
 
+function buildLine(folder: string, wording: Wording, { media, spellings }: StoryBuild): Line {
+  const line = media.addLine(folder, wording);
+  const latin = latinSpelling(wording.text, wording.language, spellings);
+  return latin === undefined ? line : { ...line, latin };
+}
+
+function buildTitle(build: StoryBuild): StorySummary['title'] {
+  const titles: StorySummary['title'] = {};
+  for (const { language, title } of build.story.texts) {
+    titles[language] = omit(buildLine(OPEN_MEDIA_FOLDER, title, build), ['durationMs', 'words']);
+  }
+  return titles;
+}
+
 async function buildSummary(
   pages: Page[],
-  { story, media }: StoryBuild,
+  build: StoryBuild,
 ): Promise<Omit<StorySummary, 'revision'>> {
-  const { id, facts, texts, cover, filmScripts } = story;
-  const titles = texts.map(({ title }) => title);
+  const { id, facts, texts, cover, filmScripts } = build.story;
   const languages = texts.map(({ language }) => language);
   return {
     id,
-    title: media.addPhrase(OPEN_MEDIA_FOLDER, titles),
-    cover: await media.addPicture(OPEN_MEDIA_FOLDER, cover, COVER_WIDTH),
+    title: buildTitle(build),
+    cover: await build.media.addPicture(OPEN_MEDIA_FOLDER, cover, COVER_WIDTH),
     theme: facts.theme,
     ageBand: facts.ages,
     isFree: facts.access === 'free',

@@ -1,9 +1,15 @@
 import { existsSync, readdirSync, type Dirent } from 'node:fs';
 import { basename, join } from 'node:path';
+import { REPOSITORY_LIBRARY } from '../paths.ts';
 import { unknown } from './problems.ts';
 
 export function storyFolder(library: string, id: string): string {
   return join(library, 'stories', id);
+}
+
+/** A library uses the repository's file or folder of this name unless it has its own. */
+export function ownOrShared(library: string, path: string): string {
+  return join(existsSync(join(library, path)) ? library : REPOSITORY_LIBRARY, path);
 }
 
 export function requireLibrary(library: string): void {

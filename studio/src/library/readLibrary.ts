@@ -1,11 +1,13 @@
 import { compact } from 'es-toolkit';
 import { readVoices, type Clip } from '../narration/manifest.ts';
+import type { Corrections } from '../spelling/latinSpelling.ts';
 import { openArt } from './art.ts';
 import { findClips } from './clips.ts';
 import { isDraft } from './facts.ts';
 import { requireStories, storyFolder, storyIdsIn } from './folders.ts';
 import { readAnswerPictures, readGlossary, type AnswerPicture } from './glossary.ts';
 import { Problems } from './problems.ts';
+import { readSpellings } from './spellings.ts';
 import { completeStory, type StorySource } from './story.ts';
 import { readStoryWords } from './storyWords.ts';
 import type { Wording } from './wordings.ts';
@@ -14,6 +16,7 @@ export interface Library {
   stories: StorySource[];
   pictures: Map<string, AnswerPicture>;
   phrases: Map<string, Wording[]>;
+  spellings: Corrections;
   /** Has every wording's clip, except for those of drafts. */
   clips: Map<Wording, Clip>;
 }
@@ -25,6 +28,7 @@ export async function readLibrary(library: string, ids: string[]): Promise<Libra
   const phrases = readGlossary(library, 'phrases', problems);
   const pictureNames = readGlossary(library, 'pictures', problems);
   const pictures = readAnswerPictures(pictureNames, problems);
+  const spellings = readSpellings(library, problems);
 
   const art = openArt(library, problems);
   const pictureIds = [...pictureNames.wordingsById.keys()];
@@ -36,7 +40,7 @@ export async function readLibrary(library: string, ids: string[]): Promise<Libra
   const finished = words.filter(({ script }) => !isDraft(script.folder));
   const scripts = [...finished, pictureNames, phrases].map(({ script }) => script);
   const clips = await findClips(scripts, await readVoices(library), problems);
-  return problems.refuseOr({ stories, pictures, phrases: phrases.wordingsById, clips });
+  return problems.refuseOr({ stories, pictures, phrases: phrases.wordingsById, spellings, clips });
 }
 
 /** Leaves drafts unread, so that a half-written one blocks nothing. */
