@@ -154,6 +154,14 @@ pages:
 
   - backdrop: charu-night-fields
     cast:
+      heron:
+        puppet: charus-sleeping-heron
+        at: [908, 260]
+        size: 0.85
+      buffalo:
+        puppet: charus-sleeping-buffalo
+        at: [1000, 790]
+        size: 1.15
       inside:
         prop: charus-carriage-window
         at: [340, 846]
@@ -177,13 +185,14 @@ pages:
       line 1:
         - charu: { show: { face: amazed, far-hand: pointing }, turn: { far-arm: -108, far-forearm: -8 } }
           carriage: { move: [340, 846] }
-          length: 0.7
-        - backdrop: { wave: [near-buffalo, far-buffalo] }
+          length: 0.4
+        - buffalo: nod
           camera: { at: [880, 640], zoom: 1.45 }
-        - camera: { at: [950, 360], zoom: 1.4 }
+        - heron: wobble
+          camera: { at: [950, 360], zoom: 1.4 }
       line 2:
-        - carriage: tremble
-          charu: { show: { face: sleepy }, turn: { far-arm: 0, far-forearm: 0, head: 8 } }
+        - charu: { show: { face: sleepy }, turn: { far-arm: 0, far-forearm: 0, head: 8 } }
+          carriage: tremble
           camera: { at: [420, 500], zoom: 1.35 }
         - charu: { talk, shake }
         - charu: settle
@@ -367,6 +376,10 @@ pages:
     show: { view: river, light: blue, berth: bed }
     camera: { at: [570, 450], zoom: 1.25 }
     cast:
+      boat:
+        prop: charus-sleeping-boat
+        at: [610, 476]
+        size: 0.95
       charu:
         puppet: charu-lying
         at: [720, 640]
@@ -388,7 +401,8 @@ pages:
         - collector: { settle, talk }
           backdrop: { turn: { scenery: 0.35 } }
           camera: { at: [520, 380], zoom: 1.6 }
-        - collector: { talk, wave: far-hand }
+        - boat: wobble
+          collector: { talk, wave: far-hand }
           backdrop: { turn: { scenery: 0 } }
       line 2:
         - charu: { nod, show: { face: yawning } }
