@@ -473,8 +473,8 @@ pages:
         - pompon: { settle, nod }
           camera: { at: [800, 500], zoom: 1.7 }
         - pompon: { shake, show: { face: snooty }, turn: { head: -6 } }
-        - pompon: { bounce, show: { face: happy }, turn: { head: -18, far-front-leg: -80 } }
-          smell: { appear, settle }
+        - smell: { appear, settle }
+          pompon: { bounce, show: { face: happy }, turn: { head: -18, far-front-leg: -80 } }
           yann: { show: { face: eager } }
           annick: { show: { face: eager } }
           camera: { at: [780, 470], zoom: 1.35 }
@@ -516,6 +516,10 @@ pages:
       sea:
         prop: pompons-way-home
         at: [600, 900]
+        hidden: true
+      lighthouse:
+        prop: pompons-lighthouse
+        at: [1020, 574]
         hidden: true
       hold:
         prop: pompons-rowing-boat
@@ -598,12 +602,13 @@ pages:
         - boat: { move: [620, 800] }
           pilot: nod
           sailor: { wave: far-forearm }
-        - boat: { move: [760, 800] }
+        - lighthouse: appear
+          boat: { move: [860, 800] }
           pilot: { bounce, show: { face: happy } }
-          sea: { show: { lamp: bright } }
           rower: { show: { face: laughing } }
       line 2:
         - sea: vanish
+          lighthouse: vanish
           hold: vanish
           rower: vanish
           pilot: vanish
