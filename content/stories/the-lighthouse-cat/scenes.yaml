@@ -530,7 +530,7 @@ pages:
         show: { side: far }
       rower:
         puppet: pompons-keeper-yann
-        at: [390, 863]
+        at: [390, 845]
         size: 0.58
         on: boat
         hidden: true
@@ -551,7 +551,7 @@ pages:
         hidden: true
       oar:
         prop: pompons-oar
-        at: [431, 698]
+        at: [431, 680]
         size: 0.55
         on: boat
         hidden: true
