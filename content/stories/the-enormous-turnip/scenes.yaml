@@ -467,6 +467,12 @@ pages:
         tilt: -14
         show: { pose: leaping, face: happy, near-hand: open, far-hand: open }
         turn: { skirt: -12, near-leg: -26, far-leg: -56, near-arm: -30, near-forearm: -55, far-arm: -45, far-forearm: -48 }
+      snail:
+        puppet: turnip-snail
+        at: [100, 778]
+        size: 0.7
+        tilt: 4
+        show: { pose: leaping, face: happy }
       goat:
         puppet: turnip-goat
         at: [265, 850]
@@ -474,12 +480,6 @@ pages:
         tilt: -4
         show: { pose: leaping, face: happy }
         turn: { head: -6, far-back-leg: -24, near-front-leg: -24, near-back-leg: 24, far-front-leg: 24 }
-      snail:
-        puppet: turnip-snail
-        at: [112, 770]
-        size: 0.7
-        tilt: 4
-        show: { pose: leaping, face: happy }
     film:
       start:
         turnip: { hidden: false }
@@ -493,7 +493,7 @@ pages:
         snail: { at: [110, 826], tilt: 0, show: { pose: creeping, face: keen } }
         camera: { at: [320, 690], zoom: 2 }
       line 1:
-        - snail: { move: [205, 812] }
+        - snail: { move: [182, 804] }
           length: 1.2
         - snail: { nod, show: { face: straining }, turn: { head: -8 } }
           goat: { wave: tail }
@@ -520,11 +520,14 @@ pages:
           tanya: { tremble, turn: { body: -22 } }
           turnip: { wave: leaves, turn: { root: -4 } }
           goat: tremble
-        - turnip: { tremble, vanish }
+        - turnip: tremble
           camera: tremble
-          length: 0.8
-        - loose: { appear, jump, settle }
+          length: 0.5
+        - loose: appear
           hole: appear
+          turnip: vanish
+          length: 0.3
+        - loose: { jump, settle }
           clods: { appear, settle }
           grandpa: { jump, settle }
           grandma: { jump, settle }
