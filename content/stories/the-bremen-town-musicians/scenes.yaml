@@ -423,19 +423,19 @@ pages:
         show: { face: happy }
       thin:
         puppet: bremen-thin-robber
-        at: [1050, 770]
+        at: [1045, 870]
         size: 0.92
         show: { face: scared, near-hand: open, far-hand: open }
         turn: { body: 8, near-leg: 40, far-leg: -40, near-arm: 98, near-forearm: 34, far-arm: -102, far-forearm: -34 }
       stout:
         puppet: bremen-stout-robber
-        at: [860, 875]
+        at: [825, 875]
         size: 0.98
-        show: { face: scared, near-hand: open, far-hand: open }
-        turn: { body: 6, near-leg: 38, far-leg: -38, near-arm: 98, near-forearm: 34, far-arm: -102, far-forearm: -34 }
+        show: { face: scared, far-hand: open }
+        turn: { body: 6, near-leg: 38, far-leg: -38, near-arm: 55, near-forearm: -60, far-arm: -45, far-forearm: -48 }
     film:
       start:
-        thin: { at: [960, 790], flip: true, turn: { near-leg: 0, far-leg: 0 } }
+        thin: { at: [1020, 870], flip: true, turn: { near-leg: 0, far-leg: 0 } }
         stout: { at: [820, 860], flip: true, turn: { near-leg: 0, far-leg: 0 } }
         donkey: { show: { face: surprised } }
         dog: { show: { face: surprised } }
@@ -452,7 +452,7 @@ pages:
           thin: { flip: false, bounce }
           length: 0.5
         - stout: { run: [1420, 860] }
-          thin: { run: [1480, 790] }
+          thin: { run: [1560, 870] }
           length: 1.3
       line 2:
         - donkey: { settle, talk }
