@@ -211,13 +211,13 @@ pages:
         turn: { near-arm: 12, near-forearm: -16, far-arm: -14, far-forearm: -12 }
       jonas:
         puppet: lantern-friend-jonas
-        at: [360, 640]
+        at: [372, 640]
         size: 0.42
         show: { face: singing }
         turn: { near-leg: 16, far-leg: -16, far-arm: -38, far-forearm: -58, near-arm: 12, near-forearm: -16 }
       jonas-lantern:
         prop: lantern-on-stick
-        at: [409, 583]
+        at: [421, 583]
         size: 0.42
         on: jonas.far-hand
         show: { lantern: paper }
@@ -235,13 +235,13 @@ pages:
         turn: { near-arm: -22, near-forearm: -62, far-arm: -38, far-forearm: -58 }
       ida:
         puppet: lantern-friend-ida
-        at: [235, 635]
+        at: [232, 668]
         size: 0.42
         show: { face: happy }
         turn: { near-leg: -16, far-leg: 16, far-arm: -38, far-forearm: -58, near-arm: 12, near-forearm: -16 }
       ida-lantern:
         prop: lantern-on-stick
-        at: [284, 578]
+        at: [281, 611]
         size: 0.42
         on: ida.far-hand
         show: { lantern: star }
@@ -277,7 +277,7 @@ pages:
         horse: { at: [600, 740], turn: { far-back-leg: 0, near-front-leg: 0, near-back-leg: 0, far-front-leg: 0 } }
         greta: { at: [170, 885], show: { face: eager }, turn: { near-leg: 0, far-leg: 0 } }
         emil: { at: [-180, 885], turn: { near-leg: 0, far-leg: 0 } }
-        ida: { at: [-65, 635], turn: { near-leg: 0, far-leg: 0 } }
+        ida: { at: [-68, 668], turn: { near-leg: 0, far-leg: 0 } }
         jonas: { at: [60, 640], turn: { near-leg: 0, far-leg: 0 } }
         mama: { at: [-240, 700] }
         song: { hidden: true, at: [440, 520] }
@@ -286,11 +286,11 @@ pages:
           greta: { walk: [290, 885] }
           emil: { walk: [-60, 885] }
           jonas: { walk: [160, 640] }
-          ida: { walk: [35, 635] }
+          ida: { walk: [32, 668] }
         - greta: { walk: [410, 885] }
           horse: { walk: [850, 740] }
           emil: { walk: [60, 885] }
-          ida: { walk: [135, 635] }
+          ida: { walk: [132, 668] }
           jonas: { walk: [260, 640] }
           mama: { walk: [-40, 700] }
           greta-lantern: { wave: lantern }
@@ -301,8 +301,8 @@ pages:
         - greta: { walk: [520, 885] }
           horse: { walk: [945, 740] }
           emil: { walk: [170, 885] }
-          ida: { walk: [235, 635] }
-          jonas: { walk: [360, 640] }
+          ida: { walk: [232, 668] }
+          jonas: { walk: [372, 640] }
           mama: { walk: [60, 700] }
         - greta: { talk, walk, show: { face: singing } }
           song: { appear, settle }
@@ -444,11 +444,11 @@ pages:
     cast:
       mama:
         puppet: lantern-mama
-        at: [560, 790]
+        at: [615, 800]
         size: 0.98
         flip: true
         show: { face: tender }
-        turn: { body: 6, head: 8, near-arm: 8, near-forearm: -112, far-arm: 16, far-forearm: -128 }
+        turn: { body: 14, head: 4, near-arm: -1, near-forearm: -91, far-arm: 25, far-forearm: -113 }
       emil:
         puppet: lantern-emil
         at: [290, 870]
