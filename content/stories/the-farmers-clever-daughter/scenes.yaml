@@ -271,7 +271,7 @@ pages:
         turn: { body: -8, head: -12, near-arm: 8, near-forearm: -112, far-arm: -45, far-forearm: -48 }
       crown:
         prop: katrin-crown
-        at: [975, 410]
+        at: [945, 376]
         size: 0.9
         tilt: -38
       father:
