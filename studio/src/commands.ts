@@ -1,17 +1,19 @@
 import type { Language } from '@story/core';
+import { reinstateStory, withdrawStory } from '@story/server/catalog/queries.ts';
 import { uniq } from 'es-toolkit';
 import { bundleInterfaceArt } from './bundle/bundleInterfaceArt.ts';
 import { bundleStories } from './bundle/bundleStories.ts';
 import { counted } from './counted.ts';
+import { importStory } from './import/importStory.ts';
 import { countLibrary } from './library/countLibrary.ts';
-import { storyIdsIn } from './library/folders.ts';
+import { storyFolder, storyIdsIn } from './library/folders.ts';
 import { readLibrary, readLibraryWithoutDrafts } from './library/readLibrary.ts';
 import { narrowToLanguages, readScripts } from './library/readScripts.ts';
 import { readVoices } from './narration/manifest.ts';
 import { APP_ASSETS, PREVIEWS, REPOSITORY_LIBRARY } from './paths.ts';
 import { previewStory, type PreviewOptions } from './preview/previewStory.ts';
 import { showProgress } from './progress.ts';
-import { publishToServer } from './publish/publishToServer.ts';
+import { withDatabase } from './publish/withDatabase.ts';
 
 const onProgress = showProgress(process.stderr);
 
@@ -54,8 +56,31 @@ export async function stats(library: string, { json }: { json?: boolean }): Prom
 }
 
 export async function publish(library: string): Promise<void> {
+  // Imported here, so that no other command loads the bucket's client.
+  const { publishToServer } = await import('./publish/publishToServer.ts');
   const { published, unchanged } = await publishToServer(library, process.env, onProgress);
   console.log(`Published ${countedStories(published)}, and left ${unchanged} unchanged.`);
+}
+
+export async function withdraw(id: string): Promise<void> {
+  await withDatabase(process.env, (db) => withdrawStory(db, id));
+  console.log(`Withdrew ${id}. It stays hidden until it is reinstated.`);
+}
+
+export async function reinstate(id: string): Promise<void> {
+  await withDatabase(process.env, (db) => reinstateStory(db, id));
+  console.log(`Reinstated ${id}.`);
+}
+
+export async function importDraft(
+  library: string,
+  files: string[],
+  picturesFolder: string,
+): Promise<void> {
+  const id = await importStory({ library, files, picturesFolder });
+  console.log(
+    `Wrote a draft to ${storyFolder(library, id)}. Run check to see what it still needs.`,
+  );
 }
 
 export async function bundle(library: string): Promise<void> {

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { basename, dirname, join } from 'node:path';
 import { test } from 'node:test';
+import { listSummaries, saveStories } from '@story/server/catalog/queries.ts';
+import { aStory } from '../../server/test/examples.ts';
 import { createTestDatabase } from '../../test/support/database.ts';
 import { createLibrary, scratchFolder } from '../test/fixtureLibrary.ts';
 
@@ -44,7 +46,7 @@ test('narrating one language of a narrated library loses no clip', async () => {
 
 test('publish has no default destination', async () => {
   const { stderr } = run(await createLibrary(), ['publish']);
-  assert.equal(stderr, 'Set DATABASE_URL and MEDIA_FOLDER to the values that the server has.\n');
+  assert.equal(stderr, 'Set DATABASE_URL to the value that the server has.\n');
 });
 
 test('publish shows its progress and its result', async (context) => {
@@ -56,6 +58,19 @@ test('publish shows its progress and its result', async (context) => {
 
   assert.match(stderr, /Building stories: 1 of 1\n/);
   assert.equal(stdout, 'Published 1 story, and left 0 unchanged.\n');
+});
+
+test('withdraw hides a story until reinstate', async (context) => {
+  const { db, url, drop } = await createTestDatabase();
+  context.after(drop);
+  await saveStories(db, [aStory('crow')]);
+  const library = await createLibrary();
+  const countAfter = async (command) => {
+    run(library, [command, 'crow'], { DATABASE_URL: url });
+    return (await listSummaries(db, new Date('2028-01-01'))).length;
+  };
+
+  assert.deepEqual([await countAfter('withdraw'), await countAfter('reinstate')], [0, 1]);
 });
 
 test('stats counts each quiz and question once, and again for each voiced language', async () => {

@@ -1,14 +1,33 @@
 import { resolve } from 'node:path';
 import { LANGUAGES, type Language } from '@story/core';
 import { Command, Option } from 'commander';
-import { bundle, check, narrate, preview, publish, stats } from './commands.ts';
+import {
+  bundle,
+  check,
+  importDraft,
+  narrate,
+  preview,
+  publish,
+  reinstate,
+  stats,
+  withdraw,
+} from './commands.ts';
 import { REPOSITORY_LIBRARY } from './paths.ts';
 import type { PreviewOptions } from './preview/previewStory.ts';
 
 const program = new Command('npm run content --')
-  .description('Checks, narrates, previews and publishes stories.')
+  .description('Imports, checks, narrates, previews and publishes stories.')
   .option('--library <folder>', 'a library other than content/', fromWhereTyped)
   .configureHelp({ showGlobalOptions: true });
+
+program
+  .command('import')
+  .description('turn a Global Storybooks story into a draft')
+  .argument('<files...>', 'its Markdown files, one for each language')
+  .requiredOption('--pictures <folder>', 'its cover and pages, in the order of their names')
+  .action((files: string[], options: { pictures: string }) =>
+    importDraft(library(), files.map(fromWhereTyped), fromWhereTyped(options.pictures)),
+  );
 
 program
   .command('check')
@@ -41,8 +60,20 @@ program
 
 program
   .command('publish')
-  .description('publish to the server that DATABASE_URL and MEDIA_FOLDER belong to')
+  .description('add or correct stories on the server whose settings are in the environment')
   .action(() => publish(library()));
+
+program
+  .command('withdraw')
+  .description("hide a published story, and keep families' progress and recordings")
+  .argument('<story>', 'a story id')
+  .action((id: string) => withdraw(id));
+
+program
+  .command('reinstate')
+  .description('show a withdrawn story again')
+  .argument('<story>', 'a story id')
+  .action((id: string) => reinstate(id));
 
 program
   .command('bundle')

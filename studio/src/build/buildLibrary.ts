@@ -2,12 +2,13 @@ import { existsSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { MediaPath, Story } from '@story/core';
+import { uniq } from 'es-toolkit';
 import writeFileAtomic from 'write-file-atomic';
 import { hashOf } from '../hash.ts';
 import { requireLibrary } from '../library/folders.ts';
 import { readLibraryWithoutDrafts } from '../library/readLibrary.ts';
 import { readVoices } from '../narration/manifest.ts';
-import { CODE_FOLDERS, LAST_BUILD } from '../paths.ts';
+import { CODE_FOLDERS, LAST_BUILD, REPOSITORY_LIBRARY } from '../paths.ts';
 import type { OnProgress } from '../progress.ts';
 import { buildStories } from './buildStories.ts';
 import { createMediaSet } from './mediaSet.ts';
@@ -36,7 +37,7 @@ export async function buildLibrary(library: string, onProgress: OnProgress): Pro
 }
 
 async function stampOf(library: string): Promise<string> {
-  const files = [library, ...CODE_FOLDERS].flatMap((folder) =>
+  const files = uniq([library, REPOSITORY_LIBRARY, ...CODE_FOLDERS]).flatMap((folder) =>
     readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name)),
   );
   const states = files.map((file) => {

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { memoize } from 'es-toolkit';
 import { parseDrawing, type Drawing } from '../art/drawing.ts';
 import { SvgError } from '../art/svg.ts';
-import { namesIn } from './folders.ts';
+import { namesIn, ownOrShared } from './folders.ts';
 import type { Problems } from './problems.ts';
 import { readTextFile } from './textFile.ts';
 
@@ -15,7 +15,7 @@ export interface Art {
 
 /** A drawing is read once, when a scene first asks, so an unfinished one spoils no other story. */
 export function openArt(library: string, problems: Problems): Art {
-  const folderOf = (kind: DrawingKind): string => join(library, 'art', `${kind}s`);
+  const folderOf = (kind: DrawingKind): string => ownOrShared(library, `art/${kind}s`);
   const readOnce = memoize((file: string) => readDrawing(file, problems));
   return {
     namesOf: memoize((kind: DrawingKind) => namesIn(folderOf(kind), '.svg')),

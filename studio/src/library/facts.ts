@@ -3,6 +3,7 @@ import { THEMES } from '@story/core';
 import { ageBandSchema } from '@story/core/schemas';
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
+import { LIMITS } from './limits.ts';
 import { Problems } from './problems.ts';
 import { readTextFile } from './textFile.ts';
 import { readYamlFile } from './yamlFile.ts';
@@ -16,7 +17,12 @@ const factsSchema = z.strictObject({
   bundled: switchSchema,
   draft: switchSchema,
   published: z.iso.date('Write a date as 2027-01-31.'),
-  credits: z.string().normalize('NFC').trim().min(1, 'Say who made the story.'),
+  credits: z
+    .string()
+    .normalize('NFC')
+    .trim()
+    .min(1, 'Say who made the story.')
+    .max(LIMITS.creditCharacters, `Use at most ${LIMITS.creditCharacters} characters.`),
 });
 export type Facts = z.infer<typeof factsSchema>;
 

@@ -7,9 +7,13 @@ export function storyFolder(library: string, id: string): string {
   return join(library, 'stories', id);
 }
 
-/** A library uses the repository's file or folder of this name unless it has its own. */
+/** A library borrows the repository's file or folder at this path unless it has its own. */
+export function ownerOf(library: string, path: string): string {
+  return existsSync(join(library, path)) ? library : REPOSITORY_LIBRARY;
+}
+
 export function ownOrShared(library: string, path: string): string {
-  return join(existsSync(join(library, path)) ? library : REPOSITORY_LIBRARY, path);
+  return join(ownerOf(library, path), path);
 }
 
 export function requireLibrary(library: string): void {
@@ -36,11 +40,17 @@ export function foldersIn(folder: string): string[] {
     .sort();
 }
 
+export function filesIn(folder: string): string[] {
+  return visibleEntriesIn(folder)
+    .filter((entry) => !entry.isDirectory())
+    .map(({ name }) => name);
+}
+
 /** The names of the files that have the extension, without it. */
 export function namesIn(folder: string, extension: string): string[] {
-  return visibleEntriesIn(folder)
-    .filter(({ name }) => name.endsWith(extension))
-    .map(({ name }) => basename(name, extension))
+  return filesIn(folder)
+    .filter((name) => name.endsWith(extension))
+    .map((name) => basename(name, extension))
     .sort();
 }
 

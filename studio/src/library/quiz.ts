@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { AGE_BANDS, type AgeBand, type Language } from '@story/core';
 import { difference, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import { LIMITS } from './limits.ts';
 import type { Place, Problems } from './problems.ts';
 import { isLanguage, nameOf, readWordings, type Wording } from './wordings.ts';
 import { readYamlFile, type Entry } from './yamlFile.ts';
@@ -15,7 +16,8 @@ const readLater = z.unknown().optional();
 
 const bandSchema = z
   .array(readLater)
-  .min(FEWEST_QUESTIONS, `A band needs at least ${FEWEST_QUESTIONS} questions.`);
+  .min(FEWEST_QUESTIONS, `A band needs at least ${FEWEST_QUESTIONS} questions.`)
+  .max(LIMITS.questionsInBand, `A band may have at most ${LIMITS.questionsInBand} questions.`);
 
 const quizSchema = z.record(z.enum(AGE_BANDS), bandSchema);
 

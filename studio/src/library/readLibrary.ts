@@ -1,11 +1,13 @@
+import { join } from 'node:path';
 import { compact } from 'es-toolkit';
 import { readVoices, type Clip } from '../narration/manifest.ts';
 import type { Corrections } from '../spelling/latinSpelling.ts';
 import { openArt } from './art.ts';
 import { findClips } from './clips.ts';
 import { isDraft } from './facts.ts';
-import { requireStories, storyFolder, storyIdsIn } from './folders.ts';
+import { ownerOf, requireStories, storyFolder, storyIdsIn } from './folders.ts';
 import { readAnswerPictures, readGlossary, type AnswerPicture } from './glossary.ts';
+import { checkPictureFiles, ILLUSTRATIONS_FOLDER } from './illustrations.ts';
 import { Problems } from './problems.ts';
 import { readSpellings } from './spellings.ts';
 import { completeStory, type StorySource } from './story.ts';
@@ -26,7 +28,8 @@ export async function readLibrary(library: string, ids: string[]): Promise<Libra
   requireStories(library, ids);
   const problems = new Problems();
   const phrases = readGlossary(library, 'phrases', problems);
-  const pictureNames = readGlossary(library, 'pictures', problems);
+  const picturesOwner = ownerOf(library, 'pictures');
+  const pictureNames = readGlossary(picturesOwner, 'pictures', problems);
   const pictures = readAnswerPictures(pictureNames, problems);
   const spellings = readSpellings(library, problems);
 
@@ -36,10 +39,16 @@ export async function readLibrary(library: string, ids: string[]): Promise<Libra
   const stories = compact(
     words.map((story) => completeStory(story, { art, pictureIds }, problems)),
   );
+  for (const id of ids) {
+    await checkPictureFiles(join(storyFolder(library, id), ILLUSTRATIONS_FOLDER), problems);
+  }
 
   const finished = words.filter(({ script }) => !isDraft(script.folder));
-  const scripts = [...finished, pictureNames, phrases].map(({ script }) => script);
-  const clips = await findClips(scripts, await readVoices(library), problems);
+  const scripts = [...finished, phrases].map(({ script }) => script);
+  const clips = new Map([
+    ...(await findClips(scripts, await readVoices(library), problems)),
+    ...(await findClips([pictureNames.script], await readVoices(picturesOwner), problems)),
+  ]);
   return problems.refuseOr({ stories, pictures, phrases: phrases.wordingsById, spellings, clips });
 }
 

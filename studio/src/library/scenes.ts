@@ -3,11 +3,12 @@ import { STAGE } from '@story/core/magic';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Pose } from '../art/drawing.ts';
-import { pictureOfScene, type Picture } from '../art/picture.ts';
+import { pictureOfFile, pictureOfScene, type Illustration, type Picture } from '../art/picture.ts';
 import type { CastMember, Figure, Scene } from '../art/scene.ts';
 import type { Script } from '../film/script.ts';
 import type { Art, DrawingKind } from './art.ts';
 import { readFilmScript, RESERVED_NAMES } from './filmScript.ts';
+import { ILLUSTRATIONS_FOLDER, pictureFilesIn } from './illustrations.ts';
 import { checkPose, pointSchema, showSchema, turnSchema, zoomSchema } from './poses.ts';
 import { unknown, type Place, type Problems } from './problems.ts';
 import { readYamlFile, type Entry } from './yamlFile.ts';
@@ -41,6 +42,8 @@ const sceneSchema = z.strictObject({
   film: z.unknown().optional(),
 });
 
+const illustrationSchema = z.strictObject({ picture: z.string() });
+
 const scenesSchema = z.looseObject({ pages: z.array(z.unknown()) });
 
 export interface PageScene {
@@ -62,24 +65,43 @@ export function readScenes(folder: string, art: Art, problems: Problems): Scenes
   if (!root?.parse(scenesSchema)) return null;
   const pages = root.child('pages');
   return {
-    cover: readCover(root.child('cover'), art),
-    pages: pages.children().map((page) => readPage(page, art)),
+    cover: readCover(root.child('cover'), folder, art),
+    pages: pages.children().map((page) => readPage(page, folder, art)),
     pagesPlace: pages.place,
   };
 }
 
-function readCover(entry: Entry, art: Art): Picture | null {
+function readCover(entry: Entry, folder: string, art: Art): Picture | null {
+  if (isIllustration(entry)) return readIllustration(entry, folder, 'cover');
   if (entry.child('film').value !== undefined) entry.child('film').report('A cover has no film.');
   const scene = readScene(entry, art);
   return scene && pictureOfScene(scene);
 }
 
-function readPage(entry: Entry, art: Art): PageScene | null {
+function readPage(entry: Entry, folder: string, art: Art): PageScene | null {
+  if (isIllustration(entry)) {
+    const picture = readIllustration(entry, folder, 'inside');
+    return picture && { picture, script: null, scriptPlace: entry.place };
+  }
   const scene = readScene(entry, art);
   if (!scene) return null;
   const film = entry.child('film');
   const script = film.value === undefined ? null : readFilmScript(film, scene);
   return { picture: pictureOfScene(scene), script, scriptPlace: film.place };
+}
+
+function isIllustration(entry: Entry): boolean {
+  return entry.child('picture').value !== undefined;
+}
+
+function readIllustration(entry: Entry, story: string, fit: Illustration['fit']): Picture | null {
+  const name = entry.parse(illustrationSchema)?.picture;
+  if (name === undefined) return null;
+  const folder = join(story, ILLUSTRATIONS_FOLDER);
+  const known = pictureFilesIn(folder);
+  if (known.includes(name)) return pictureOfFile(join(folder, name), fit);
+  entry.child('picture').report(unknown('picture', name, known));
+  return null;
 }
 
 function readScene(entry: Entry, art: Art): Scene | null {

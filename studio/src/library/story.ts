@@ -7,17 +7,15 @@ import { counted } from '../counted.ts';
 import type { Script } from '../film/script.ts';
 import type { Art } from './art.ts';
 import { factsFile, readFacts, type Facts } from './facts.ts';
+import { LIMITS } from './limits.ts';
 import { unknown, type Problems } from './problems.ts';
 import type { QuestionSource } from './quiz.ts';
 import { readScenes, type Scenes } from './scenes.ts';
 import type { StoryText } from './storyText.ts';
 import type { StoryWords } from './storyWords.ts';
 
-// Leaves room for the band in a quiz's id.
-const MAX_ID_LENGTH = 70;
-
 const storyIdSchema = slugSchema
-  .max(MAX_ID_LENGTH, `Use at most ${MAX_ID_LENGTH} characters.`)
+  .max(LIMITS.idCharacters, `Use at most ${LIMITS.idCharacters} characters.`)
   .refine(
     (id) => id !== OPEN_MEDIA_FOLDER,
     'It is reserved for the media that everyone may fetch.',
@@ -44,8 +42,8 @@ export function completeStory(
   const scenes = readScenes(folder, art, problems);
   checkPageCounts(words.texts, scenes, problems);
   checkPictureAnswers(words.questions, pictureIds, problems);
+  if (scenes) checkFilmLines(words.texts[0], scenes, problems);
   if (!facts || !scenes?.cover) return null;
-  checkFilmLines(words.texts[0], scenes, problems);
   const pages = compact(scenes.pages);
   const pictures = pages.map(({ picture }) => picture);
   const filmScripts = compact(pages.map(({ script }) => script));
@@ -85,7 +83,9 @@ function checkFilmLines(text: StoryText | undefined, { pages }: Scenes, problems
     if (!page || !told || acted === told) continue;
     problems.add(
       page.scriptPlace,
-      `This page's film has ${counted(acted, 'line')}, but ${text.language}.md has ${told}.`,
+      'file' in page.picture
+        ? 'A picture file cannot be filmed. Use a scene here, or remove every film.'
+        : `This page's film has ${counted(acted, 'line')}, but ${text.language}.md has ${told}.`,
     );
   }
 }

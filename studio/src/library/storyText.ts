@@ -1,13 +1,11 @@
 import { join } from 'node:path';
 import { LANGUAGES, type Language } from '@story/core';
+import { partition } from 'es-toolkit';
 import { namesIn } from './folders.ts';
+import { LIMITS } from './limits.ts';
+import { MISSING_LINE_MARK, PAGE_MARK, PAGE_RULE, readMarkdown } from './markdown.ts';
 import { unknown, type Place, type Problems } from './problems.ts';
-import { readTextFile } from './textFile.ts';
 import { isLanguage, textProblem, tidyText, type Wording } from './wordings.ts';
-
-const TITLE_MARK = /^#(?!#)\s*/;
-const PAGE_MARK = '##';
-const MISSING_LINE_MARK = '-';
 
 export interface StoryText {
   language: Language;
@@ -31,17 +29,13 @@ export function readStoryText(
   language: Language,
   problems: Problems,
 ): StoryText | null {
-  const start = startOfText(folder, language);
-  const markdown = readTextFile(start.file, problems);
-  if (markdown === null) return null;
-  const [heading, ...rows] = rowsOf(markdown, start.file, language);
-  if (!heading || !TITLE_MARK.test(heading.text)) {
-    problems.add(heading?.place ?? start, 'Begin with the title, as "# Title".');
-    return null;
-  }
-  const title: Wording = { ...heading, kind: 'phrase', text: heading.text.replace(TITLE_MARK, '') };
+  const markdown = readMarkdown(startOfText(folder, language).file, problems);
+  if (!markdown) return null;
+  const title: Wording = { ...markdown.title, language, kind: 'phrase' };
+  const rows = markdown.rows.map((row): Wording => ({ ...row, language, kind: 'line' }));
   checkText(title, problems);
   if (rows.length === 0) problems.add(title.place, 'The story has no pages.');
+  if (!checkLength(rows, problems)) return null;
   return { language, title, pages: pagesOf(rows, problems) };
 }
 
@@ -49,11 +43,14 @@ function startOfText(folder: string, name: string): Place {
   return { file: join(folder, `${name}.md`), line: 1 };
 }
 
-function rowsOf(markdown: string, file: string, language: Language): Wording[] {
-  return markdown.split('\n').flatMap((row, index) => {
-    const text = tidyText(row);
-    return text ? { language, text, kind: 'line', place: { file, line: index + 1 } } : [];
-  });
+/** False for a text that is too long to be read any further. */
+function checkLength(rows: Wording[], problems: Problems): boolean {
+  const [pages, lines] = partition(rows, ({ text }) => text === PAGE_MARK);
+  const extraPage = pages[LIMITS.pages];
+  const extraLine = lines[LIMITS.lines];
+  if (extraPage) problems.add(extraPage.place, `A story may have at most ${LIMITS.pages} pages.`);
+  if (extraLine) problems.add(extraLine.place, `A story may have at most ${LIMITS.lines} lines.`);
+  return !extraPage && !extraLine;
 }
 
 function pagesOf(rows: Wording[], problems: Problems): StoryText['pages'] {
@@ -63,7 +60,7 @@ function pagesOf(rows: Wording[], problems: Problems): StoryText['pages'] {
     if (row.text === PAGE_MARK) {
       pages.push({ place: row.place, lines: [] });
     } else if (!page || row.text.startsWith('#')) {
-      problems.add(row.place, `Begin each page with "${PAGE_MARK}" alone on its line.`);
+      problems.add(row.place, PAGE_RULE);
     } else if (row.text === MISSING_LINE_MARK) {
       page.lines.push(null);
     } else {

@@ -2,6 +2,7 @@ import { LANGUAGES, type Language } from '@story/core';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { Utterance } from '../narration/manifest.ts';
+import { LIMITS } from './limits.ts';
 import { unknown, type Place } from './problems.ts';
 import type { Entry } from './yamlFile.ts';
 
@@ -48,6 +49,9 @@ export function tidyText(text: string): string {
 }
 
 export function textProblem(text: string, language: Language): string | null {
+  if (text.length > LIMITS.characters) {
+    return `Shorten or split this text: it has ${text.length} characters, and the limit is ${LIMITS.characters}.`;
+  }
   if (!LETTER_OR_DIGIT.test(text)) return 'This text has no words to say.';
   if (CONTROL_CHARACTER.test(text)) return 'Retype this text: it hides a control character.';
   const { name, letter } = ALPHABETS[language];

@@ -1,5 +1,6 @@
 import { isMap, isNode, LineCounter, parseDocument, visit, type Document } from 'yaml';
 import type { z } from 'zod';
+import { LIMITS } from './limits.ts';
 import { unknown, type Place, type Problems } from './problems.ts';
 import { readTextFile } from './textFile.ts';
 
@@ -40,7 +41,22 @@ export function readYamlFile(file: string, problems: Problems): Entry | null {
     problems.add(placeAt(0), 'This file is empty.');
     return null;
   }
-  return entryAt([], document.toJS(), { document, placeAt, problems });
+  return rootOf({ document, placeAt, problems });
+}
+
+function rootOf(source: Source): Entry | null {
+  const { repeatsOfAnchor } = LIMITS;
+  try {
+    // The anchor itself is counted too.
+    return entryAt([], source.document.toJS({ maxAliasCount: repeatsOfAnchor + 1 }), source);
+  } catch (error) {
+    const message =
+      error instanceof ReferenceError
+        ? `An anchor may be repeated at most ${repeatsOfAnchor} times.`
+        : `This is not valid YAML. ${String(error)}.`;
+    source.problems.add(source.placeAt(0), message);
+    return null;
+  }
 }
 
 function mistakesIn(document: Document): { offset: number; message: string }[] {
