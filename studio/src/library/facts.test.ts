@@ -34,3 +34,9 @@ test('a colon in an unquoted text is explained', async () => {
     `${FILE}:6: This is not valid YAML. Check the indentation, and put quotes around a text that has a colon.`,
   ]);
 });
+
+test('a no-break space after a key, as pasted from the web, is named', async () => {
+  assert.deepEqual(await problemsAfter(FILE, 'ages: ', 'ages:\u00a0'), [
+    `${FILE}:2: This is not valid YAML. Retype the space after the colon: it is a no-break space.`,
+  ]);
+});

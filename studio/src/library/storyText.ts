@@ -5,7 +5,7 @@ import { namesIn } from './folders.ts';
 import { LIMITS } from './limits.ts';
 import { MISSING_LINE_MARK, PAGE_MARK, PAGE_RULE, readMarkdown } from './markdown.ts';
 import { unknown, type Place, type Problems } from './problems.ts';
-import { isLanguage, textProblem, tidyText, type Wording } from './wordings.ts';
+import { isLanguage, textProblem, type Wording } from './wordings.ts';
 
 export interface StoryText {
   language: Language;

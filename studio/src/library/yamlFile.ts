@@ -1,8 +1,11 @@
+import { uniqBy } from 'es-toolkit';
 import { isMap, isNode, LineCounter, parseDocument, visit, type Document } from 'yaml';
 import type { z } from 'zod';
 import { LIMITS } from './limits.ts';
 import { unknown, type Place, type Problems } from './problems.ts';
 import { readTextFile } from './textFile.ts';
+
+const NO_BREAK_SPACE_AFTER_KEY = /^[ -]*\w[\w-]*:\u00a0/gm;
 
 /** A value in a YAML file that knows its line. Parsed one by one, a bad entry hides no other. */
 export interface Entry {
@@ -14,6 +17,11 @@ export interface Entry {
   /** Null, with the reasons reported, if the value does not fit the schema. */
   parse: <Value>(schema: z.ZodType<Value>) => Value | null;
   report: (message: string) => void;
+}
+
+interface Mistake {
+  offset: number;
+  message: string;
 }
 
 interface Source {
@@ -32,8 +40,9 @@ export function readYamlFile(file: string, problems: Problems): Entry | null {
     line: lineCounter.linePos(offset).line || 1,
   });
 
-  const mistakes = mistakesIn(document);
-  for (const { offset, message } of mistakes) {
+  const mistakes = [...misplacedSpacesIn(text), ...mistakesIn(document)];
+  // A line's later mistakes follow from its first.
+  for (const { offset, message } of uniqBy(mistakes, ({ offset }) => placeAt(offset).line)) {
     problems.add(placeAt(offset), `This is not valid YAML. ${message}.`);
   }
   if (mistakes.length > 0) return null;
@@ -59,7 +68,14 @@ function rootOf(source: Source): Entry | null {
   }
 }
 
-function mistakesIn(document: Document): { offset: number; message: string }[] {
+function misplacedSpacesIn(text: string): Mistake[] {
+  return Array.from(text.matchAll(NO_BREAK_SPACE_AFTER_KEY), ({ index }) => ({
+    offset: index,
+    message: 'Retype the space after the colon: it is a no-break space',
+  }));
+}
+
+function mistakesIn(document: Document): Mistake[] {
   const mistakes = [...document.errors, ...document.warnings].map(({ code, pos, message }) => ({
     offset: pos[0],
     message:
