@@ -19,6 +19,19 @@ const SHARED_RULES: Rule[] = [
   [/[_-]/g, ''],
 ];
 
+/** Tamil and Kannada borrow a Hindi voice, which is clearest on the sounds that it learnt. */
+const AS_IN_HINDI: Rule[] = [
+  ['ʲ', 'j'],
+  [/[ɹr]/g, 'ɾ'],
+  ['v', 'ʋ'],
+  ['tʃ', 'c'],
+  ['dʒ', 'ɟ'],
+  ['ɕ', 'ʃ'],
+  [/([kɡcɟtdpb])_\1/g, '$1ː'],
+  [/u(?!ː)|ʉ/g, 'ʊ'],
+  [/i(?=_)/g, 'ɪ'],
+];
+
 const LANGUAGE_RULES: Record<Language, Rule[]> = {
   // Kokoro learnt English from a dictionary, whose spelling differs from eSpeak's.
   en: [
@@ -38,11 +51,16 @@ const LANGUAGE_RULES: Record<Language, Rule[]> = {
     [/[ːʲ]/g, ''],
   ],
   hi: [],
-  ta: [['ʉ', 'ʊ']],
-  kn: [],
+  ta: [...AS_IN_HINDI, [/a(?![ːɪʊ])/g, 'ʌ']],
+  kn: [...AS_IN_HINDI, [/ɐ$/g, 'a'], ['ɐ', 'ʌ']],
   fr: [],
   es: [],
-  de: [['ʏ', 'y']],
+  // German borrows an Italian voice.
+  de: [
+    ['ʏ', 'y'],
+    ['ɑ', 'a'],
+    ['ɔø', 'ɔɪ'],
+  ],
 };
 
 /** Respells a word from eSpeak's IPA, with "_" between phonemes, in Kokoro's symbols. */

@@ -52,6 +52,10 @@ test('a Hindi word keeps a first letter that has a dot below it', async () => {
   assert.deepEqual(Object.values(await soundsOf('बस ज़रा', 'hi')), ['bʌs', 'zʌɾaː']);
 });
 
+test('the lexicon overrules eSpeak, which takes French "dos" for English', async () => {
+  assert.equal((await soundsOf('sur le dos', 'fr')).dos, 'do');
+});
+
 test('an unknown eSpeak voice is refused', async () => {
   await assert.rejects(pronounce([], 'nobody'), /eSpeak has no voice "nobody"/);
 });

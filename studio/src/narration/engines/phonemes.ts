@@ -1,6 +1,7 @@
 import loadEspeakModule, { type EspeakWorker } from '@echogarden/espeak-ng-emscripten';
 import { once, sumBy } from 'es-toolkit';
 import type { Word } from '../words.ts';
+import { lookUp } from './lexicon.ts';
 
 interface Pronunciation {
   word: Word;
@@ -28,7 +29,9 @@ export function keptApart({ spoken }: Word): string {
 export async function pronounce(words: Word[], espeakVoice: string): Promise<Pronunciation[]> {
   const espeak = await loadEspeak();
   selectVoice(espeak, espeakVoice);
-  return splitClauses(words).flatMap((clause) => pronounceClause(espeak, clause));
+  return splitClauses(words)
+    .flatMap((clause) => pronounceClause(espeak, clause))
+    .map(({ word, ipa }) => ({ word, ipa: lookUp(word.spoken, espeakVoice) ?? ipa }));
 }
 
 function splitClauses(words: Word[]): Word[][] {
