@@ -14,7 +14,7 @@ import { LanguageContext } from './i18n/useWords.ts';
 import { RootNavigator } from './navigation/RootNavigator.tsx';
 import { FailureNotice } from './ui/Notice.tsx';
 import { Screen } from './ui/Screen.tsx';
-import { FONT_FILES } from './ui/typefaces.ts';
+import { FONT_FILES } from './ui/fontFiles.ts';
 
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { signIn } from '../app/family.ts';
+import { signIn } from '../app/session.ts';
 import { newPhone } from '../app/testPhone.ts';
 import { choose, launch, tap, type, typePin } from '../app/user.ts';
 

@@ -1,4 +1,4 @@
-import { TODAY } from '../app/family.ts';
+import { TODAY } from '../app/examples.ts';
 import { clipOf, nowPlaying } from '../app/listening.ts';
 import { dailyStoryOn } from '../app/premium.ts';
 import { lineOf, startReading, titleOf } from '../app/reading.ts';

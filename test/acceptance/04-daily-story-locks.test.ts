@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { TODAY } from '../app/family.ts';
+import { TODAY } from '../app/examples.ts';
 import { dailyStoryOn, goToPrices } from '../app/premium.ts';
 import { searchFor, titleOf } from '../app/reading.ts';
 import { atHome, comeBackAt, expectToSee, tap } from '../app/user.ts';

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { miasProgressOnServer } from '../app/family.ts';
+import { miasProgressOnServer } from '../app/session.ts';
 import { clipOf, listen } from '../app/listening.ts';
 import { downloadStory, dragonStory } from '../app/premium.ts';
 import { linesOf, startReading, titleOf } from '../app/reading.ts';

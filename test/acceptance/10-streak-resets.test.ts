@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { aReading } from '../app/family.ts';
+import { aReading } from '../app/examples.ts';
 import { APPU, readToTheEnd } from '../app/reading.ts';
 import { atHome, comeBackAt, tap, tapLabelled } from '../app/user.ts';
 

@@ -2,7 +2,7 @@ import type { ClipEvent } from '@story/app/src/device/audio.ts';
 import type { Spoken } from '@story/core';
 import { act, waitFor } from '@testing-library/react-native';
 import { hashIn } from './fakeAudio.ts';
-import type { TestPhone } from './testPhone.ts';
+import type { TestPhone } from './buildPhone.ts';
 
 /** The name under which the fake audio lists a text's clip. */
 export function clipOf(spoken: Spoken | null | undefined): string {

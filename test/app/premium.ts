@@ -1,7 +1,7 @@
 import type { Story } from '@story/core';
 import { screen } from '@testing-library/react-native';
 import { findStory, titleOf } from './reading.ts';
-import type { TestPhone } from './testPhone.ts';
+import type { TestPhone } from './buildPhone.ts';
 import { tap, type, typePin } from './user.ts';
 
 /** A premium story, which is not inside the app. */

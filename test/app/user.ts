@@ -2,8 +2,9 @@ import { createApp } from '@story/app/src/App.tsx';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { sendAppTo } from './appState.ts';
-import { PIN, setUpFamily, type Household } from './family.ts';
-import type { TestPhone } from './testPhone.ts';
+import { PIN } from './examples.ts';
+import { setUpFamily, type Household } from './family.ts';
+import type { TestPhone } from './buildPhone.ts';
 
 export function launch(phone: TestPhone): void {
   render(createElement(createApp(phone)));

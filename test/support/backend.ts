@@ -1,11 +1,10 @@
 import type { Story } from '@story/core';
 import { MEDIA_FOLDER } from '@story/dev/server/api.ts';
-import { getStory, saveStories } from '@story/server/catalog/queries.ts';
+import { getStory } from '@story/server/catalog/queries.ts';
 import { startTestServer, type TestServer, type TestServerOptions } from './server.ts';
 
 export interface Backend extends TestServer {
   story: (id: string) => Promise<Story>;
-  publish: (story: Story) => Promise<unknown>;
 }
 
 /** Half past ten on a Monday morning in Kolkata. */
@@ -16,11 +15,13 @@ export async function startBackend(
   options: Pick<TestServerOptions, 'prepare'> = {},
 ): Promise<Backend> {
   const template = process.env.LIBRARY_TEMPLATE;
-  const server = await startTestServer({ ...options, template, mediaFolder: MEDIA_FOLDER });
+  return withStories(await startTestServer({ ...options, template, mediaFolder: MEDIA_FOLDER }));
+}
+
+export function withStories(server: TestServer): Backend {
   server.clock.set(START);
   return {
     ...server,
     story: (id) => getStory(server.db, id),
-    publish: (story) => saveStories(server.db, [story]),
   };
 }

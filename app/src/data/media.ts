@@ -53,7 +53,6 @@ export function openMedia(
       queryKey: ['media-pass', folder],
       queryFn: () => api.mediaPass(folder),
       staleTime: PASS_REUSE_MS,
-      gcTime: PASS_REUSE_MS,
     });
     return `${apiAddress}${folderAddress}/${fileName}`;
   }

@@ -1,9 +1,4 @@
-import {
-  useQuery,
-  useQueryClient,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { failureCodeOf } from './api/failure.ts';
 import { useFamily } from './contexts.ts';
@@ -14,7 +9,7 @@ type Connection = 'online' | 'offline';
 const REFRESH_KEY = ['refresh'];
 const REFRESH_INTERVAL_MS = 60_000;
 
-async function refresh(family: Family): Promise<Connection> {
+export async function refresh(family: Family): Promise<Connection> {
   try {
     await Promise.all([family.sync(), family.library.refreshCatalog()]);
     // These can be slow. Each keeps its own state, and is tried again at the next refresh.
@@ -51,11 +46,6 @@ export function useBackgroundRefresh(): void {
     refetchInterval: REFRESH_INTERVAL_MS,
     notifyOnChangeProps: [],
   });
-}
-
-/** Starts a refresh unless one is under way, and tells how it goes. */
-export function useRefresh(): UseQueryResult<Connection> {
-  return useQuery(refreshQuery(useFamily()));
 }
 
 export function useRefreshNow(): () => void {

@@ -75,6 +75,8 @@ function tab(icon: IconName, label: string): BottomTabNavigationOptions {
         color={focused ? 'lamp' : 'onSky'}
         numberOfLines={1}
         allowFontScaling={false}
+        adjustsFontSizeToFit
+        style={styles.label}
       >
         {label}
       </Text>
@@ -92,6 +94,8 @@ function TabIcon({ icon, isFocused }: { icon: IconName; isFocused: boolean }): R
 }
 
 const styles = StyleSheet.create({
+  // With four tabs on a small phone, the longest labels need the tab's own padding too.
+  label: { maxWidth: '115%', marginHorizontal: -5 },
   pill: {
     width: 60,
     height: 36,

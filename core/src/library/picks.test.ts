@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { aSession, aSummary, someProgress, TODAY } from '../../test/examples.ts';
 import { addDays } from '../days.ts';
-import { rankStories, storiesInProgress } from './picks.ts';
+import { bestStories, storiesInProgress } from './picks.ts';
 
 const MONTH = range(30).map((days) => addDays(TODAY, days));
 
@@ -12,7 +12,7 @@ function firstPicks(stories, sessions = []) {
     languages: { primary: 'en', second: 'hi' },
     progress: someProgress({ sessions }),
   };
-  return MONTH.map((today) => rankStories(stories, { ...reader, today })[0].id);
+  return MONTH.map((today) => bestStories(stories, { ...reader, today }, 1)[0].id);
 }
 
 test("a story of the child's band comes before an older child's", () => {

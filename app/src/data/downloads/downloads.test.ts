@@ -1,7 +1,9 @@
 import { mediaOfQuiz } from '@story/core';
 import { mediaOfFilm } from '@story/core/magic';
 import { LET_THROUGH } from '@story/test/app/fakeNetwork.ts';
-import { aChild, reopen, setUpFamily } from '@story/test/app/family.ts';
+import { aChild } from '@story/test/app/examples.ts';
+import { setUpFamily } from '@story/test/app/family.ts';
+import { reopen } from '@story/test/app/session.ts';
 import { dragonStory } from '@story/test/app/premium.ts';
 import { linesOf } from '@story/test/app/reading.ts';
 import { waitFor } from '@testing-library/react-native';

@@ -1,13 +1,7 @@
 import { totalsOf } from '@story/core';
-import {
-  aReading,
-  MIA_ID,
-  miasProgress,
-  miasProgressOnServer,
-  secondPhone,
-  setUpFamily,
-  TODAY,
-} from '@story/test/app/family.ts';
+import { aReading, MIA_ID, TODAY } from '@story/test/app/examples.ts';
+import { secondPhone, setUpFamily } from '@story/test/app/family.ts';
+import { miasProgress, miasProgressOnServer } from '@story/test/app/session.ts';
 import { saveAchievement } from './achievements.ts';
 
 test('a second phone shows the same streak, minutes, milestones and reading position', async () => {

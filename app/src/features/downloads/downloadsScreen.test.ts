@@ -41,6 +41,14 @@ test('the Downloads tab shows the size of a story', async () => {
   await expectToSee(/^\d(\.\d)? MB$/);
 });
 
+test('from sign-in to a finished download, the app calls no host but its own server', async () => {
+  const { phone } = await withDownload();
+
+  expect(
+    new Set(phone.network.addresses.map((address) => address.split('/', 3).join('/'))),
+  ).toEqual(new Set([phone.apiAddress]));
+});
+
 test('deleting a download takes the PIN, and frees its files', async () => {
   const { phone, story } = await withDownload();
 

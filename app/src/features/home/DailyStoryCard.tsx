@@ -8,7 +8,7 @@ import { useWords } from '../../i18n/useWords.ts';
 import { useChildNavigation } from '../../navigation/routes.ts';
 import { CutOut } from '../../ui/CutOut.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { Picture } from '../../ui/Picture.tsx';
+import { Picture, PICTURE_ASPECT_RATIO } from '../../ui/Picture.tsx';
 import { Row } from '../../ui/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -60,7 +60,7 @@ const FRAME = 6;
 const styles = StyleSheet.create({
   card: { maxWidth: READABLE_WIDTH, marginHorizontal: SPACE.large, marginTop: SPACE.small },
   face: { flexDirection: 'column', alignItems: 'stretch', padding: FRAME },
-  cover: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.large - FRAME },
+  cover: { width: '100%', aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: RADIUS.large - FRAME },
   texts: { paddingHorizontal: SPACE.medium, paddingTop: SPACE.small, paddingBottom: SPACE.tiny },
   countdown: { gap: SPACE.tiny },
 });

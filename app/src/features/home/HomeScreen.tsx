@@ -1,6 +1,6 @@
 import {
   bookmarkIn,
-  rankStories,
+  bestStories,
   storiesInProgress,
   type ChildProgress,
   type StorySummary,
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactNode {
   const started = storiesInProgress(stories, reader.progress);
   const picks = useMemo(() => {
     const open = stories.filter((story) => isOpen(story) && story !== dailyStory);
-    return rankStories(open, reader).slice(0, PICK_COUNT);
+    return bestStories(open, reader, PICK_COUNT);
   }, [stories, isOpen, dailyStory, reader]);
 
   return (

@@ -1,6 +1,7 @@
 import { BEDTIME_VOLUME, WIND_DOWN_SPEED } from '@story/core';
 import { sendAppTo } from '@story/test/app/appState.ts';
-import { BORN, miasProgressOnServer } from '@story/test/app/family.ts';
+import { BORN } from '@story/test/app/examples.ts';
+import { miasProgressOnServer } from '@story/test/app/session.ts';
 import { clipOf, listen } from '@story/test/app/listening.ts';
 import {
   answerQuiz,

@@ -1,5 +1,5 @@
 import { sendAppTo } from '@story/test/app/appState.ts';
-import { aReading } from '@story/test/app/family.ts';
+import { aReading } from '@story/test/app/examples.ts';
 import { clipOf, listen, listenForSeconds } from '@story/test/app/listening.ts';
 import { APPU, findStory, lineOf, openStory } from '@story/test/app/reading.ts';
 import { atHome, comeBackAt, expectToSee, relaunch, tap, typePin } from '@story/test/app/user.ts';

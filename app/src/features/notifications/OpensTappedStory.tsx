@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { usePhone } from '../../data/contexts.ts';
-import { useRefresh } from '../../data/refresh.ts';
+import { useFamily, usePhone } from '../../data/contexts.ts';
+import { refresh } from '../../data/refresh.ts';
 import { useDailyStory } from '../../data/useAccess.ts';
 import { useCatalog } from '../../data/useReader.ts';
 import type { NotificationTap } from '../../device/notifications.ts';
@@ -21,12 +22,17 @@ export function OpensTappedStory({ children }: { children: ReactNode }): ReactNo
 
 function Opening({ tap }: { tap: NotificationTap }): ReactNode {
   const { tapped } = usePhone();
+  const family = useFamily();
   const navigation = useChildNavigation();
   const daily = useDailyStory();
   const story = useCatalog().find(({ id }) => id === (tap.storyId ?? daily?.storyId));
   // The phone may hear of a new story, or of the day's pick, only with the next refresh.
-  const { isFetchedAfterMount } = useRefresh();
-  const isDecided = useIsFocused() && (story !== undefined || isFetchedAfterMount);
+  const { isFetched } = useQuery({
+    queryKey: ['tapped'],
+    queryFn: () => refresh(family),
+    gcTime: 0,
+  });
+  const isDecided = useIsFocused() && (story !== undefined || isFetched);
 
   useEffect(() => {
     if (!isDecided) return;

@@ -1,5 +1,5 @@
 import { sendAppTo } from '@story/test/app/appState.ts';
-import { TODAY } from '@story/test/app/family.ts';
+import { TODAY } from '@story/test/app/examples.ts';
 import { dailyStoryOn } from '@story/test/app/premium.ts';
 import { titleOf } from '@story/test/app/reading.ts';
 import {

@@ -1,4 +1,6 @@
-import { aReading, miasProgress, reopen, setUpFamily, signIn } from '@story/test/app/family.ts';
+import { aReading } from '@story/test/app/examples.ts';
+import { setUpFamily } from '@story/test/app/family.ts';
+import { miasProgress, reopen, signIn } from '@story/test/app/session.ts';
 import {
   expectToSee,
   inParentArea,

@@ -1,5 +1,7 @@
 import { sendAppTo } from '@story/test/app/appState.ts';
-import { PARENT_EMAIL, PIN, reopen, setUpFamily } from '@story/test/app/family.ts';
+import { PARENT_EMAIL, PIN } from '@story/test/app/examples.ts';
+import { setUpFamily } from '@story/test/app/family.ts';
+import { reopen } from '@story/test/app/session.ts';
 import {
   atProfilePicker,
   expectToSee,

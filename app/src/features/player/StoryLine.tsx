@@ -6,7 +6,7 @@ import { useWords } from '../../i18n/useWords.ts';
 import { QuietButton } from '../../ui/Button.tsx';
 import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { RADIUS, READABLE_WIDTH, SPACE, useColors } from '../../ui/theme.ts';
+import { RADIUS, READABLE_WIDTH, SMALLEST_TARGET, SPACE, useColors } from '../../ui/theme.ts';
 import type { Reading } from './reading/reading.ts';
 import type { Aside } from './useAside.ts';
 import { useSpokenWord } from './useSpokenWord.ts';
@@ -54,7 +54,7 @@ export function StoryLine({ step, reading, aside }: StoryLineProps): ReactNode {
             </Text>
           )}
         </View>
-        <View>
+        <View style={styles.margin}>
           {isResting && (
             <QuietButton
               icon="speaker"
@@ -80,6 +80,13 @@ export function StoryLine({ step, reading, aside }: StoryLineProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { gap: 0, paddingLeft: SPACE.medium, borderRadius: RADIUS.medium },
-  texts: { flex: 1, paddingVertical: SPACE.tiny, paddingRight: SPACE.tiny },
+  // Always there, so that no word moves on pausing. Its buttons reach into the page's padding.
+  margin: { width: SMALLEST_TARGET, marginHorizontal: -SPACE.small },
+  line: {
+    gap: 0,
+    minHeight: SMALLEST_TARGET,
+    paddingLeft: SPACE.small,
+    borderRadius: RADIUS.medium,
+  },
+  texts: { flex: 1, paddingVertical: SPACE.tiny },
 });

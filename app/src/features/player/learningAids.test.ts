@@ -1,4 +1,4 @@
-import { aReading } from '@story/test/app/family.ts';
+import { aReading } from '@story/test/app/examples.ts';
 import { clipOf, listen, nowPlaying } from '@story/test/app/listening.ts';
 import { APPU, lineOf, openStory } from '@story/test/app/reading.ts';
 import { atHome, expectToSee, tap } from '@story/test/app/user.ts';

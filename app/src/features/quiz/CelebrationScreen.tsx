@@ -1,6 +1,6 @@
 import {
   milestonesToCelebrate,
-  rankStories,
+  bestStories,
   starsFor,
   type Milestone,
   type StorySummary,
@@ -94,7 +94,7 @@ function WaysOn({
   const others = useStories()
     .filter(useIsOpen())
     .filter((story) => story.id !== finished.id);
-  const [next] = rankStories(others, useReader());
+  const [next] = bestStories(others, useReader(), 1);
 
   return (
     <Column style={styles.waysOn}>

@@ -1,4 +1,4 @@
-import { BORN } from '@story/test/app/family.ts';
+import { BORN } from '@story/test/app/examples.ts';
 import { clipOf, listen, nowPlaying } from '@story/test/app/listening.ts';
 import {
   answerQuiz,

@@ -1,5 +1,7 @@
 import { sandboxSignIn } from '@story/dev/app/sandboxSignIn.tsx';
-import { PARENT_EMAIL, setUpFamily, signIn } from '@story/test/app/family.ts';
+import { PARENT_EMAIL } from '@story/test/app/examples.ts';
+import { setUpFamily } from '@story/test/app/family.ts';
+import { signIn } from '@story/test/app/session.ts';
 import { newPhone } from '@story/test/app/testPhone.ts';
 import { expectToSee, launch, setConnected, tap, type } from '@story/test/app/user.ts';
 import { screen, waitFor } from '@testing-library/react-native';

@@ -1,5 +1,5 @@
 import { wordsOfStory } from '@story/core';
-import { aReading } from '@story/test/app/family.ts';
+import { aReading } from '@story/test/app/examples.ts';
 import { clipOf, listen } from '@story/test/app/listening.ts';
 import { dragonStory } from '@story/test/app/premium.ts';
 import { APPU, readToTheEnd } from '@story/test/app/reading.ts';
