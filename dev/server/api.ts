@@ -63,6 +63,11 @@ export async function startApi(db: Database, media: MediaStorage, port: number):
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: 'ETag',
   });
+  // The plugin's hook runs after the sign-in check, so the preview could not read a 401 and refresh.
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('access-control-allow-origin', '*');
+    done();
+  });
   await server.listen({ host: '0.0.0.0', port });
   await startJobs(services, DATABASE_URL, server.log);
   return server;

@@ -124,3 +124,12 @@ test("reusing the id of another account's record leaves that record alone", asyn
   await ben.sync([aReading(leo, { id: reading.id, seconds: 999 })]);
   assert.deepEqual((await ana.sync()).body.records, [reading]);
 });
+
+test('the OpenAPI document holds the schemas that it refers to', async () => {
+  const { body } = await api.call<{ components: { schemas: object } }>('GET', '/openapi.json');
+  const names = JSON.stringify(body).match(/(?<=#\/components\/schemas\/)\w+/g);
+  assert.deepEqual(
+    names?.filter((name) => !(name in body.components.schemas)),
+    [],
+  );
+});

@@ -72,7 +72,6 @@ async function refreshSubscription(
     saveSubscription(transaction, { ...state, store, accountId, reference, lookupNumber }),
   );
   await subscription.acknowledge?.().catch(storeFailed);
-  return accountId;
 }
 
 /** The buyer comes first: Apple keeps the id when a parent subscribes again from a new account. */

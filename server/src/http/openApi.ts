@@ -1,7 +1,12 @@
 import swagger from '@fastify/swagger';
-import { errorReplySchema } from '@story/core/schemas';
+import { errorReplySchema, filmSchema } from '@story/core/schemas';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Server } from './httpServer.ts';
+
+// A piece holds pieces, and the document can refer only to a schema that has a name.
+const pieceSchema = filmSchema.shape.pages.element.shape.layers.element.shape.pieces.element;
+z.globalRegistry.add(pieceSchema, { id: 'Piece' });
 
 /** Describes the routes that are added after it, from their schemas. */
 export function addOpenApi(server: Server): void {

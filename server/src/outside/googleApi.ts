@@ -18,7 +18,7 @@ export type ServiceAccount = z.infer<typeof serviceAccountSchema>;
 
 const tokenReplySchema = z.object({ access_token: z.string() });
 
-export interface GoogleApi {
+interface GoogleApi {
   get(url: string): Promise<unknown>;
   post(url: string, body: object): Promise<unknown>;
 }

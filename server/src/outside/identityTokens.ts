@@ -12,7 +12,7 @@ const claimsSchema = z.object({
   /** Google's: the domain of a Workspace account. */
   hd: z.string().optional(),
 });
-export type IdentityClaims = z.infer<typeof claimsSchema>;
+type IdentityClaims = z.infer<typeof claimsSchema>;
 
 interface Expected {
   keys: JWTVerifyGetKey;

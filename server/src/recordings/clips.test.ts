@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { beforeEach, test } from 'node:test';
 import { MAX_CLIP_BYTES, MAX_RECORDED_BYTES } from '@story/core';
-import { assertRefused, type Phone } from '../../test/api.ts';
+import { assertRefused, bearer, type Phone } from '../../test/api.ts';
 import { clipFile, clipOfSize } from '../../test/clips.ts';
 import { ANA, BEN } from '../../test/examples.ts';
 import { filesIn, serveThisFile } from '../../test/harness.ts';
 import { removeAbandonedClips } from './clips.ts';
 
-const { api, clock, db, mediaFolder, services } = await serveThisFile();
+const { api, clock, db, mediaFolder, services, url } = await serveThisFile();
 const clip = clipFile('phone.m4a');
 let phone: Phone;
 
@@ -65,6 +67,15 @@ test('a larger clip that does not state its length is refused', async () => {
 test('an upload that is sent again, even at once, makes one file', async () => {
   const replies = await Promise.all([phone.upload(clip), phone.upload(clip)]);
   for (const { body } of replies) assert.deepEqual(await ownFiles(), [body.url]);
+});
+
+test('an upload that is cut off keeps nothing, though what arrived is playable', async () => {
+  const headers = { ...bearer(phone.tokens.accessToken), 'content-length': 2 * clip.length };
+  const upload = request(`${url}/recording-clips`, { method: 'POST', headers });
+  upload.write(clip, () => upload.destroy());
+  await once(upload, 'error');
+  const next = (await phone.upload(clipOfSize(4000))).body;
+  assert.deepEqual(await ownFiles(), [next.url]);
 });
 
 test('an account with 2 GB of clips can add none', async () => {

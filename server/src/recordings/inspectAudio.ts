@@ -1,11 +1,14 @@
 import type { FileHandle } from 'node:fs/promises';
 import { MAX_CLIP_MS } from '@story/core';
-import { CustomSource, Input, MP4, WEBM } from 'mediabunny';
+import { CustomSource, Input, Logging, LogLevel, MP4, WEBM } from 'mediabunny';
 import { MINUTE_MS, SECOND_MS } from '../clock.ts';
 import { Refusal } from '../http/refusal.ts';
 
 // A recorder that is told to stop at the limit takes a moment to do so.
 const STOPPING_MS = 2 * SECOND_MS;
+
+// The library would print its remarks on a damaged file between the log's JSON lines.
+Logging.level = LogLevel.Silent;
 
 interface Audio {
   extension: 'm4a' | 'webm';

@@ -89,14 +89,14 @@ beforeEach(async () => {
 for (const route of routes) {
   test(`bad input to ${route.name} fails nothing and reaches no other account`, async () => {
     const before = await rowsOf(db, ana);
+    const anasData = new RegExp([ANA, ana.account.id, ana.parameters.childId].join('|'));
     const calls = fc.oneof(badCalls(route, ben), badCalls(route, ana));
     const property = fc.asyncProperty(calls, async ({ path, body }) => {
       const reply = await ben.call(route.method, path, { body });
       assertHandled(reply);
-      assert.doesNotMatch(
-        JSON.stringify(reply.body),
-        new RegExp([ANA, ana.account.id, ana.parameters.childId].join('|')),
-      );
+      // A refusal may repeat the address that was asked for.
+      const shown = JSON.stringify(reply.body).replace(path, '');
+      assert.doesNotMatch(shown, anasData);
     });
     await fc.assert(property, { seed: 6, numRuns: CALLS_PER_ROUTE, endOnFailure: true });
     assert.deepEqual(await rowsOf(db, ana), before);

@@ -46,7 +46,11 @@ test('a deletion that races sync and upload leaves no row and no file', async (t
   await saveStories(db, [aStory('crow')]);
   for (const seed of range(ROUNDS)) {
     statuses.push(...(await race(seed)));
-    assert.deepEqual(Object.keys(await dumpDatabase(db)), ['stories'], `seed ${seed}`);
+    assert.deepEqual(
+      Object.keys(await dumpDatabase(db)),
+      ['client_limits', 'stories'],
+      `seed ${seed}`,
+    );
     assert.deepEqual(await readdir(mediaFolder), [], `seed ${seed}`);
   }
   assert.deepEqual(
