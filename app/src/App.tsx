@@ -1,4 +1,4 @@
-import { QueryClientProvider, useMutation, useQueryClient } from '@tanstack/react-query';
+import { QueryClientProvider, useMutation } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
@@ -19,13 +19,16 @@ import { FONT_FILES } from './ui/fontFiles.ts';
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const queries = createQueryClient(services.network);
+  // Android can mount the app again in a process that is still running.
+  let phone: Phone | undefined;
+  const openOnce = async (): Promise<Phone> => (phone ??= await openPhone(services, queries));
 
   return function App(): ReactNode {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <QueryClientProvider client={queries}>
-            <Launch services={services} />
+            <Launch services={services} open={openOnce} />
           </QueryClientProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
@@ -34,14 +37,13 @@ export function createApp(services: Services): ComponentType {
 }
 
 /** Holds the splash screen until the fonts and what is saved on the phone have loaded. */
-function Launch({ services }: { services: Services }): ReactNode {
-  const queries = useQueryClient();
+function Launch({ services, open }: { services: Services; open: () => Promise<Phone> }): ReactNode {
   const {
     data,
     error,
     mutate: launch,
   } = useMutation({
-    mutationFn: () => Promise.all([openPhone(services, queries), loadFonts(FONT_FILES)]),
+    mutationFn: () => Promise.all([open(), loadFonts(FONT_FILES)]),
     onSettled: () => SplashScreen.hide(),
   });
   useEffect(launch, [launch]);

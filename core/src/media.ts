@@ -1,6 +1,9 @@
 /** "folder/hash.extension". The folder says who may fetch the file, and the hash what it holds. */
 export type MediaPath = string;
 
+/** A file's name starts with this many hexadecimal digits of its SHA-256. */
+export const MEDIA_HASH_LENGTH = 32;
+
 /** Covers, spoken titles and answer pictures. A story's own folder is named after it. */
 export const OPEN_MEDIA_FOLDER = 'catalog';
 

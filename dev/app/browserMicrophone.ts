@@ -7,6 +7,8 @@ export function browserMicrophone(files: MemoryFiles): Microphone {
       const { state } = await navigator.permissions.query({ name: 'microphone' });
       return state !== 'denied';
     },
+    // A browser asks by itself when recording starts, and never again after a refusal.
+    askPermission: async () => false,
     async start() {
       const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
       const context = new AudioContext();

@@ -1,7 +1,9 @@
+import type { MediaSource } from '@story/app/src/device/files.ts';
 import { phoneNetwork } from '@story/app/src/device/network.ts';
 import type { SecureStore } from '@story/app/src/device/secureStore.ts';
 import type { PhoneServices } from '@story/app/src/device/services.ts';
 import type { SystemScreens } from '@story/app/src/device/system.ts';
+import { Asset } from 'expo-asset';
 import { browserMicrophone } from './browserMicrophone.ts';
 import { memoryFiles } from './memoryFiles.ts';
 import { memoryNotifications } from './memoryNotifications.ts';
@@ -26,5 +28,12 @@ const system: SystemScreens = {
 export function browserStandIns(): Partial<PhoneServices> {
   const files = memoryFiles(phoneNetwork, (bytes) => URL.createObjectURL(new Blob([bytes])));
   const microphone = browserMicrophone(files);
-  return { files, microphone, notifications: memoryNotifications(), secureStore, system };
+  const uriOf = async (source: MediaSource): Promise<string> => Asset.fromModule(source).uri;
+  return {
+    files: { ...files, uriOf },
+    microphone,
+    notifications: memoryNotifications(),
+    secureStore,
+    system,
+  };
 }

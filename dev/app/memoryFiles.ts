@@ -43,7 +43,7 @@ export function memoryFiles(
       contents.set(uri, bytes);
       return uri;
     },
-    async download(address, _name, signal) {
+    async download(address, _name, { signal }) {
       const response = await network.fetch(address, { signal });
       const bytes = new Uint8Array(await response.arrayBuffer());
       if (!response.ok) throw new Error(`The download was refused with ${response.status}.`);
@@ -58,6 +58,7 @@ export function memoryFiles(
       });
       return { status: response.status, body: await response.text() };
     },
+    uriOf: async (source) => String(source),
     sha256Of: async (uri) => bytesToHex(sha256(read(uri))),
     freeBytes: () => files.capacity - sumBy(Object.values(files.folders), (one) => one.bytes()),
   };

@@ -3,9 +3,9 @@ import type {
   ClipEvent,
   ClipListener,
   ClipPart,
-  LockScreenCard,
   Sound,
 } from '@story/app/src/device/audio.ts';
+import type { LockScreenCard } from '@story/app/src/device/lockScreen.ts';
 
 export interface FakeAudio extends AudioPlayer {
   /** The hash of every clip that was started, oldest first. */

@@ -5,6 +5,8 @@ import { hashIn } from './fakeAudio.ts';
 
 export interface FakeMicrophone extends Microphone {
   isDenied: boolean;
+  /** How long the next take will be. */
+  takeMs: number;
   reading: MicrophoneReading;
   /** The hash of every take, oldest first. */
   takes: string[];
@@ -31,11 +33,13 @@ export function fakeMicrophone(files: MemoryFiles): FakeMicrophone {
 
   const microphone: FakeMicrophone = {
     isDenied: false,
+    takeMs: 5000,
     reading: { isRecording: false, durationMs: 0, level: 0 },
     takes: [],
     isAllowed: async () => !microphone.isDenied,
+    askPermission: async () => !microphone.isDenied,
     async start() {
-      microphone.reading = { isRecording: true, durationMs: 1000, level: 0.5 };
+      microphone.reading = { isRecording: true, durationMs: microphone.takeMs, level: 0.5 };
       return { read: () => microphone.reading, stop };
     },
   };

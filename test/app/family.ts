@@ -22,7 +22,7 @@ export async function setUpFamily(
   const family = await signIn(phone);
   await family.pin.set(PIN);
   await family.change((api) => api.addChild(aChild(household.child)));
-  await family.records.merge(household.readings ?? [], 'this-phone');
+  await family.records.save(household.readings ?? []);
   if (household.isPremium) await family.purchases.buy('yearly');
   await Promise.all([family.sync(), family.library.refreshCatalog()]);
   return { phone, family };

@@ -83,6 +83,7 @@ test('a server killed during uploads and downloads loses, doubles and breaks not
   }
 
   await family.sync();
+  phone.files.folders.takes.clear();
   assert.equal(family.recordings.getState().length, KILLS);
   for (const { id, pageClips } of family.recordings.getState()) {
     const fetched = await Promise.all(pageClips.map(({ audio }) => family.media.load(audio)));

@@ -11,7 +11,7 @@ const RECORDS = sized(450, 5000);
 test(`of ${RECORDS} records queued offline, all but the invalid one arrive`, async (t) => {
   const { phone, family } = await phoneOnNewServer(t);
   const readings = range(RECORDS).map((index) => aReading({ seconds: index === 100 ? -1 : 60 }));
-  await family.records.merge(readings, 'this-phone');
+  await family.records.save(readings);
 
   await family.sync();
 

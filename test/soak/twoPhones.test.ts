@@ -30,12 +30,12 @@ const DEEDS = [
     const reading =
       user.reading ?? aReading({ childId: user.childId, seconds: 0, completed: false });
     user.reading = { ...reading, seconds: reading.seconds + 5 };
-    await user.family.records.merge([user.reading], 'this-phone');
+    await user.family.records.save([user.reading]);
     done.seconds += 5;
   },
   async function finishStory(user, done) {
     if (!user.reading) return;
-    await user.family.records.merge([{ ...user.reading, completed: true }], 'this-phone');
+    await user.family.records.save([{ ...user.reading, completed: true }]);
     user.reading = null;
     done.stories += 1;
   },
@@ -50,7 +50,7 @@ const DEEDS = [
       total: 3,
       ...when,
     };
-    await family.records.merge([attempt], 'this-phone');
+    await family.records.save([attempt]);
     done.quizzes += 1;
   },
   async function sync({ family }) {

@@ -81,5 +81,4 @@ export async function eraseFamily(account: Account, services: Services): Promise
   await services.databases.remove(databaseName(account));
   for (const folder of Object.values(services.files.folders)) folder.clear();
   await forgetPin(services.secureStore);
-  await services.notifications.setReminder(null);
 }

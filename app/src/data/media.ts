@@ -1,12 +1,13 @@
 import { splitMediaPath, type MediaPath } from '@story/core';
 import type { QueryClient } from '@tanstack/react-query';
-import { noop, orderBy } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { bundledMedia } from '../../assets/bundle/media.ts';
 import type { Folder, MediaSource } from '../device/files.ts';
 import type { Services } from '../device/services.ts';
 import { ApiFailure } from './api/failure.ts';
 import type { FamilyApi } from './api/familyApi.ts';
 import { transfer } from './api/transfer.ts';
+import { keepNewest } from './folders.ts';
 
 /** Pictures and clips, found by their hash: in the app, on the disk, or else on the server. */
 export interface Media {
@@ -64,7 +65,9 @@ export function openMedia(
     const address = await addressOf(path);
     const partName = newId();
     try {
-      const uri = await transfer((signal) => files.download(address, partName, signal));
+      const uri = await transfer((signal, onProgress) =>
+        files.download(address, partName, { signal, onProgress }),
+      );
       if (!(await files.sha256Of(uri)).startsWith(hash) || isClosed)
         throw new ApiFailure('offline');
       return await folder.take(uri, fileName);
@@ -93,14 +96,4 @@ export function openMedia(
     trimCache: () => keepNewest(cache, MAX_CACHE_BYTES),
     close: () => void (isClosed = true),
   };
-}
-
-function keepNewest(folder: Folder, mostBytes: number): void {
-  if (folder.bytes() <= mostBytes) return;
-  // Down to half, so that the slow listing is seldom needed.
-  let roomLeft = mostBytes / 2;
-  for (const { name, size } of orderBy(folder.list(), ['savedAtMs'], ['desc'])) {
-    roomLeft -= size;
-    if (roomLeft < 0) folder.remove(name);
-  }
 }

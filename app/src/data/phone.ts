@@ -29,7 +29,11 @@ export async function openPhone(services: Services, queries: QueryClient): Promi
   ]);
   const minute = createStore(() => minuteOn(services.clock));
   const tapped = createStore<NotificationTap | null>(() => null);
-  services.notifications.onTap((tap) => tapped.setState(tap, true));
+  services.notifications.onTap((tap) => {
+    // The tap can come before the screens learn that the app is back, perhaps a day later.
+    minute.setState(minuteOn(services.clock), true);
+    tapped.setState(tap, true);
+  });
   return { services, session, parentLanguage, narrationSpeed, minute, tapped };
 }
 

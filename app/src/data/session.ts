@@ -41,7 +41,13 @@ export async function openSession(
 
   async function open(account: Account, first: Tokens): Promise<SignedIn> {
     const tokens = keepTokens(services.secureStore, first);
-    const api = familyApi(signedInSender(send, tokens, () => close(tokens)));
+    const api = familyApi(
+      signedInSender(send, account.id, tokens, async (code) => {
+        await close(tokens);
+        if (code === 'account-deleted' && owner.store.getState()?.id === account.id)
+          await changeOwner(null);
+      }),
+    );
     return { tokens, family: await openFamily(account, { services, queries, api }) };
   }
 
@@ -52,6 +58,7 @@ export async function openSession(
     store.setState(null, true);
     queries.clear();
     await signedIn.family.close();
+    await services.notifications.setReminder(null);
   }
 
   async function leave(): Promise<void> {

@@ -7,7 +7,9 @@ import {
 } from '@story/core';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { bundledStories } from '../../assets/bundle/stories.ts';
 import { useFamily } from './contexts.ts';
+import { useIsOffline } from './refresh.ts';
 import { useNow } from './useNow.ts';
 import { useBand } from './useReader.ts';
 
@@ -28,4 +30,13 @@ export function useIsOpen(): (story: StorySummary) => boolean {
 
 export function useDailyStory(): DailyStory | null {
   return currentDailyStory(useStore(useFamily().grants).dailyStories, useBand(), useNow());
+}
+
+/** Gives a function that says whether a story can be had with the connection as it is. */
+export function useIsWithinReach(): (story: StorySummary) => boolean {
+  const isOffline = useIsOffline();
+  const ready = useStore(useFamily().downloads.list).filter(({ readyEdition }) => readyEdition);
+  const downloaded = useIsPremium() ? ready.map(({ story }) => story.id) : [];
+  const onPhone = [...bundledStories.map(({ summary }) => summary.id), ...downloaded];
+  return ({ id }) => !isOffline || onPhone.includes(id);
 }

@@ -2,6 +2,7 @@ import { createAudioPlayer, setAudioModeAsync, type AudioMode } from 'expo-audio
 import { playClipsOn } from './clipPlayer.ts';
 import type { Clock } from './clock.ts';
 import type { MediaSource } from './files.ts';
+import type { LockScreenCard } from './lockScreen.ts';
 
 export type ClipEvent =
   | { kind: 'progressed'; positionMs: number }
@@ -21,11 +22,6 @@ export interface Sound {
 export interface ClipPart {
   startMs: number;
   endMs: number;
-}
-
-export interface LockScreenCard {
-  title: string;
-  cover: MediaSource | null;
 }
 
 /** Plays one clip at a time. */

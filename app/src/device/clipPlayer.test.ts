@@ -107,3 +107,15 @@ test('a word is played from an exact seek until its end', async () => {
   expect(native.seekTo).toHaveBeenCalledWith(1.2, 0, 0);
   expect([justBefore, native.isPlaying]).toEqual([true, false]);
 });
+
+test('a player that refuses to play fails the clip and not the app', async () => {
+  const { play, native, kinds } = setUp();
+  native.play = () => {
+    throw new Error('A call is going on.');
+  };
+
+  play();
+  await new Promise(setImmediate);
+
+  expect(kinds).toEqual(['failed']);
+});

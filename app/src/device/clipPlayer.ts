@@ -1,6 +1,7 @@
 import type { AudioStatus, AudioPlayer as NativePlayer } from 'expo-audio';
-import type { AudioPlayer, ClipListener, ClipPart, LockScreenCard } from './audio.ts';
+import type { AudioPlayer, ClipListener, ClipPart } from './audio.ts';
 import type { Clock } from './clock.ts';
+import { showCard } from './lockScreen.ts';
 
 interface Clip {
   listener: ClipListener;
@@ -33,10 +34,15 @@ export function playClipsOn(player: NativePlayer, clock: Clock): AudioPlayer {
     if (!status.isLoaded) return;
     clip.state = 'starting';
     // Without the two tolerances, iOS seeks only roughly.
-    player.seekTo((clip.part?.startMs ?? 0) / 1000, 0, 0).then(
-      () => clip === inHand && clip.state === 'starting' && player.play(),
-      () => clip === inHand && end(clip, 'failed'),
-    );
+    attempt(clip, async () => {
+      await player.seekTo((clip.part?.startMs ?? 0) / 1000, 0, 0);
+      if (clip === inHand && clip.state === 'starting') player.play();
+    });
+  }
+
+  /** iOS throws when it is asked to play during a call. The listener hears of it a moment later. */
+  function attempt(clip: Clip, start: () => Promise<void>): void {
+    start().catch(() => clip === inHand && end(clip, 'failed'));
   }
 
   function followPlaying(positionMs: number, clip: Clip): void {
@@ -82,15 +88,17 @@ export function playClipsOn(player: NativePlayer, clock: Clock): AudioPlayer {
       pause();
       const state = part ? 'cueing' : 'starting';
       inHand = { listener, part, startedAtMs: clock.elapsedMs(), state };
-      player.replace(source);
-      player.setPlaybackRate(speed, 'high');
-      if (!part) player.play();
+      attempt(inHand, async () => {
+        player.replace(source);
+        player.setPlaybackRate(speed, 'high');
+        if (!part) player.play();
+      });
     },
     pause,
     resume() {
       if (!inHand || !['interrupted', 'pausing', 'paused'].includes(inHand.state)) return;
       inHand.state = 'starting';
-      player.play();
+      attempt(inHand, async () => player.play());
     },
     setSound(sound) {
       if (sound.speed !== speed) player.setPlaybackRate(sound.speed, 'high');
@@ -98,8 +106,8 @@ export function playClipsOn(player: NativePlayer, clock: Clock): AudioPlayer {
       player.volume = sound.volume;
     },
     showOnLockScreen(card) {
+      showCard(player, card, isOnLockScreen);
       isOnLockScreen = card !== null;
-      showCard(player, card);
     },
   };
 }
@@ -118,11 +126,4 @@ function followStopped(status: AudioStatus, clip: Clip): void {
   if (clip.state !== 'playing' || isAtEnd) return;
   clip.state = 'interrupted';
   clip.listener({ kind: 'interrupted' });
-}
-
-function showCard(player: NativePlayer, card: LockScreenCard | null): void {
-  if (!card) return player.clearLockScreenControls();
-  const artworkUrl = typeof card.cover === 'string' ? card.cover : undefined;
-  // As a live stream it gets no scrubber, which would only move within one line.
-  player.setActiveForLockScreen(true, { title: card.title, artworkUrl }, { isLiveStream: true });
 }

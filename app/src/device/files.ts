@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -25,8 +26,7 @@ export interface Folder {
 
 export type FolderName = 'arriving' | 'cache' | 'downloads' | 'dictionary' | 'takes';
 
-export interface Upload {
-  headers: Record<string, string>;
+export interface Watch {
   signal: AbortSignal;
   onProgress: () => void;
 }
@@ -34,12 +34,14 @@ export interface Upload {
 export interface Files {
   folders: Record<FolderName, Folder>;
   /** Saves into the "arriving" folder, where a break can leave half a file. Gives the URI. */
-  download: (address: string, name: string, signal: AbortSignal) => Promise<string>;
+  download: (address: string, name: string, watch: Watch) => Promise<string>;
   upload: (
     uri: string,
     address: string,
-    upload: Upload,
+    upload: Watch & { headers: Record<string, string> },
   ) => Promise<{ status: number; body: string }>;
+  /** Unpacks a bundled asset if need be. */
+  uriOf: (source: MediaSource) => Promise<string>;
   sha256Of: (uri: string) => Promise<string>;
   freeBytes: () => number;
 }
@@ -55,13 +57,19 @@ export const phoneFiles: Files = {
     dictionary: folderAt(() => new Directory(Paths.document, 'dictionary')),
     takes: folderAt(() => new Directory(Paths.document, 'takes')),
   },
-  async download(address, name, signal) {
+  async download(address, name, watch) {
     const file = newFileIn(arriving(), name);
-    await File.downloadFileAsync(address, file, { idempotent: true, signal });
+    await File.downloadFileAsync(address, file, { ...watch, idempotent: true });
     return file.uri;
   },
   upload: (uri, address, upload) =>
     new File(uri).upload(address, { ...upload, httpMethod: 'POST', sessionType: 'foreground' }),
+  async uriOf(source) {
+    if (typeof source === 'string') return source;
+    // Android calls a bundled picture "downloaded" while it is only a resource. A copy is not.
+    const { name, type, hash, uri } = Asset.fromModule(source);
+    return (await new Asset({ name, type, hash, uri }).downloadAsync()).localUri ?? uri;
+  },
   async sha256Of(uri) {
     const hash = await digest(CryptoDigestAlgorithm.SHA256, await new File(uri).bytes());
     return bytesToHex(new Uint8Array(hash));

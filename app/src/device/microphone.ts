@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -7,10 +8,11 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 import { clamp } from 'es-toolkit';
+import { Platform } from 'react-native';
 import { PLAYBACK_MODE } from './audio.ts';
 
 export interface MicrophoneReading {
-  /** False once a call has taken the microphone. */
+  /** On iOS, false once a call has taken the microphone. */
   isRecording: boolean;
   durationMs: number;
   /** From 0 to 1. */
@@ -24,8 +26,9 @@ export interface RunningTake {
 }
 
 export interface Microphone {
-  /** Asks the parent, unless they have answered before. */
   isAllowed: () => Promise<boolean>;
+  /** Asks the parent, unless they have refused for good, and gives the answer. */
+  askPermission: () => Promise<boolean>;
   start: () => Promise<RunningTake>;
 }
 
@@ -40,10 +43,12 @@ const SPEECH: RecordingOptions = {
 const SILENCE_DECIBELS = -50;
 
 export const phoneMicrophone: Microphone = {
-  isAllowed: async () => (await requestRecordingPermissionsAsync()).granted,
+  isAllowed: async () => (await getRecordingPermissionsAsync()).granted,
+  askPermission: async () => (await requestRecordingPermissionsAsync()).granted,
   async start() {
     await setAudioModeAsync({ ...PLAYBACK_MODE, allowsRecording: true });
-    const recorder = new AudioModule.AudioRecorder(SPEECH);
+    const platformOptions = Platform.OS === 'ios' ? SPEECH.ios : SPEECH.android;
+    const recorder = new AudioModule.AudioRecorder({ ...SPEECH, ...platformOptions });
     try {
       await recorder.prepareToRecordAsync(SPEECH);
       recorder.record();

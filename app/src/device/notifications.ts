@@ -40,7 +40,8 @@ export const phoneNotifications: Notifications = {
       const importance = System.AndroidImportance.DEFAULT;
       await System.setNotificationChannelAsync(id, { name, importance });
     }
-    return (await System.requestPermissionsAsync()).status;
+    const held = await System.getPermissionsAsync();
+    return (held.granted ? held : await System.requestPermissionsAsync()).status;
   },
 
   async setReminder(reminder) {

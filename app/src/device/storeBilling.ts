@@ -20,7 +20,7 @@ export const storeBilling: Billing = {
     const sku = PRODUCT_IDS[plan];
     const offerToken = bestOffer(await productOf(plan))?.offerTokenAndroid;
     const subscriptionOffers = offerToken ? [{ sku, offerToken }] : [];
-    return outcomeOf({
+    return outcomeOf(sku, {
       apple: { sku, appAccountToken: accountId },
       google: { skus: [sku], subscriptionOffers, obfuscatedAccountId: accountId },
     });
@@ -64,10 +64,14 @@ async function offeringOf(plan: PaidPlan): Promise<Offering> {
 }
 
 /** expo-iap tells how a purchase went through its listeners, and not through the call. */
-function outcomeOf(request: Store.RequestSubscriptionPropsByPlatforms): Promise<PurchaseOutcome> {
+function outcomeOf(
+  sku: string,
+  request: Store.RequestSubscriptionPropsByPlatforms,
+): Promise<PurchaseOutcome> {
   const listeners: { remove: () => void }[] = [];
   return new Promise<PurchaseOutcome>((resolve, reject) => {
     function settle(purchase: Store.Purchase): void {
+      if (purchase.productId !== sku) return;
       resolve(isPaid(purchase) ? storePurchaseOf(purchase) : 'waiting');
     }
     function fail(error: Store.ExpoPurchaseError): void {

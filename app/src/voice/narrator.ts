@@ -5,6 +5,7 @@ import type { MediaSource } from '../device/files.ts';
 
 /** Controls one clip. Once another clip has been asked for, these do nothing. */
 export interface Utterance {
+  isLatest: () => boolean;
   pause: () => void;
   resume: () => void;
   setSound: (sound: Sound) => void;
@@ -74,6 +75,7 @@ export function createNarrator(
       );
     }
     return {
+      isLatest: () => request === latest,
       pause: () => update(request, { isPaused: true }),
       resume: () => update(request, { isPaused: false }),
       setSound: (sound) => update(request, { sound }),

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { MediaPath, Spoken } from '@story/core';
 import { useCallback, useRef, useState } from 'react';
 import { useFamily } from '../data/contexts.ts';
-import { isInBackground } from '../device/appState.ts';
+import { isInBackground, whenAppBecomes } from '../device/appState.ts';
 import type { Utterance } from './narrator.ts';
 
 /** Things to say in a row. One that a language lacks is passed over. */
@@ -40,10 +40,18 @@ export function useVoice(opening: Speech = []): Voice {
   const unsaid = useRef(opening);
   useFocusEffect(
     useCallback(() => {
-      // A story can end behind a locked screen, where its quiz must not start talking.
-      if (!isInBackground()) say(unsaid.current);
-      unsaid.current = [];
-      return () => say([]);
+      // A story can end behind a locked screen. Its quiz then waits to speak.
+      function open(): void {
+        if (isInBackground()) return;
+        say(unsaid.current);
+        unsaid.current = [];
+      }
+      open();
+      const stopWaiting = whenAppBecomes('active', open);
+      return () => {
+        stopWaiting();
+        say([]);
+      };
     }, [say]),
   );
 

@@ -22,7 +22,7 @@ export interface LineQueue {
 }
 
 export type QueueEvent =
-  | { kind: 'resumed' | 'paused' | 'interrupted' | 'line-restarted' }
+  | { kind: 'resumed' | 'paused' | 'interrupted' }
   | { kind: 'page-turned'; by: 1 | -1 }
   | { kind: 'line-ended' | 'line-failed'; playId: number };
 
@@ -49,8 +49,6 @@ export function advanceQueue(queue: LineQueue, event: QueueEvent): LineQueue {
   switch (event.kind) {
     case 'resumed':
       return { ...queue, status: 'playing' };
-    case 'line-restarted':
-      return { ...queue, status: 'playing', playId: queue.playId + 1 };
     case 'paused':
       return { ...queue, status: 'paused' };
     case 'interrupted':

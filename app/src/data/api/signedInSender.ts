@@ -9,19 +9,21 @@ import type { KeptTokens } from '../tokens.ts';
  */
 export function signedInSender(
   send: Send,
+  accountId: string,
   tokens: KeptTokens,
-  onRevoked: () => Promise<void>,
+  onRevoked: (code: 'not-signed-in' | 'account-deleted') => Promise<void>,
 ): Send {
   // Shared by the requests that find the token old together, since a refresh token rotates.
   let renewal: Promise<void> | null = null;
 
   async function renew(): Promise<void> {
     try {
-      const body = { refreshToken: tokens.current().refreshToken };
+      const body = { refreshToken: tokens.current().refreshToken, accountId };
       const reply = await send<Tokens>({ method: 'POST', path: '/auth/refresh', body });
       await tokens.replace(reply.body);
     } catch (error) {
-      if (failureCodeOf(error) === 'not-signed-in') await onRevoked();
+      const code = failureCodeOf(error);
+      if (code === 'not-signed-in' || code === 'account-deleted') await onRevoked(code);
       throw error;
     } finally {
       renewal = null;

@@ -148,3 +148,21 @@ test('an expired download does not open, and does again after a renewal', async 
 
   expect(await family.library.contentOf(story.summary)).toEqual(story.content);
 });
+
+test('a download that is cancelled and begun again at once ends up whole', async () => {
+  const { family, story } = await premiumFamily();
+  const second = new Promise((resolve) => {
+    const stop = family.downloads.transfers.subscribe((transfers) => {
+      if (!(transfers[story.summary.id]?.share > 0.5)) return;
+      stop();
+      resolve(
+        family.downloads.remove(story.summary.id).then(() => family.downloads.add(story.summary)),
+      );
+    });
+  });
+
+  await Promise.all([family.downloads.add(story.summary), second]);
+
+  const { files } = await family.api.storyFiles(story.summary.id, ['en']);
+  expect(files.filter(({ path }) => family.media.onPhone(path) === null)).toEqual([]);
+});

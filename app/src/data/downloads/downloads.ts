@@ -2,6 +2,7 @@ import { hasPremium, shouldDeleteDownloads, splitMediaPath, type StorySummary } 
 import { noop, union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import { failureCodeOf } from '../api/failure.ts';
+import { keepOnlyFiles } from '../folders.ts';
 import type { Parts } from '../parts.ts';
 import { openSavedValue } from '../savedValues.ts';
 import { takingTurns } from '../takingTurns.ts';
@@ -35,10 +36,14 @@ export interface Downloads {
   tend: (catalog: StorySummary[]) => Promise<void>;
 }
 
+// With less, SQLite may be unable to note a deletion until the files have made room.
+const ROOM_FOR_DATABASE_BYTES = 2_000_000;
+
 export async function openDownloads(parts: Parts): Promise<Downloads> {
   const { services, database, mirror } = parts;
   const list = await openSavedValue<Download[]>(database, 'downloads', []);
   const transfers: Downloads['transfers'] = createStore(() => ({}));
+  const runs = new Map<string, AbortController>();
   const inTurn = takingTurns();
 
   function change(storyId: string, edit: (download: Download) => Partial<Download>): Promise<void> {
@@ -51,23 +56,18 @@ export async function openDownloads(parts: Parts): Promise<Downloads> {
     transfers.setState({ [storyId]: transfer });
   }
 
-  function reportShare(storyId: string, share: number): void {
-    if (!transfers.getState()[storyId]) throw new Error('The download was cancelled.');
-    report(storyId, { status: 'downloading', share });
-  }
+  async function fetchStory(story: StorySummary, signal: AbortSignal): Promise<void> {
+    function onShare(share: number): void {
+      if (signal.aborted) throw new Error('The download was cancelled.');
+      report(story.id, { status: 'downloading', share });
+    }
 
-  function reportFailure(storyId: string, error: unknown): void {
-    if (transfers.getState()[storyId])
-      report(storyId, { status: 'failed', reason: reasonFor(error) });
-  }
-
-  async function fetchStory(story: StorySummary): Promise<void> {
-    reportShare(story.id, 0);
+    onShare(0);
     const readyEdition = editionOf(story, mirror);
     const packingList = await fetchPackingList(story, parts);
     const fileNames = packingList.files.map(({ path }) => splitMediaPath(path).fileName);
     await change(story.id, (download) => ({ fileNames: union(download.fileNames, fileNames) }));
-    await fetchFiles(packingList, parts, (share) => reportShare(story.id, share));
+    await fetchFiles(packingList, parts, onShare);
     await writeCopy(database, packingList.copy);
     await change(story.id, () => ({
       story,
@@ -75,34 +75,43 @@ export async function openDownloads(parts: Parts): Promise<Downloads> {
       fileNames,
       bytes: bytesOf(packingList.files),
     }));
-    report(story.id, undefined);
   }
 
   /** Stories share some files, so a file goes only when no download names it. */
-  function sweep(): void {
-    const folder = services.files.folders.downloads;
-    const needed = new Set(list.store.getState().flatMap((download) => download.fileNames));
-    for (const { name } of folder.list()) if (!needed.has(name)) folder.remove(name);
+  function keepFilesOf(downloads: Download[]): void {
+    keepOnlyFiles(
+      services.files.folders.downloads,
+      downloads.flatMap(({ fileNames }) => fileNames),
+    );
   }
 
   async function add(story: StorySummary): Promise<void> {
     const status = transfers.getState()[story.id]?.status;
     if (status === 'queued' || status === 'downloading') return;
     report(story.id, { status: 'queued' });
+    const run = new AbortController();
+    runs.set(story.id, run);
     try {
       await list.update((all) => withEntryFor(story, all));
-      await inTurn(() => fetchStory(story).finally(sweep));
+      await inTurn(() =>
+        fetchStory(story, run.signal).finally(() => keepFilesOf(list.store.getState())),
+      );
+      if (!run.signal.aborted) report(story.id, undefined);
     } catch (error) {
-      reportFailure(story.id, error);
+      if (!run.signal.aborted) report(story.id, { status: 'failed', reason: reasonFor(error) });
     }
   }
 
   async function remove(storyId: string): Promise<void> {
+    const isOther = ({ story }: Download): boolean => story.id !== storyId;
+    runs.get(storyId)?.abort();
     report(storyId, undefined);
+    if (services.files.freeBytes() < ROOM_FOR_DATABASE_BYTES)
+      keepFilesOf(list.store.getState().filter(isOther));
     await change(storyId, () => ({ readyEdition: null }));
     await deleteCopy(database, storyId);
-    await list.update((all) => all.filter(({ story }) => story.id !== storyId));
-    sweep();
+    await list.update((all) => all.filter(isOther));
+    keepFilesOf(list.store.getState());
   }
 
   async function tend(catalog: StorySummary[]): Promise<void> {

@@ -1,23 +1,36 @@
 import {
   milestonesDue,
   progressOf,
-  recordKey,
   type EarnedMilestone,
+  type LocalDay,
   type QuizAttempt,
   type ReadingSession,
 } from '@story/core';
 import type { Records } from './records.ts';
 
-/** Saves a finished story or quiz together with the milestones that it earns. */
+/** Saves a finished story or quiz, and then the milestones that it earns. */
 export async function saveAchievement(
   records: Records,
   finished: ReadingSession | QuizAttempt,
   earnedAt: string,
 ): Promise<void> {
-  const { childId, localDay } = finished;
-  const withFinished = new Map(records.store.getState()).set(recordKey(finished), finished);
-  const earned = milestonesDue(progressOf(childId, withFinished.values()), localDay).map(
-    ({ id }): EarnedMilestone => ({ kind: 'milestone', childId, milestoneId: id, earnedAt }),
+  await records.save([finished]);
+  await awardMilestones(records, finished.childId, finished.localDay, earnedAt);
+}
+
+export async function awardMilestones(
+  records: Records,
+  childId: string,
+  today: LocalDay,
+  earnedAt: string,
+): Promise<void> {
+  const due = milestonesDue(progressOf(childId, records.store.getState().values()), today);
+  await records.save(
+    due.map(({ id }): EarnedMilestone => ({
+      kind: 'milestone',
+      childId,
+      milestoneId: id,
+      earnedAt,
+    })),
   );
-  await records.merge([finished, ...earned], 'this-phone');
 }

@@ -1,22 +1,18 @@
-import { mergeRecords, recordKey, type Child, type ProgressRecord } from '@story/core';
+import { boundRecord, mergeRecords, recordKey, type Child, type ProgressRecord } from '@story/core';
 import { isEqual, partition } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import type { Database } from '../../device/databases.ts';
 import { takingTurns } from '../takingTurns.ts';
-import {
-  deleteRecords,
-  selectRecords,
-  selectUnsent,
-  upsertRecords,
-  type RecordOrigin,
-} from './recordQueries.ts';
+import { deleteRecords, selectRecords, selectUnsent, upsertRecords } from './recordQueries.ts';
 
 type RecordsByKey = ReadonlyMap<string, ProgressRecord>;
 
-/** The family's progress records. A change reaches SQLite before any screen shows it. */
+/** The family's progress records. */
 export interface Records {
   store: StoreApi<RecordsByKey>;
-  merge: (records: ProgressRecord[], origin: RecordOrigin) => Promise<void>;
+  /** If the disk is full this rejects, but the records count and are written with the next ones. */
+  save: (records: ProgressRecord[]) => Promise<void>;
+  takeIn: (fromServer: ProgressRecord[], serverTime: string) => Promise<void>;
   /** Drops the records of deleted profiles. */
   keepOnly: (children: Child[]) => Promise<void>;
   hasUnsent: () => Promise<boolean>;
@@ -25,13 +21,29 @@ export interface Records {
 export async function openRecords(database: Database): Promise<Records> {
   const saved = await selectRecords(database);
   const store = createStore<RecordsByKey>(() => new Map(saved.map(withKey)));
+  const unwritten = new Map<string, ProgressRecord>();
   const inTurn = takingTurns();
 
-  async function merge(arrived: ProgressRecord[], origin: RecordOrigin): Promise<void> {
-    const changed = changesTo(store.getState(), arrived);
-    if (changed.length === 0) return;
-    await upsertRecords(database, changed, origin);
-    store.setState((kept) => new Map([...kept, ...changed.map(withKey)]), true);
+  async function save(arrived: ProgressRecord[]): Promise<void> {
+    const changed = changesTo(store.getState(), arrived, (kept) => kept);
+    for (const record of changed) unwritten.set(recordKey(record), record);
+    try {
+      if (unwritten.size > 0) await upsertRecords(database, [...unwritten.values()], 'this-phone');
+      unwritten.clear();
+    } finally {
+      show(changed);
+    }
+  }
+
+  async function takeIn(arrived: ProgressRecord[], serverTime: string): Promise<void> {
+    const changed = changesTo(store.getState(), arrived, (kept) => boundRecord(kept, serverTime));
+    if (changed.length > 0) await upsertRecords(database, changed, 'server');
+    show(changed);
+  }
+
+  function show(changed: ProgressRecord[]): void {
+    if (changed.length > 0)
+      store.setState((kept) => new Map([...kept, ...changed.map(withKey)]), true);
   }
 
   async function keepOnly(children: Child[]): Promise<void> {
@@ -45,16 +57,21 @@ export async function openRecords(database: Database): Promise<Records> {
 
   return {
     store,
-    merge: (records, origin) => inTurn(() => merge(records, origin)),
+    save: (records) => inTurn(() => save(records)),
+    takeIn: (records, serverTime) => inTurn(() => takeIn(records, serverTime)),
     keepOnly: (children) => inTurn(() => keepOnly(children)),
     hasUnsent: async () => (await selectUnsent(database, 1)).length > 0,
   };
 }
 
-function changesTo(records: RecordsByKey, arrived: ProgressRecord[]): ProgressRecord[] {
+function changesTo(
+  records: RecordsByKey,
+  arrived: ProgressRecord[],
+  correct: (kept: ProgressRecord) => ProgressRecord,
+): ProgressRecord[] {
   return arrived.flatMap((record) => {
     const kept = records.get(recordKey(record));
-    const merged = kept ? mergeRecords(kept, record) : record;
+    const merged = kept ? mergeRecords(correct(kept), record) : record;
     return isEqual(merged, kept) ? [] : [merged];
   });
 }

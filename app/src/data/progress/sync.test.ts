@@ -8,10 +8,9 @@ test('a second phone shows the same streak, minutes, milestones and reading posi
   const first = await setUpFamily({ readings: [aReading({ localDay: '2027-03-14' })] });
   const updatedAt = first.phone.clock.now().toISOString();
   await saveAchievement(first.family.records, aReading(), updatedAt);
-  await first.family.records.merge(
-    [{ kind: 'position', childId: MIA_ID, storyId: 'the-last-lamp', pageIndex: 4, updatedAt }],
-    'this-phone',
-  );
+  await first.family.records.save([
+    { kind: 'position', childId: MIA_ID, storyId: 'the-last-lamp', pageIndex: 4, updatedAt },
+  ]);
   await first.family.sync();
 
   const progress = miasProgress((await secondPhone(first.phone)).family);
@@ -26,7 +25,7 @@ test('a second phone shows the same streak, minutes, milestones and reading posi
 
 test('a reading whose reply was lost is counted once', async () => {
   const { phone, family } = await setUpFamily();
-  await family.records.merge([aReading()], 'this-phone');
+  await family.records.save([aReading()]);
   phone.network.loseReplyTo('/sync');
   await expect(family.sync()).rejects.toThrow('offline');
 
@@ -38,9 +37,9 @@ test('a reading whose reply was lost is counted once', async () => {
 test('a reading that grows while it is being sent is sent again', async () => {
   const { phone, family } = await setUpFamily();
   const reading = aReading({ seconds: 5, completed: false });
-  await family.records.merge([reading], 'this-phone');
+  await family.records.save([reading]);
   phone.network.meddle = (_path, send) =>
-    family.records.merge([{ ...reading, seconds: 10 }], 'this-phone').then(send);
+    family.records.save([{ ...reading, seconds: 10 }]).then(send);
 
   await family.sync();
   await family.sync();
@@ -65,4 +64,55 @@ test('a token renewal whose reply was lost does not sign the family out', async 
   await expect(family.sync()).rejects.toThrow('offline');
 
   await expect(family.sync()).resolves.toBeUndefined();
+});
+
+test('a milestone that two phones reach together is earned', async () => {
+  const first = await setUpFamily();
+  const second = await secondPhone(first.phone);
+  await first.family.records.save([aReading({ localDay: '2027-03-14' })]);
+  await second.family.records.save([aReading()]);
+
+  await first.family.sync();
+  await second.family.sync();
+
+  expect(miasProgress(second.family).milestones).toContainEqual(
+    expect.objectContaining({ milestoneId: 'little-lamp' }),
+  );
+});
+
+test('a bookmark from a clock that was years ahead can move again after a sync', async () => {
+  const { phone, family } = await setUpFamily();
+  const bookmark = { kind: 'position', childId: MIA_ID, storyId: 'the-last-lamp' };
+  await family.records.save([{ ...bookmark, pageIndex: 1, updatedAt: '2040-01-01T00:00:00.000Z' }]);
+  await family.sync();
+  phone.backend.clock.advance({ minutes: 1 });
+
+  await family.records.save([
+    { ...bookmark, pageIndex: 2, updatedAt: phone.clock.now().toISOString() },
+  ]);
+
+  expect(miasProgress(family).positions).toMatchObject([{ pageIndex: 2 }]);
+});
+
+test('a reading that the disk refused is written with the next one', async () => {
+  const { phone, family } = await setUpFamily();
+  const file = phone.databases.files.get(`family-${family.account.id}.db`);
+  file.exec('PRAGMA query_only = true');
+  await expect(family.records.save([aReading()])).rejects.toThrow('readonly');
+  file.exec('PRAGMA query_only = false');
+
+  await family.records.save([aReading()]);
+  await family.sync();
+
+  expect((await miasProgressOnServer(phone)).sessions).toHaveLength(2);
+});
+
+test('an account deleted on one phone is erased from the other at its next sync', async () => {
+  const first = await setUpFamily({ readings: [aReading()] });
+  const second = await secondPhone(first.phone);
+  await first.family.api.deleteAccount();
+
+  await expect(second.family.sync()).rejects.toThrow('account-deleted');
+
+  expect([...second.phone.databases.files.keys()]).toEqual(['phone.db']);
 });

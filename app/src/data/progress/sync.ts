@@ -3,6 +3,7 @@ import type { Clock } from '../../device/clock.ts';
 import type { Database } from '../../device/databases.ts';
 import type { FamilyApi } from '../api/familyApi.ts';
 import { readValue, writeValue } from '../savedValues.ts';
+import { awardMilestones } from './achievements.ts';
 import { markSent, selectUnsent } from './recordQueries.ts';
 import type { Records } from './records.ts';
 
@@ -31,8 +32,19 @@ async function exchangeBatch(parts: SyncParts): Promise<{ hasMore: boolean }> {
   const reply = await api.sync({ cursor, records: unsent, timeZone: clock.timeZone() });
   // Rejected records leave the outbox too: sending them again would not change the answer.
   await markSent(database, unsent);
-  await records.merge(reply.records, 'server');
+  await records.takeIn(reply.records, reply.serverTime);
   await accept(reply);
+  if (!reply.hasMore) await awardJointMilestones(reply, parts);
   await writeValue(database, CURSOR_KEY, reply.cursor);
   return { hasMore: reply.hasMore || unsent.length === MAX_RECORDS_PER_SYNC };
+}
+
+/** Two phones together may reach a milestone that neither reached alone. */
+async function awardJointMilestones(
+  reply: SyncReply,
+  { records, clock }: SyncParts,
+): Promise<void> {
+  for (const childId of new Set(reply.records.map((record) => record.childId))) {
+    await awardMilestones(records, childId, todayOn(clock), clock.now().toISOString());
+  }
 }

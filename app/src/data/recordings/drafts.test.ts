@@ -50,8 +50,18 @@ test('a recording still plays after premium has ended', async () => {
   await family.drafts.save(id);
   phone.backend.clock.advance({ days: 60 });
   await family.sync();
+  phone.files.folders.takes.clear();
 
   const [clip] = family.recordings.getState()[0].pageClips;
 
   expect(await family.media.load(clip.audio)).toBe(phone.files.write(uniqueClip(0)));
+});
+
+test('an uploaded recording still plays offline on the phone that made it', async () => {
+  const { family, id } = await withDraft();
+
+  await family.drafts.save(id);
+
+  const [clip] = family.recordings.getState()[0].pageClips;
+  expect(family.media.onPhone(clip.audio)).not.toBeNull();
 });

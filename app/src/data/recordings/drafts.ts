@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit';
 import type { StoreApi } from 'zustand';
 import { failureCodeOf } from '../api/failure.ts';
 import type { MediaStore } from '../api/familyApi.ts';
+import { keepOnlyFiles } from '../folders.ts';
 import type { Parts } from '../parts.ts';
 import { openSavedValue } from '../savedValues.ts';
 import { takingTurns } from '../takingTurns.ts';
@@ -10,7 +11,7 @@ import { fileNameOf, keepTake, uploadTakes, type NewTake } from './takes.ts';
 
 /** A recording that is on this phone only. Once the parent has saved it, children can play it. */
 export interface Draft extends OwnVoice {
-  status: 'editing' | 'waiting' | 'refused';
+  status: 'editing' | 'waiting' | 'refused' | 'no-room';
 }
 
 export interface Drafts {
@@ -22,7 +23,8 @@ export interface Drafts {
   /** Uploads a draft. If that fails, the draft stays, and its status says why. */
   save: (draftId: string) => Promise<void>;
   uploadWaiting: () => Promise<void>;
-  discard: (draftId: string) => Promise<void>;
+  /** Deletes a draft, or a recording that has been uploaded. */
+  remove: (id: string) => Promise<void>;
 }
 
 type DraftParts = Pick<Parts, 'services' | 'database' | 'mirror'> & { mediaStore: MediaStore };
@@ -35,7 +37,8 @@ export async function openDrafts({
 }: DraftParts): Promise<Drafts> {
   const { takes } = services.files.folders;
   const list = await openSavedValue<Draft[]>(database, 'drafts', []);
-  const inTurn = takingTurns();
+  const editInTurn = takingTurns();
+  const sendInTurn = takingTurns();
 
   function clipsOf(draftId: string): Draft['pageClips'] {
     return list.store.getState().find(({ id }) => id === draftId)?.pageClips ?? [];
@@ -58,18 +61,34 @@ export async function openDrafts({
     return draft.id;
   }
 
-  async function keepPage(draftId: string, take: NewTake): Promise<void> {
-    const clip = await keepTake(take, takes, services.newId());
-    const replaced = clipsOf(draftId).find(({ index }) => index === take.index);
-    const others = clipsOf(draftId).filter((other) => other !== replaced);
-    await change(draftId, { pageClips: sortBy([...others, clip], ['index']) });
-    if (replaced) takes.remove(fileNameOf(replaced));
+  /** A take stays for as long as a draft or a recording has it, so it plays here offline. */
+  function thenSweep(edit: () => Promise<void>): Promise<void> {
+    return editInTurn(async () => {
+      await edit();
+      const voices: OwnVoice[] = [...list.store.getState(), ...mirror.recordings.getState()];
+      keepOnlyFiles(
+        takes,
+        voices.flatMap(({ pageClips }) => pageClips.map(fileNameOf)),
+      );
+    });
   }
 
-  async function forget(draftId: string): Promise<void> {
-    const clips = clipsOf(draftId);
-    await list.update((all) => all.filter(({ id }) => id !== draftId));
-    for (const clip of clips) takes.remove(fileNameOf(clip));
+  function keepPage(draftId: string, take: NewTake): Promise<void> {
+    return thenSweep(async () => {
+      const clip = await keepTake(take, services.files);
+      const others = clipsOf(draftId).filter(({ index }) => index !== take.index);
+      await change(draftId, { pageClips: sortBy([...others, clip], ['index']) });
+    });
+  }
+
+  function forget(id: string): Promise<void> {
+    return thenSweep(() => list.update((all) => all.filter((draft) => draft.id !== id)));
+  }
+
+  async function remove(id: string): Promise<void> {
+    const isUploaded = mirror.recordings.getState().some((recording) => recording.id === id);
+    if (isUploaded) await mirror.change((api) => api.deleteRecording(id));
+    await forget(id);
   }
 
   async function upload(draft: Draft): Promise<void> {
@@ -80,12 +99,12 @@ export async function openDrafts({
       await mirror.change((api) => api.saveRecording(id, details));
       await forget(id);
     } catch (error) {
-      if (failureCodeOf(error) !== 'offline') await change(id, { status: 'refused' });
+      await change(id, { status: statusAfter(error) });
     }
   }
 
   function uploadWaiting(): Promise<void> {
-    return inTurn(async () => {
+    return sendInTurn(async () => {
       const waiting = list.store.getState().filter(({ status }) => status === 'waiting');
       for (const draft of waiting) await upload(draft);
     });
@@ -96,5 +115,26 @@ export async function openDrafts({
     await uploadWaiting();
   }
 
-  return { list: list.store, begin, keepPage, save, uploadWaiting, discard: forget };
+  return {
+    list: list.store,
+    begin,
+    keepPage,
+    save,
+    uploadWaiting,
+    remove: (id) => sendInTurn(() => remove(id)),
+  };
+}
+
+function statusAfter(error: unknown): Draft['status'] {
+  switch (failureCodeOf(error)) {
+    case 'offline':
+    case 'server-error':
+    case 'too-many-requests':
+    case 'clip-missing':
+      return 'waiting';
+    case 'recordings-full':
+      return 'no-room';
+    default:
+      return 'refused';
+  }
 }

@@ -1,5 +1,10 @@
-import { splitMediaPath, type OwnVoice, type RecordingDetails } from '@story/core';
-import type { Folder } from '../../device/files.ts';
+import {
+  MEDIA_HASH_LENGTH,
+  splitMediaPath,
+  type OwnVoice,
+  type RecordingDetails,
+} from '@story/core';
+import type { Files, Folder } from '../../device/files.ts';
 import type { MediaStore } from '../api/familyApi.ts';
 
 type Take = OwnVoice['pageClips'][number];
@@ -15,14 +20,11 @@ export function fileNameOf(take: Take): string {
   return splitMediaPath(take.audio).fileName;
 }
 
-/** A kept take has a media path, so it plays like any other clip. */
-export async function keepTake(
-  { index, uri, durationMs }: NewTake,
-  folder: Folder,
-  id: string,
-): Promise<Take> {
-  const take = { index, durationMs, audio: `takes/${id}.m4a` };
-  await folder.take(uri, fileNameOf(take));
+/** A take gets the name that the server will give it, so it plays like any other clip. */
+export async function keepTake({ index, uri, durationMs }: NewTake, files: Files): Promise<Take> {
+  const hash = (await files.sha256Of(uri)).slice(0, MEDIA_HASH_LENGTH);
+  const take = { index, durationMs, audio: `takes/${hash}.m4a` };
+  await files.folders.takes.take(uri, fileNameOf(take));
   return take;
 }
 

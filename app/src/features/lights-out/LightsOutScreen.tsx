@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useChild, useFamily, usePhone } from '../../data/contexts.ts';
-import { useIsOpen } from '../../data/useAccess.ts';
+import { useIsOpen, useIsWithinReach } from '../../data/useAccess.ts';
 import { useStories } from '../../data/useReader.ts';
 import { describeFailure } from '../../i18n/describeFailure.ts';
 import { useWords } from '../../i18n/useWords.ts';
@@ -21,7 +21,7 @@ const MOST_STORIES = 3;
 export function LightsOutScreen(): ReactNode {
   const words = useWords();
   const { languages } = useChild();
-  const offered = useStories().filter(suitsBedtime).filter(useIsOpen());
+  const offered = useStories().filter(suitsBedtime).filter(useIsOpen()).filter(useIsWithinReach());
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const chosen = chosenIds.flatMap((id) => offered.filter((story) => story.id === id));
   const preparing = useMutation({ mutationFn: usePrepareReadings() });

@@ -1,3 +1,4 @@
+import { mediaAhead } from '@story/core';
 import { noop } from 'es-toolkit';
 import { beginReading } from '../player/reading/beginReading.ts';
 import { stopAll, type Reading } from '../player/reading/reading.ts';
@@ -21,6 +22,8 @@ export function playInTurn(
       beginReading(reading),
       reading.playback.queue.subscribe(({ status }) => status === 'finished' && play(later)),
     ]);
+    for (const { family, playback } of later)
+      family.media.loadAhead(mediaAhead(playback.queue.getState()));
   }
 
   play(readings);

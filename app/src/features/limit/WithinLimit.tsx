@@ -39,8 +39,8 @@ export function WithinLimit({ playback, children }: WithinLimitProps): ReactNode
         localDay: todayOn(clock),
         minutes,
       };
-      await records.merge([extra], 'this-phone');
-      playback?.send({ kind: 'line-restarted' });
+      await records.save([extra]);
+      playback?.send({ kind: 'resumed' });
     },
   });
 

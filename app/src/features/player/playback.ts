@@ -25,8 +25,8 @@ export interface Playback {
   setSound: (sound: Sound) => void;
   /** Says a word or a line while the story is not playing. */
   sayAside: (clip: MediaPath, listener: ClipListener, part?: ClipPart) => void;
-  /** Says something at the next gap between two lines. */
-  announce: (clip: MediaPath) => void;
+  /** Says something at the next gap between two lines. Null takes that back. */
+  announce: (clip: MediaPath | null) => void;
 }
 
 export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
@@ -42,8 +42,6 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
     const after = advanceQueue(before, event);
     if (after === before) return;
     aside?.pause();
-    // By the time that the story goes on, an announcement would be old news.
-    if (after.status === 'paused') announcement = null;
     if (after.playId !== before.playId || after.status === 'paused') line?.pause();
     if (after.playId !== before.playId) line = null;
     queue.setState(after, true);
@@ -54,7 +52,8 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
   function speak(state: LineQueue): void {
     const { playId } = state;
     const step = currentStep(state);
-    if (line) line.resume();
+    // If anything else was said during a pause, the line starts again from its first word.
+    if (line?.isLatest()) line.resume();
     else if (announcement) line = narrator.say(announcement, hearAnnouncement);
     else if (step)
       line = narrator.say(step.line.audio, (event) => hearLine(event, playId), { sound });
@@ -88,13 +87,11 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
   }
 
   function sayAside(clip: MediaPath, listener: ClipListener, part?: ClipPart): void {
-    // The paused line loses its place, and starts again from its first word.
-    line = null;
     aside = narrator.say(clip, listener, { part });
   }
 
-  function announce(clip: MediaPath): void {
-    if (queue.getState().status === 'playing') announcement = clip;
+  function announce(clip: MediaPath | null): void {
+    if (clip === null || queue.getState().status === 'playing') announcement = clip;
     else sayAside(clip, noop);
   }
 

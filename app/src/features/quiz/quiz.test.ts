@@ -1,9 +1,12 @@
+import { sendAppTo } from '@story/test/app/appState.ts';
 import { BORN } from '@story/test/app/examples.ts';
 import { clipOf, listen, nowPlaying } from '@story/test/app/listening.ts';
 import {
   answerQuiz,
   answerTo,
   APPU,
+  linesOf,
+  openStory,
   questionOnScreen,
   readToTheEnd,
   tapAnswer,
@@ -70,4 +73,17 @@ test('Next story opens a different story', async () => {
 
   await expectToSee('Play');
   expect(screen.queryByText(titleOf(APPU))).not.toBeOnTheScreen();
+});
+
+test('a quiz that begins behind a locked screen speaks only once the phone is unlocked', async () => {
+  const phone = await atHome();
+  await openStory(APPU, 'Play');
+  await sendAppTo('background');
+  await listen(phone, linesOf(APPU).length);
+  await screen.findByText('Question 1 of 3');
+  expect(phone.audio.isPlaying).toBe(false);
+
+  await sendAppTo('active');
+
+  expect(await nowPlaying(phone)).toBe(clipOf(phrases['quiz-time'].en));
 });

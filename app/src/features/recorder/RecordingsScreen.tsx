@@ -1,4 +1,4 @@
-import type { OwnVoice } from '@story/core';
+import { MAX_RECORDED_BYTES, MAX_RECORDINGS, type OwnVoice } from '@story/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -47,11 +47,7 @@ export function RecordingsScreen({ navigation }: ParentScreenProps<'Recordings'>
         <DraftRow key={draft.id} draft={draft} />
       ))}
       {uploaded.map((voice) => (
-        <RecordingRow
-          key={voice.id}
-          voice={voice}
-          remove={(id) => family.change((api) => api.deleteRecording(id))}
-        />
+        <RecordingRow key={voice.id} voice={voice} />
       ))}
     </Page>
   );
@@ -65,9 +61,17 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
   const retrying = useMutation({ mutationFn: drafts.save });
   return (
     <>
-      <RecordingRow voice={draft} remove={drafts.discard} />
+      <RecordingRow voice={draft} />
       {draft.status === 'waiting' && <Text color="softInk">{words('recorder.waiting')}</Text>}
       {draft.status === 'refused' && <Problem message={words('recorder.refused')} />}
+      {draft.status === 'no-room' && (
+        <Problem
+          message={words('recorder.noRoom', {
+            most: MAX_RECORDINGS,
+            gigabytes: MAX_RECORDED_BYTES / 1024 ** 3,
+          })}
+        />
+      )}
       {draft.status !== 'editing' && (
         <Button
           icon="retry"
@@ -86,16 +90,10 @@ function DraftRow({ draft }: { draft: Draft }): ReactNode {
   );
 }
 
-function RecordingRow({
-  voice,
-  remove,
-}: {
-  voice: OwnVoice;
-  remove: (id: string) => Promise<void>;
-}): ReactNode {
+function RecordingRow({ voice }: { voice: OwnVoice }): ReactNode {
   const words = useWords();
   const story = useCatalog().find(({ id }) => id === voice.storyId);
-  const deletion = useMutation({ mutationFn: remove });
+  const deletion = useMutation({ mutationFn: useFamily().drafts.remove });
   const [isAsking, setIsAsking] = useState(false);
   const pages = words('recorder.pages', { count: voice.pageClips.length });
   return (

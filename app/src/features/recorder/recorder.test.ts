@@ -122,3 +122,14 @@ test('a recording can be deleted before it is uploaded', async () => {
   await expectToSee(/^Read a story aloud once/);
   expect(phone.files.folders.takes.list()).toEqual([]);
 });
+
+test('a slip of the finger does not replace a good take', async () => {
+  const phone = await inRecorder();
+  await recordPage();
+
+  phone.microphone.takeMs = 100;
+  await recordPage('Record again');
+  await tap('Listen');
+
+  expect(await nowPlaying(phone)).toBe(phone.microphone.takes[0]);
+});

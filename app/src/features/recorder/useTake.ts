@@ -19,6 +19,8 @@ interface Taker {
 const METER_INTERVAL_MS = 100;
 // The encoder runs on for a moment after it is told to stop.
 const STOP_EARLY_MS = 500;
+// Anything shorter was a slip of the finger, and must not replace a good take.
+const SHORTEST_TAKE_MS = 1000;
 
 function createTaker(microphone: Microphone, keep: (take: NewTake) => Promise<void>): Taker {
   const state = createStore<TakeState>(() => ({ status: 'idle' }));
@@ -36,7 +38,9 @@ function createTaker(microphone: Microphone, keep: (take: NewTake) => Promise<vo
     }, METER_INTERVAL_MS);
     finish = async () => {
       clearInterval(timer);
-      await keep({ index, durationMs: Math.round(longestMs), uri: await take.stop() });
+      const durationMs = Math.round(Math.max(longestMs, take.read().durationMs));
+      const uri = await take.stop();
+      if (durationMs >= SHORTEST_TAKE_MS) await keep({ index, durationMs, uri });
     };
     become({ status: 'recording', durationMs: 0, level: 0 });
   }
@@ -44,7 +48,10 @@ function createTaker(microphone: Microphone, keep: (take: NewTake) => Promise<vo
   async function start(pageIndex: number): Promise<void> {
     become({ status: 'busy' });
     try {
-      if (!(await microphone.isAllowed())) return become({ status: 'denied' });
+      if (!(await microphone.isAllowed())) {
+        // Android's question sends the app to the background, and so brings the PIN back.
+        return become({ status: (await microphone.askPermission()) ? 'idle' : 'denied' });
+      }
       starting = microphone.start().then((take) => meter(take, pageIndex));
       await starting;
     } catch {

@@ -52,7 +52,7 @@ export function useWordGame(): WordGame {
       answeredAt: clock.now().toISOString(),
     };
     // An answer that cannot be saved only changes which word comes next.
-    records.merge([given], 'this-phone').catch(noop);
+    records.save([given]).catch(noop);
     const timeUsed = (clock.elapsedMs() - startedAtMs) / WORD_GAME_MS;
     setGame({
       turn: timeUsed < 1 ? nextWordTurn(myWords, [...earlier, given], random) : null,

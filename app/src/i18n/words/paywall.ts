@@ -20,7 +20,6 @@ export const paywall = inEveryLanguage({
     renewal: 'It renews by itself unless you cancel in the store at least a day before.',
     waiting: 'Waiting for approval. Premium starts as soon as it is given.',
     undelivered: 'Your purchase is safe. Premium starts as soon as we can reach the server.',
-    declined: "The store didn't complete the purchase.",
     storeUnreachable: "We couldn't get the prices from the store.",
     restore: 'Restore purchases',
     restored: 'Your subscription is active.',
@@ -28,6 +27,7 @@ export const paywall = inEveryLanguage({
     manage: 'Manage in the store',
     renewsOn: 'Renews on {{date}}.',
     endsOn: 'Ends on {{date}}.',
+    declined: "The store didn't complete the purchase. If you already subscribe, restore it below.",
   },
   hi: {
     title: 'प्रीमियम',
@@ -48,7 +48,6 @@ export const paywall = inEveryLanguage({
     renewal: 'कम से कम एक दिन पहले स्टोर में रद्द न करने पर यह अपने आप नवीनीकृत होती है।',
     waiting: 'मंज़ूरी का इंतज़ार है। मिलते ही प्रीमियम शुरू होगा।',
     undelivered: 'आपकी ख़रीद सुरक्षित है। सर्वर से संपर्क होते ही प्रीमियम शुरू होगा।',
-    declined: 'स्टोर ने ख़रीद पूरी नहीं की।',
     storeUnreachable: 'स्टोर से दाम नहीं मिल सके।',
     restore: 'ख़रीद वापस लाएँ',
     restored: 'आपकी सदस्यता चालू है।',
@@ -56,6 +55,7 @@ export const paywall = inEveryLanguage({
     manage: 'स्टोर में सँभालें',
     renewsOn: '{{date}} को नवीनीकरण होगा।',
     endsOn: '{{date}} को ख़त्म होगी।',
+    declined: 'स्टोर ने ख़रीद पूरी नहीं की। सदस्यता पहले से है तो नीचे से वापस लाएँ।',
   },
   ta: {
     title: 'பிரீமியம்',
@@ -76,7 +76,6 @@ export const paywall = inEveryLanguage({
     renewal: 'குறைந்தது ஒரு நாள் முன்பு ஸ்டோரில் ரத்து செய்யாவிட்டால் தானாகப் புதுப்பிக்கப்படும்.',
     waiting: 'ஒப்புதலுக்குக் காத்திருக்கிறது. கிடைத்ததும் பிரீமியம் தொடங்கும்.',
     undelivered: 'நீங்கள் வாங்கியது பத்திரம். சேவையகம் கிடைத்ததும் பிரீமியம் தொடங்கும்.',
-    declined: 'வாங்குதலை ஸ்டோர் முடிக்கவில்லை.',
     storeUnreachable: 'ஸ்டோரிலிருந்து விலைகளைப் பெற முடியவில்லை.',
     restore: 'வாங்கியதை மீட்டெடு',
     restored: 'உங்கள் சந்தா செயலில் உள்ளது.',
@@ -84,6 +83,7 @@ export const paywall = inEveryLanguage({
     manage: 'ஸ்டோரில் நிர்வகி',
     renewsOn: '{{date}} அன்று புதுப்பிக்கப்படும்.',
     endsOn: '{{date}} அன்று முடியும்.',
+    declined: 'வாங்குதலை ஸ்டோர் முடிக்கவில்லை. ஏற்கெனவே சந்தா இருந்தால் கீழே மீட்டெடுங்கள்.',
   },
   kn: {
     title: 'ಪ್ರೀಮಿಯಂ',
@@ -104,7 +104,6 @@ export const paywall = inEveryLanguage({
     renewal: 'ಕನಿಷ್ಠ ಒಂದು ದಿನ ಮೊದಲು ಸ್ಟೋರ್‌ನಲ್ಲಿ ರದ್ದುಮಾಡದಿದ್ದರೆ ತಾನಾಗಿ ನವೀಕರಣವಾಗುತ್ತದೆ.',
     waiting: 'ಅನುಮೋದನೆಗೆ ಕಾಯುತ್ತಿದೆ. ಸಿಕ್ಕ ಕೂಡಲೇ ಪ್ರೀಮಿಯಂ ಶುರುವಾಗುತ್ತದೆ.',
     undelivered: 'ನಿಮ್ಮ ಖರೀದಿ ಸುರಕ್ಷಿತ. ಸರ್ವರ್ ಸಿಕ್ಕ ಕೂಡಲೇ ಪ್ರೀಮಿಯಂ ಶುರುವಾಗುತ್ತದೆ.',
-    declined: 'ಸ್ಟೋರ್ ಖರೀದಿಯನ್ನು ಪೂರ್ಣಗೊಳಿಸಲಿಲ್ಲ.',
     storeUnreachable: 'ಸ್ಟೋರ್‌ನಿಂದ ಬೆಲೆಗಳು ಸಿಗಲಿಲ್ಲ.',
     restore: 'ಖರೀದಿ ಮರಳಿ ಪಡೆಯಿರಿ',
     restored: 'ನಿಮ್ಮ ಚಂದಾ ಸಕ್ರಿಯವಾಗಿದೆ.',
@@ -112,6 +111,7 @@ export const paywall = inEveryLanguage({
     manage: 'ಸ್ಟೋರ್‌ನಲ್ಲಿ ನಿರ್ವಹಿಸಿ',
     renewsOn: '{{date}} ರಂದು ನವೀಕರಣ.',
     endsOn: '{{date}} ರಂದು ಮುಗಿಯುತ್ತದೆ.',
+    declined: 'ಸ್ಟೋರ್ ಖರೀದಿಯನ್ನು ಪೂರ್ಣಗೊಳಿಸಲಿಲ್ಲ. ಈಗಾಗಲೇ ಚಂದಾ ಇದ್ದರೆ ಕೆಳಗೆ ಮರಳಿ ಪಡೆಯಿರಿ.',
   },
   fr: {
     title: 'Premium',
@@ -133,7 +133,6 @@ export const paywall = inEveryLanguage({
       'Renouvellement automatique, sauf résiliation dans la boutique au moins un jour avant.',
     waiting: 'En attente d’accord. Premium démarre dès qu’il est donné.',
     undelivered: 'Votre achat est bien noté. Premium démarre dès que le serveur répond.',
-    declined: 'La boutique n’a pas finalisé l’achat.',
     storeUnreachable: 'Impossible d’obtenir les prix de la boutique.',
     restore: 'Restaurer les achats',
     restored: 'Votre abonnement est actif.',
@@ -141,6 +140,8 @@ export const paywall = inEveryLanguage({
     manage: 'Gérer dans la boutique',
     renewsOn: 'Renouvellement le {{date}}.',
     endsOn: 'Se termine le {{date}}.',
+    declined:
+      'La boutique n’a pas finalisé l’achat. Si vous avez déjà un abonnement, restaurez-le ci-dessous.',
   },
   es: {
     title: 'Premium',
@@ -161,7 +162,6 @@ export const paywall = inEveryLanguage({
     renewal: 'Se renueva sola si no la cancelas en la tienda al menos un día antes.',
     waiting: 'Esperando la aprobación. Premium empieza en cuanto llegue.',
     undelivered: 'Tu compra está a salvo. Premium empieza en cuanto responda el servidor.',
-    declined: 'La tienda no completó la compra.',
     storeUnreachable: 'No pudimos obtener los precios de la tienda.',
     restore: 'Restaurar compras',
     restored: 'Tu suscripción está activa.',
@@ -169,6 +169,7 @@ export const paywall = inEveryLanguage({
     manage: 'Gestionar en la tienda',
     renewsOn: 'Se renueva el {{date}}.',
     endsOn: 'Termina el {{date}}.',
+    declined: 'La tienda no completó la compra. Si ya tienes suscripción, restáurala abajo.',
   },
   de: {
     title: 'Premium',
@@ -190,7 +191,6 @@ export const paywall = inEveryLanguage({
       'Das Abo verlängert sich, wenn du nicht mindestens einen Tag vorher im Store kündigst.',
     waiting: 'Wir warten auf die Freigabe. Danach startet Premium sofort.',
     undelivered: 'Dein Kauf ist sicher. Premium startet, sobald der Server erreichbar ist.',
-    declined: 'Der Store hat den Kauf nicht abgeschlossen.',
     storeUnreachable: 'Der Store hat keine Preise geschickt.',
     restore: 'Käufe wiederherstellen',
     restored: 'Dein Abo ist aktiv.',
@@ -198,5 +198,7 @@ export const paywall = inEveryLanguage({
     manage: 'Im Store verwalten',
     renewsOn: 'Verlängert sich am {{date}}.',
     endsOn: 'Endet am {{date}}.',
+    declined:
+      'Der Store hat den Kauf nicht abgeschlossen. Hast du schon ein Abo, stelle es unten wieder her.',
   },
 });

@@ -26,6 +26,7 @@ export const recorder = inEveryLanguage({
     pages_other: '{{count}} pages',
     deleteQuestion: 'Delete this recording?',
     deleteConsequence: 'It will be gone from every phone.',
+    noRoom: 'An account holds {{most}} recordings or {{gigabytes}} GB. Delete one, then try again.',
   },
   hi: {
     title: 'रिकॉर्डर',
@@ -51,6 +52,7 @@ export const recorder = inEveryLanguage({
     pages_other: '{{count}} पन्ने',
     deleteQuestion: 'यह रिकॉर्डिंग हटाएँ?',
     deleteConsequence: 'यह हर फ़ोन से हट जाएगी।',
+    noRoom: 'एक खाते में {{most}} रिकॉर्डिंग या {{gigabytes}} GB आते हैं। एक हटाकर फिर कोशिश करें।',
   },
   ta: {
     title: 'குரல் பதிவு',
@@ -76,6 +78,7 @@ export const recorder = inEveryLanguage({
     pages_other: '{{count}} பக்கங்கள்',
     deleteQuestion: 'இந்தப் பதிவை நீக்கவா?',
     deleteConsequence: 'எல்லாக் கைப்பேசிகளிலிருந்தும் இது நீங்கும்.',
+    noRoom: 'ஒரு கணக்கில் {{most}} பதிவுகள் அல்லது {{gigabytes}} GB மட்டுமே. ஒன்றை நீக்கிவிட்டு முயலுங்கள்.',
   },
   kn: {
     title: 'ರೆಕಾರ್ಡರ್',
@@ -101,6 +104,7 @@ export const recorder = inEveryLanguage({
     pages_other: '{{count}} ಪುಟಗಳು',
     deleteQuestion: 'ಈ ರೆಕಾರ್ಡಿಂಗ್ ಅಳಿಸಬೇಕೆ?',
     deleteConsequence: 'ಇದು ಎಲ್ಲ ಫೋನ್‌ಗಳಿಂದ ಅಳಿಯುತ್ತದೆ.',
+    noRoom: 'ಒಂದು ಖಾತೆಗೆ {{most}} ರೆಕಾರ್ಡಿಂಗ್ ಅಥವಾ {{gigabytes}} GB ಮಾತ್ರ. ಒಂದನ್ನು ಅಳಿಸಿ ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ.',
   },
   fr: {
     title: 'Enregistreur',
@@ -127,6 +131,8 @@ export const recorder = inEveryLanguage({
     pages_other: '{{count}} pages',
     deleteQuestion: 'Supprimer cet enregistrement ?',
     deleteConsequence: 'Il disparaîtra de tous les téléphones.',
+    noRoom:
+      'Un compte contient {{most}} enregistrements ou {{gigabytes}} Go. Supprimez-en un, puis réessayez.',
   },
   es: {
     title: 'Grabadora',
@@ -153,6 +159,8 @@ export const recorder = inEveryLanguage({
     pages_other: '{{count}} páginas',
     deleteQuestion: '¿Eliminar esta grabación?',
     deleteConsequence: 'Desaparecerá de todos los teléfonos.',
+    noRoom:
+      'En una cuenta caben {{most}} grabaciones o {{gigabytes}} GB. Elimina una y prueba otra vez.',
   },
   de: {
     title: 'Aufnahmen',
@@ -179,5 +187,7 @@ export const recorder = inEveryLanguage({
     pages_other: '{{count}} Seiten',
     deleteQuestion: 'Diese Aufnahme löschen?',
     deleteConsequence: 'Sie verschwindet von allen Handys.',
+    noRoom:
+      'In ein Konto passen {{most}} Aufnahmen oder {{gigabytes}} GB. Lösche eine und versuch es noch mal.',
   },
 });

@@ -21,8 +21,9 @@ export const holdToLimit: Companion = (reading) => {
       left > 0 && left <= LIMIT_WARNING_SECONDS && lastLeft > LIMIT_WARNING_SECONDS;
     lastLeft = left;
     if (isWarningDue) playback.announce(phrases['almost-time'][child.languages.primary].audio);
-    if (left <= 0 && playback.queue.getState().status === 'playing')
-      playback.send({ kind: 'paused' });
+    if (left > 0) return;
+    playback.announce(null);
+    if (playback.queue.getState().status === 'playing') playback.send({ kind: 'paused' });
   }
 
   return stopAll([

@@ -9,7 +9,14 @@ import type { Companion } from './reading.ts';
  */
 export const mindLockScreen: Companion = ({ mode, playback, phone, family, story, pair }) => {
   if (mode !== 'play') return whenAppBecomes('background', () => playback.send({ kind: 'paused' }));
-  const card = { title: storyTitle(story, pair).text, cover: family.media.onPhone(story.cover) };
-  phone.services.audio.showOnLockScreen(card);
-  return noop;
+  const { audio, files } = phone.services;
+  const title = storyTitle(story, pair).text;
+  let isOpen = true;
+  audio.showOnLockScreen({ title, cover: undefined });
+  family.media
+    .load(story.cover)
+    .then(files.uriOf)
+    .then((cover) => isOpen && audio.showOnLockScreen({ title, cover }))
+    .catch(noop);
+  return () => void (isOpen = false);
 };

@@ -53,13 +53,15 @@ export function startReadingLog(
       countedAtMs += gapMs;
       if (gapMs <= LONGEST_COUNTED_GAP_MS) sessionMs += gapMs;
       const isSaveDue = sessionMs / 1000 - session.seconds >= SAVE_EVERY_SECONDS;
-      if (isSaveDue) await records.merge([settleSession()], 'this-phone');
+      if (isSaveDue) await records.save([settleSession()]);
     },
-    pageOpened: (pageIndex) => records.merge([settleSession(), position(pageIndex)], 'this-phone'),
+    pageOpened: (pageIndex) => records.save([settleSession(), position(pageIndex)]),
     async finished() {
-      await records.merge([settleSession(), position(null)], 'this-phone');
-      await saveAchievement(records, { ...session, completed: true }, clock.now().toISOString());
+      await Promise.all([
+        records.save([settleSession(), position(null)]),
+        saveAchievement(records, { ...session, completed: true }, clock.now().toISOString()),
+      ]);
     },
-    left: () => records.merge([settleSession()], 'this-phone'),
+    left: () => records.save([settleSession()]),
   };
 }
