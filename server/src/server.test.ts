@@ -57,6 +57,7 @@ const TRIES_BY_BEN: Record<string, [status: number, (families: Families) => Prom
     404,
     ({ ana, ben }) => ben.mediaPass(recordingsFolderOf(ana.account.id)),
   ],
+  'GET /stories/:storyId/words': [200, ({ ben }) => ben.call('GET', '/stories/crow/words')],
   'GET /stories/:storyId/film': [200, ({ ben }) => ben.call('GET', '/stories/crow/film')],
   'GET /stories/:storyId/files': [200, ({ ben }) => ben.call('GET', '/stories/crow/files')],
   'GET /account/export': [200, ({ ben }) => ben.call('GET', '/account/export')],

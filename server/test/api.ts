@@ -45,7 +45,7 @@ export interface Api {
   /** Requests a code and reads it from the mail. */
   mailedCode(email: string): Promise<string>;
   signIn(email: string, code: string): Promise<Reply<SignInReply>>;
-  refresh(refreshToken: string): Promise<Reply<Tokens>>;
+  refresh(refreshToken: string, accountId?: string): Promise<Reply<Tokens>>;
   signOut(refreshToken: string): Promise<Reply>;
   signedInPhone(email: string): Promise<Phone>;
   /** Its subscription lasts until `NEXT_MONTH`. */
@@ -81,7 +81,8 @@ export function createApi(url: string, mailbox: Pick<Mailbox, 'lastCodeFor'>): A
     requestCode: (email, language = 'en') =>
       call('POST', '/auth/codes', { body: { email, language } }),
     signIn: (email, code) => call('POST', '/auth/sign-in', { body: { email, code } }),
-    refresh: (refreshToken) => call('POST', '/auth/refresh', { body: { refreshToken } }),
+    refresh: (refreshToken, accountId) =>
+      call('POST', '/auth/refresh', { body: { refreshToken, accountId } }),
     signOut: (refreshToken) => call('POST', '/auth/sign-out', { body: { refreshToken } }),
     async mailedCode(email) {
       assert.equal((await api.requestCode(email)).status, 204);

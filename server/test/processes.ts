@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 import type { TestContext } from 'node:test';
 import { sql } from 'kysely';
 import type { SMTPServerOptions } from 'smtp-server';
@@ -57,17 +58,21 @@ export async function prepareDeployment(
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     servers.push(server);
-    const url = await new Promise<string>((resolve, reject) => {
-      server.once('exit', () => {
-        reject(new Error('The server ended before it listened.'));
-      });
-      createInterface(server.stdout).on('line', (line) => {
-        const address = /listening at (http:[^"]+)/.exec(line)?.[1];
-        if (address) resolve(address);
-      });
-    });
-    return { server, api: createApi(url, { lastCodeFor }) };
+    return { server, api: createApi(await addressOnceListening(server), { lastCodeFor }) };
   }
 
   return { db, startProcess };
+}
+
+/** Reads the address from the log. It goes on reading, as a full pipe would stall the server. */
+export function addressOnceListening(server: ChildProcess & { stdout: Readable }): Promise<string> {
+  return new Promise((resolve, reject) => {
+    server.once('exit', () => {
+      reject(new Error('The server ended before it listened.'));
+    });
+    createInterface(server.stdout).on('line', (line) => {
+      const address = /listening at (http:[^"]+)/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+  });
 }

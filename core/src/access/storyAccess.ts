@@ -18,8 +18,10 @@ export function storyAccess(
   ageBand: AgeBand,
   now: Date,
 ): StoryAccess {
-  const isDaily = currentDailyStory(dailyStories, ageBand, now)?.storyId === story.id;
-  return story.isFree || hasPremium(entitlement, now) || isDaily ? 'open' : 'locked';
+  if (story.isFree || hasPremium(entitlement, now)) return 'open';
+  // The id comes first, since a phone asks this of every story and dates are slow to format.
+  const picks = dailyStories.filter(({ storyId }) => storyId === story.id);
+  return picks.length > 0 && currentDailyStory(picks, ageBand, now) ? 'open' : 'locked';
 }
 
 /** Null once its window has closed. The next sync brings the next one. */

@@ -19,8 +19,6 @@ export type Consent = z.infer<typeof consentSchema>;
 export const accountSettingsSchema = z.object({
   /** That of the phone that synced last. */
   timeZone: z.string(),
-  /** The parent's. Null leaves it to each phone. */
-  language: languageSchema.nullable(),
   /** Whether new stories are announced. Off until the parent turns it on. */
   announcements: z.boolean(),
   /** The newest that the parent gave. */
@@ -29,12 +27,10 @@ export const accountSettingsSchema = z.object({
 export type AccountSettings = z.infer<typeof accountSettingsSchema>;
 
 /** What is left out stays as it is. */
-export const settingsChangeSchema = accountSettingsSchema
-  .pick({ language: true, announcements: true })
-  .partial();
+export const settingsChangeSchema = accountSettingsSchema.pick({ announcements: true }).partial();
 export type SettingsChange = z.infer<typeof settingsChangeSchema>;
 
-/** The phone's APNs or FCM token. `language` is the phone's, for a parent who has chosen none. */
+/** The phone's APNs or FCM token. `language` is the parent's. */
 export const pushRegistrationSchema = z.object({
   platform: z.enum(['ios', 'android']),
   token: z

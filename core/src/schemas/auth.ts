@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_EMAIL_LENGTH, MAX_TOKEN_LENGTH, SIGN_IN_CODE_LENGTH } from '../limits.ts';
 import { isCode, isEmail, tidyCode, tidyEmail } from '../signIn.ts';
-import { languageSchema } from './common.ts';
+import { idSchema, languageSchema } from './common.ts';
 import { childSchema } from './family.ts';
 
 const MAX_REFRESH_TOKEN_LENGTH = 200;
@@ -22,9 +22,15 @@ export const signInRequestSchema = z.object({
 });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
-export const refreshRequestSchema = z.object({
+export const signOutRequestSchema = z.object({
   refreshToken: z.string().max(MAX_REFRESH_TOKEN_LENGTH),
 });
+
+export const refreshRequestSchema = signOutRequestSchema.extend({
+  /** With it, a refusal says whether the account was deleted. */
+  accountId: idSchema.optional(),
+});
+export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;

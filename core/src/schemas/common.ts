@@ -25,6 +25,7 @@ export const errorCodeSchema = z.enum([
   'code-expired',
   'mail-failed',
   'not-signed-in',
+  'account-deleted',
   'not-found',
   'story-locked',
   'media-pass-invalid',

@@ -8,3 +8,4 @@ export * from './progress.ts';
 export * from './recordings.ts';
 export * from './stories.ts';
 export * from './sync.ts';
+export * from './words.ts';

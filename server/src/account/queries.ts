@@ -26,9 +26,9 @@ export async function findAccountId(
 }
 
 export async function getSettings(db: Database, accountId: string): Promise<AccountSettings> {
-  const { timeZone, language, announcements } = await getAccount(db, accountId);
+  const { timeZone, announcements } = await getAccount(db, accountId);
   const consents = await listConsents(db, accountId);
-  return { timeZone, language, announcements, consent: consents.at(-1) ?? null };
+  return { timeZone, announcements, consent: consents.at(-1) ?? null };
 }
 
 export async function updateAccount(

@@ -5,7 +5,7 @@ import { ANA } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
 
 const { api, clock } = await serveThisFile();
-const DEFAULTS = { timeZone: 'UTC', language: null, announcements: false, consent: null };
+const DEFAULTS = { timeZone: 'UTC', announcements: false, consent: null };
 let phone: Phone;
 
 beforeEach(async () => {
@@ -16,11 +16,10 @@ test('a new account has no announcements and no consent', async () => {
   assert.deepEqual((await phone.sync()).body.settings, DEFAULTS);
 });
 
-test("changes add up and reach the family's other phone", async () => {
-  await phone.changeSettings({ language: 'kn' });
+test("a change reaches the family's other phone", async () => {
   await phone.changeSettings({ announcements: true });
   const { settings } = (await (await api.signedInPhone(ANA)).sync()).body;
-  assert.deepEqual(settings, { ...DEFAULTS, language: 'kn', announcements: true });
+  assert.deepEqual(settings, { ...DEFAULTS, announcements: true });
 });
 
 test('an empty change changes nothing', async () => {

@@ -131,3 +131,15 @@ test('signing out twice is harmless', async () => {
   await api.signOut(first);
   assert.equal((await api.signOut(first)).status, 204);
 });
+
+test("the family's other phone hears that the account was deleted", async () => {
+  const { tokens, account } = await api.signedInPhone(ANA);
+  await (await api.signedInPhone(ANA)).deleteAccount();
+  assertRefused(await api.refresh(tokens.refreshToken, account.id), 401, 'account-deleted');
+});
+
+test('a phone that was only signed out hears of no deletion', async () => {
+  const { tokens, account } = await api.signedInPhone(ANA);
+  await api.signOut(tokens.refreshToken);
+  assertRefused(await api.refresh(tokens.refreshToken, account.id), 401, 'not-signed-in');
+});

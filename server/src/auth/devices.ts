@@ -1,6 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { SignInReply, Tokens } from '@story/core';
+import type { RefreshRequest, SignInReply, Tokens } from '@story/core';
+import { findAccountId } from '../account/queries.ts';
 import { DAY_MS, later } from '../clock.ts';
+import type { Database } from '../database/connection.ts';
 import { withAccountLock } from '../family/accountLock.ts';
 import { listChildren } from '../family/queries.ts';
 import { Refusal } from '../http/refusal.ts';
@@ -37,7 +39,10 @@ export function signInDevice(
  * A refresh token works until its successor is used, which proves that the reply arrived. The
  * successor is derived from it, so a retry gets the same one, in whatever order the replies come.
  */
-export async function refreshDevice({ db, clock, keys }: Services, token: string): Promise<Tokens> {
+export async function refreshDevice(
+  { db, clock, keys }: Services,
+  { refreshToken: token, accountId }: RefreshRequest,
+): Promise<Tokens> {
   const now = clock.now();
   const refreshToken = signatureOf(token, keys.refreshTokens);
   const rotation = {
@@ -46,8 +51,16 @@ export async function refreshDevice({ db, clock, keys }: Services, token: string
     expiresAt: later(now, IDLE_DEVICE_LIFETIME_MS),
   };
   const device = await rotateDeviceToken(db, rotation, now);
-  if (!device) throw new Refusal('not-signed-in', 'The refresh token is unknown or has expired.');
+  if (!device) throw await refusalOfRefresh(db, accountId);
   return { accessToken: await createAccessToken(keys, device, now), refreshToken };
+}
+
+/** A phone that hears of the deletion erases what it holds of the family. */
+async function refusalOfRefresh(db: Database, accountId: string | undefined): Promise<Refusal> {
+  if (accountId && !(await findAccountId(db, { id: accountId }))) {
+    return new Refusal('account-deleted', 'The account no longer exists.');
+  }
+  return new Refusal('not-signed-in', 'The refresh token is unknown or has expired.');
 }
 
 export function signOutDevice({ db }: Services, token: string): Promise<void> {

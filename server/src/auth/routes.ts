@@ -6,6 +6,7 @@ import {
   refreshRequestSchema,
   signInReplySchema,
   signInRequestSchema,
+  signOutRequestSchema,
   tokensSchema,
 } from '@story/core/schemas';
 import { NO_CONTENT, type Server } from '../http/httpServer.ts';
@@ -47,12 +48,12 @@ export function addDeviceRoutes(server: Server, services: Services): void {
   server.post(
     '/auth/refresh',
     { schema: { body: refreshRequestSchema, response: { 200: tokensSchema } } },
-    ({ body }) => refreshDevice(services, body.refreshToken),
+    ({ body }) => refreshDevice(services, body),
   );
 
   server.post(
     '/auth/sign-out',
-    { schema: { body: refreshRequestSchema, response: NO_CONTENT } },
+    { schema: { body: signOutRequestSchema, response: NO_CONTENT } },
     async ({ body }, reply) => {
       await signOutDevice(services, body.refreshToken);
       return reply.code(204).send();

@@ -57,6 +57,21 @@ test("a premium story's pages are locked", async () => {
   assertRefused(await phone.story('premium'), 403, 'story-locked');
 });
 
+test("a locked story's words are handed out", async () => {
+  const label = { en: { text: 'crow', audio: 'catalog/f6.m4a' } };
+  const crow = { id: 'crow', label, picture: 'catalog/a7.webp' };
+  const story = aStory('locked', { isFree: false });
+  story.content.quizzes['3-5'].questions = [
+    { id: 'who', kind: 'picture', prompt: {}, answers: [crow], rightAnswerId: crow.id },
+  ];
+  await saveStories(db, [story]);
+  assert.deepEqual((await phone.call('GET', '/stories/locked/words')).body, { words: [crow] });
+});
+
+test("a story's words are not found before its date", async () => {
+  assertRefused(await phone.call('GET', '/stories/tomorrows/words'), 404, 'not-found');
+});
+
 test('a story is not found before its date', async () => {
   assertRefused(await phone.story('tomorrows'), 404, 'not-found');
 });

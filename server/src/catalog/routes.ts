@@ -1,3 +1,4 @@
+import { wordsOfStory } from '@story/core';
 import {
   catalogSchema,
   filmSchema,
@@ -5,6 +6,7 @@ import {
   slugSchema,
   storyContentSchema,
   storyFilesSchema,
+  storyWordsSchema,
 } from '@story/core/schemas';
 import { z } from 'zod';
 import { requirePremium } from '../billing/entitlement.ts';
@@ -43,6 +45,15 @@ export function addCatalogRoutes(server: Server, services: Services): void {
     async ({ device, params: { storyId } }) => {
       await requireOpenStory(services, device, storyId);
       return getContent(db, storyId);
+    },
+  );
+
+  server.get(
+    '/stories/:storyId/words',
+    { schema: { params, response: { 200: storyWordsSchema } } },
+    async ({ params: { storyId } }) => {
+      await requireStory(services, storyId);
+      return { words: wordsOfStory(await getContent(db, storyId)) };
     },
   );
 

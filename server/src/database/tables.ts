@@ -43,7 +43,6 @@ interface AccountsTable {
   /** The number of the newest change to the family's progress. */
   lastChangeNumber: Generated<number>;
   timeZone: Generated<string>;
-  language: Language | null;
   announcements: Generated<boolean>;
 }
 

@@ -8,6 +8,7 @@ const USUAL_STATUS: Record<ErrorCode, number> = {
   'purchase-invalid': 400,
   'identity-invalid': 400,
   'not-signed-in': 401,
+  'account-deleted': 401,
   'story-locked': 403,
   'media-pass-invalid': 403,
   'premium-required': 403,

@@ -38,7 +38,7 @@ async function toldAfter(...stories: Story[]) {
 
 for (const platform of ['ios', 'android'] as const) {
   test(`${platform}: a story is announced in the parent's language, with its band`, async () => {
-    await (await listen({ platform })).changeSettings({ language: 'de' });
+    await listen({ platform, language: 'de' });
     await toldAfter(crow);
     const shown = push
       .delivered()
@@ -69,8 +69,8 @@ for (const platform of ['ios', 'android'] as const) {
   });
 }
 
-test("a parent who chose no language gets the phone's", async () => {
-  await listen({ language: 'de' });
+test('registering a token again changes its language', async () => {
+  await (await listen()).registerPush({ platform: 'ios', token: 'a1', language: 'de' });
   await toldAfter(crow);
   assert.equal(push.delivered()[0]?.message.body, 'Die Krähe');
 });

@@ -18,8 +18,7 @@ export interface Release {
 }
 
 const LISTENERS = sql`
-  select device_id, platform, token, registered_at, announced_at, devices.time_zone,
-    coalesce(accounts.language, push_tokens.language) as language,
+  select device_id, platform, token, language, registered_at, announced_at, devices.time_zone,
     array(select birth_year from children where account_id = accounts.id) as birth_years
   from push_tokens
   join devices on devices.id = device_id

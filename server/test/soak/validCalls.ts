@@ -38,7 +38,7 @@ export async function furnish(phone: Phone): Promise<ValidCalls> {
       identityToken: 'a.b.c',
       authorizationCode: 'a',
     },
-    'POST /auth/refresh': { refreshToken: 'guess' },
+    'POST /auth/refresh': { refreshToken: 'guess', accountId: phone.account.id },
     'POST /auth/sign-out': { refreshToken: 'guess' },
     'POST /delete-account': { email, code: '123456' },
     'POST /store-notifications/:store': { signedPayload: 'a.b.c' },
@@ -47,7 +47,7 @@ export async function furnish(phone: Phone): Promise<ValidCalls> {
     'POST /sync': { cursor: 0, records: [reading], timeZone: 'Asia/Kolkata' },
     'POST /purchases': { store: 'play', token: 'guess' },
     'PUT /recordings/:recordingId': recording,
-    'PATCH /account/settings': { language: 'de', announcements: true },
+    'PATCH /account/settings': { announcements: true },
     'PUT /account/consent': { policyVersion: '1' },
     'PUT /push-token': { platform: 'ios', token: 'a1', language: 'en' },
   };

@@ -4,7 +4,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     alter table accounts
       add time_zone text not null default 'UTC',
-      add language text,
       add announcements boolean not null default false;
 
     alter table sign_in_codes drop account_id;
