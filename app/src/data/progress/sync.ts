@@ -1,5 +1,5 @@
 import { MAX_RECORDS_PER_SYNC, type SyncReply } from '@story/core';
-import type { Clock } from '../../device/clock.ts';
+import { todayOn, type Clock } from '../../device/clock.ts';
 import type { Database } from '../../device/databases.ts';
 import type { FamilyApi } from '../api/familyApi.ts';
 import { readValue, writeValue } from '../savedValues.ts';

@@ -1,5 +1,5 @@
 import type { Box, FilmPage } from '@story/core';
-import { mediaOfFilmPage, viewAt, type Moment, type Size } from '@story/core/magic';
+import { viewAt, type Moment, type Size } from '@story/core/magic';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {

@@ -11,7 +11,7 @@ import {
   setSwitch,
   tap,
 } from '@story/test/app/user.ts';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 async function withReminder() {
   const phone = await inParentArea();
