@@ -56,7 +56,7 @@ export function readQuestions(
   if (!root) return [];
   root.parse(quizSchema);
   const questions = AGE_BANDS.flatMap((band) => {
-    const entries = root.child(band).children();
+    const entries = root.child(band).children().slice(0, LIMITS.questionsInBand);
     return entries.map((entry) => readQuestion(entry, band, languages));
   });
   if (!questions.some(({ band, kind }) => band === DEEPER_BAND && kind === 'deeper')) {

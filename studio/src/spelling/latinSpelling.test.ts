@@ -20,6 +20,7 @@ const CASES = [
   ['a joiner does not split a word', 'kn', 'ಬಸ್\u200cನಲ್ಲಿ', 'Basnalli'],
   ['each sentence starts with a capital', 'hi', 'चलो। “कौन? तुम।” हम', 'Chalo. “Kaun? Tum.” Ham'],
   ['a sentence goes on after a quoted cry', 'hi', '“पानी!” उसने कहा।', '“Paani!” usne kaha.'],
+  ['a reply starts a sentence', 'hi', '“पानी!” “लो।”', '“Paani!” “Lo.”'],
   ['Latin words and numbers stay', 'hi', 'iPad पर 3 या ४ खेल', 'iPad par 3 ya 4 khel'],
   ['a language in the Latin script gets no spelling', 'de', 'Die Krähe', undefined],
 ];

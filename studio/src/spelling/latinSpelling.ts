@@ -24,7 +24,7 @@ const DANDA = /[।॥]/g;
 const DIACRITIC = /\p{Mark}/gu;
 
 // After a quoted question or cry the sentence usually goes on: “Paani!” usne kaha.
-const SENTENCE_START = /(?:^|[!?] |\.[”’"']? )[\p{Punctuation} ]*$/u;
+const SENTENCE_START = /(?:^|[!?] |[!?][”’"'] [“‘"']|\.[”’"']? )[\p{Punctuation} ]*$/u;
 
 /** The text as people would type it in a chat. Undefined for a language in the Latin script. */
 export function latinSpelling(
