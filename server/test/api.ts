@@ -123,7 +123,7 @@ export function assertRefused(reply: Reply, status: number, code: ErrorCode): vo
   assert.deepEqual({ status: reply.status, code: refusal?.code }, { status, code });
 }
 
-function createPhone(url: string, signedIn: SignInReply): Phone {
+export function createPhone(url: string, signedIn: SignInReply): Phone {
   const call = createCall(url, bearer(signedIn.tokens.accessToken));
   const phone: Phone = {
     ...signedIn,
