@@ -12,8 +12,12 @@ export interface DailyWindow {
 
 export function dailyWindowAt(now: Date, timeZone: string): DailyWindow {
   const today = localDayOf(now, timeZone);
-  const day = now < openingOn(today, timeZone) ? addDays(today, -1) : today;
-  return { day, opensAt: openingOn(day, timeZone), closesAt: openingOn(addDays(day, 1), timeZone) };
+  const thisEvening = openingOn(today, timeZone);
+  if (now >= thisEvening) {
+    return { day: today, opensAt: thisEvening, closesAt: openingOn(addDays(today, 1), timeZone) };
+  }
+  const yesterday = addDays(today, -1);
+  return { day: yesterday, opensAt: openingOn(yesterday, timeZone), closesAt: thisEvening };
 }
 
 function openingOn(day: LocalDay, zone: string): Date {

@@ -10,7 +10,14 @@ import { dumpDatabase, filesIn, serveThisFile, tableNames } from '../../test/har
 import { saveStories } from '../catalog/queries.ts';
 
 const { api, clock, db, media, mediaFolder } = await serveThisFile();
-const TABLES_OF_NO_FAMILY = ['stories', 'daily_picks', 'client_limits', 'nonces', 'revocations'];
+const TABLES_OF_NO_FAMILY = [
+  'stories',
+  'catalog_digests',
+  'daily_picks',
+  'client_limits',
+  'nonces',
+  'revocations',
+];
 const meera = aChild();
 
 async function familyWithEverything() {

@@ -1,7 +1,9 @@
 import type { AccountSettings, Consent } from '@story/core';
-import type { Insertable, Selectable, Updateable } from 'kysely';
+import { sql, type Expression, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../database/connection.ts';
+import { instantIn, selectJson } from '../database/selectJson.ts';
 import type { Tables } from '../database/tables.ts';
+import { accountGone } from '../family/accountLock.ts';
 
 export function getAccount(
   db: Database,
@@ -25,10 +27,19 @@ export async function findAccountId(
   return (await query.executeTakeFirst())?.id;
 }
 
+export function settingsOf(accountId: string): Expression<AccountSettings | null> {
+  return sql`(
+    select json_build_object('timeZone', time_zone, 'announcements', announcements, 'consent', (
+      select json_build_object('policyVersion', policy_version, 'givenAt', ${instantIn('givenAt')})
+      from consents where account_id = accounts.id
+      order by given_at desc, policy_version desc limit 1))
+    from accounts where id = ${accountId})`;
+}
+
 export async function getSettings(db: Database, accountId: string): Promise<AccountSettings> {
-  const { timeZone, announcements } = await getAccount(db, accountId);
-  const consents = await listConsents(db, accountId);
-  return { timeZone, announcements, consent: consents.at(-1) ?? null };
+  const settings = await selectJson(db, settingsOf(accountId));
+  if (!settings) throw accountGone();
+  return settings;
 }
 
 export async function updateAccount(

@@ -1,19 +1,22 @@
 import { NO_ENTITLEMENT, type Entitlement } from '@story/core';
 import type { Database } from '../database/connection.ts';
+import { selectJson } from '../database/selectJson.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
-import { findBestSubscription } from './queries.ts';
+import { bestSubscriptionOf, type BestSubscription } from './queries.ts';
 
 export async function entitlementOf(
   db: Database,
   accountId: string,
   now: Date,
 ): Promise<Entitlement> {
-  const subscription = await findBestSubscription(db, accountId);
+  return entitlementFrom(await selectJson(db, bestSubscriptionOf(accountId)), now);
+}
+
+export function entitlementFrom(subscription: BestSubscription | null, now: Date): Entitlement {
   if (!subscription) return NO_ENTITLEMENT;
-  const { plan, willRenew, store } = subscription;
-  const expiresAt = subscription.expiresAt.toISOString();
-  if (subscription.expiresAt <= now) return { ...NO_ENTITLEMENT, expiresAt, store };
+  const { plan, expiresAt, willRenew, store } = subscription;
+  if (new Date(expiresAt) <= now) return { ...NO_ENTITLEMENT, expiresAt, store };
   return { premium: true, plan, expiresAt, willRenew, store };
 }
 

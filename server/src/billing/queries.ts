@@ -1,9 +1,14 @@
 import type { StoreName } from '@story/core';
-import { sql, type Selectable } from 'kysely';
+import { sql, type Expression, type Selectable } from 'kysely';
 import type { Database } from '../database/connection.ts';
+import { instantIn } from '../database/selectJson.ts';
 import type { Tables } from '../database/tables.ts';
 
 type SubscriptionRow = Selectable<Tables['subscriptions']>;
+
+export interface BestSubscription extends Pick<SubscriptionRow, 'plan' | 'willRenew' | 'store'> {
+  expiresAt: string;
+}
 
 export async function nextLookupNumber(db: Database): Promise<string> {
   const query = db.selectNoFrom(sql<string>`nextval('store_lookups')`.as('next'));
@@ -38,18 +43,14 @@ export async function findSubscriberId(
 }
 
 /** The one that lasts longest, of those that no change of plan has replaced. */
-export function findBestSubscription(
-  db: Database,
-  accountId: string,
-): Promise<SubscriptionRow | undefined> {
-  return db
-    .selectFrom('subscriptions as own')
-    .leftJoin('subscriptions as successor', 'successor.replaces', 'own.id')
-    .selectAll('own')
-    .where('own.accountId', '=', accountId)
-    .where('successor.id', 'is', null)
-    .orderBy('own.expiresAt', 'desc')
-    .executeTakeFirst();
+export function bestSubscriptionOf(accountId: string): Expression<BestSubscription | null> {
+  return sql`(
+    select json_build_object(
+      'plan', plan, 'willRenew', will_renew, 'store', store, 'expiresAt', ${instantIn('expiresAt')})
+    from subscriptions as own
+    where account_id = ${accountId}
+      and not exists (select from subscriptions where replaces = own.id)
+    order by expires_at desc limit 1)`;
 }
 
 export function listRenewalsDue(db: Database, from: Date, until: Date): Promise<SubscriptionRow[]> {

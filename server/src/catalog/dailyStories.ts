@@ -1,6 +1,14 @@
-import { addDays, AGE_BANDS, dailyWindowAt, type DailyStory, type LocalDay } from '@story/core';
-import { sql } from 'kysely';
+import {
+  addDays,
+  AGE_BANDS,
+  dailyWindowAt,
+  type DailyStory,
+  type DailyWindow,
+  type LocalDay,
+} from '@story/core';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../database/connection.ts';
+import { selectJson } from '../database/selectJson.ts';
 import { publishedStories } from './queries.ts';
 
 // Twelve hours behind UTC, where each window closes last.
@@ -17,29 +25,34 @@ export async function dailyStoriesAt(
   now: Date,
   timeZone: string,
 ): Promise<DailyStory[]> {
-  const { day, opensAt, closesAt } = dailyWindowAt(now, timeZone);
-  const window = { opensAt: opensAt.toISOString(), closesAt: closesAt.toISOString() };
-  const picks = await findOrMakePicks(db, day, now);
-  return picks.map((pick) => ({ ...pick, ...window }));
+  const window = dailyWindowAt(now, timeZone);
+  return dailyStoriesFrom(db, await selectJson(db, picksOn(window.day)), window, now);
 }
 
-async function findOrMakePicks(db: Database, wanted: LocalDay, now: Date): Promise<DailyPick[]> {
-  const stored = await listPicks(db, wanted);
-  if (stored.length === AGE_BANDS.length) return stored;
+/** For a caller who has read the stored picks already. It makes those that are missing. */
+export async function dailyStoriesFrom(
+  db: Database,
+  stored: DailyPick[],
+  { day, opensAt, closesAt }: DailyWindow,
+  now: Date,
+): Promise<DailyStory[]> {
+  const picks = stored.length === AGE_BANDS.length ? stored : await makePicks(db, day, now);
+  const times = { opensAt: opensAt.toISOString(), closesAt: closesAt.toISOString() };
+  return picks.map((pick) => ({ ...pick, ...times }));
+}
+
+export function picksOn(day: LocalDay): Expression<DailyPick[]> {
+  return sql`array(
+    select json_build_object('ageBand', age_band, 'storyId', story_id)
+    from daily_picks where day = ${day} order by age_band)`;
+}
+
+async function makePicks(db: Database, wanted: LocalDay, now: Date): Promise<DailyPick[]> {
   // Days are picked in order, or one picked late could repeat its neighbour's story.
   for (let { day } = dailyWindowAt(now, LAST_TIME_ZONE); day <= wanted; day = addDays(day, 1)) {
     await makeMissingPicks(db, day, now);
   }
-  return listPicks(db, wanted);
-}
-
-function listPicks(db: Database, day: LocalDay): Promise<DailyPick[]> {
-  return db
-    .selectFrom('dailyPicks')
-    .select(['ageBand', 'storyId'])
-    .where('day', '=', day)
-    .orderBy('ageBand')
-    .execute();
+  return selectJson(db, picksOn(wanted));
 }
 
 /** Each band gets its premium story that has waited longest. Of two processes, the first wins. */

@@ -1,13 +1,15 @@
 import {
   OPEN_MEDIA_FOLDER,
   type Film,
+  type LocalDay,
   type Story,
   type StoryContent,
   type StorySummary,
 } from '@story/core';
-import { sql, type SelectQueryBuilder, type Updateable } from 'kysely';
-import type { Database } from '../database/connection.ts';
+import type { SelectQueryBuilder, Updateable } from 'kysely';
+import type { Database, DatabaseTransaction } from '../database/connection.ts';
 import type { Tables } from '../database/tables.ts';
+import { catalogDigestOn, renewCatalogDigests } from './digests.ts';
 
 /** Saves every story that is new or has a new revision, or none of them. */
 export function saveStories(
@@ -27,6 +29,7 @@ export function saveStories(
       checkStory(story.summary, saved.get(story.summary.id));
       await saveStory(transaction, story);
     }
+    if (changed.length > 0) await renewCatalogDigests(transaction);
     return { published: changed.length, unchanged: stories.length - changed.length };
   });
 }
@@ -69,29 +72,28 @@ export function withdrawStory(db: Database, storyId: string): Promise<void> {
 }
 
 export function reinstateStory(db: Database, storyId: string): Promise<void> {
-  return updateStory(db, storyId, { isWithdrawn: false });
+  return db
+    .transaction()
+    .execute((transaction) => updateStory(transaction, storyId, { isWithdrawn: false }));
 }
 
 async function updateStory(
-  db: Database,
+  transaction: DatabaseTransaction,
   storyId: string,
   changes: Updateable<Tables['stories']>,
 ): Promise<void> {
-  await db
+  await transaction
     .updateTable('stories')
     .set(changes)
     .where('id', '=', storyId)
     .returning('id')
     .executeTakeFirstOrThrow(() => new Error(`No story with the id "${storyId}" was published.`));
+  await renewCatalogDigests(transaction);
 }
 
-/** Changes whenever `listSummaries` would, and reads only ids and revisions. */
-export async function catalogDigest(db: Database, now: Date): Promise<string> {
-  const revisions = sql`coalesce(string_agg(id || ' ' || revision, ' ' order by id collate "C"), '')`;
-  const { digest } = await publishedStories(db, now)
-    .select(sql<string>`md5(${revisions})`.as('digest'))
-    .executeTakeFirstOrThrow();
-  return digest;
+/** Changes whenever `listSummaries` would. */
+export function catalogDigest(db: Database, now: Date): Promise<string> {
+  return catalogDigestOn(db, publishingDayAt(now));
 }
 
 /** Newest first. */
@@ -128,14 +130,17 @@ export function getStory(db: Database, storyId: string): Promise<Story> {
   return query.where('id', '=', storyId).executeTakeFirstOrThrow();
 }
 
-/** A story comes out for everybody at once, when its date begins in UTC. */
 export function publishedStories(
   db: Database,
   now: Date,
 ): SelectQueryBuilder<Tables, 'stories', object> {
-  const today = now.toISOString().slice(0, 'YYYY-MM-DD'.length);
   return db
     .selectFrom('stories')
-    .where('publishedOn', '<=', today)
+    .where('publishedOn', '<=', publishingDayAt(now))
     .where('isWithdrawn', '=', false);
+}
+
+/** A story comes out for everybody at once, when its date begins in UTC. */
+function publishingDayAt(now: Date): LocalDay {
+  return now.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }

@@ -3,6 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { assertRefused, type Phone } from '../../test/api.ts';
 import { ANA, aStory } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
+import { renewCatalogDigests } from './digests.ts';
 import { reinstateStory, saveStories, withdrawStory } from './queries.ts';
 
 const { api, clock, db } = await serveThisFile();
@@ -29,6 +30,26 @@ test('an empty library is an empty catalog', async () => {
 
 test('an unchanged catalog is not sent again', async () => {
   assert.equal((await phone.catalog({ 'if-none-match': await currentTag() })).status, 304);
+});
+
+test('the catalog is not sent again for a story whose date is still to come', async () => {
+  const tag = await currentTag();
+  await saveStories(db, [aStory('later', { publishedOn: '2027-04-01' })]);
+  assert.equal((await phone.catalog({ 'if-none-match': tag })).status, 304);
+});
+
+test('the catalog is sent again after a story is reinstated', async () => {
+  await withdrawStory(db, 'free');
+  const tag = await currentTag();
+  await reinstateStory(db, 'free');
+  assert.equal((await phone.catalog({ 'if-none-match': tag })).status, 200);
+});
+
+test('stories that are published at once all count in the tag', async () => {
+  await Promise.all(['one', 'two', 'three'].map((id) => saveStories(db, [aStory(id)])));
+  const tag = await currentTag();
+  await db.transaction().execute(renewCatalogDigests);
+  assert.equal(await currentTag(), tag);
 });
 
 test('a tag that a proxy weakened still matches', async () => {

@@ -24,6 +24,7 @@ export interface Tables {
   progressRecords: ProgressRecordsTable;
   consents: ConsentsTable;
   stories: StoriesTable;
+  catalogDigests: { day: LocalDay; digest: string };
   dailyPicks: DailyPicksTable;
   subscriptions: SubscriptionsTable;
   clips: ClipsTable;

@@ -13,7 +13,12 @@ export function withAccountLock<Result>(
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
     const account = await lockAccount(transaction, accountId);
-    if (!account) throw new Refusal('not-signed-in', 'The account no longer exists.');
+    if (!account) throw accountGone();
     return work(transaction, account);
   });
+}
+
+/** For an account that was deleted after the request's token was checked. */
+export function accountGone(): Refusal {
+  return new Refusal('not-signed-in', 'The account no longer exists.');
 }

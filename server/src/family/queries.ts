@@ -1,5 +1,7 @@
 import type { Account, Child } from '@story/core';
+import { sql, type Expression } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
+import { selectJson } from '../database/selectJson.ts';
 
 export interface LockedAccount {
   email: string;
@@ -32,18 +34,18 @@ export function lockAccount(
 }
 
 /** Oldest profile first. */
-export async function listChildren(db: Database, accountId: string): Promise<Child[]> {
-  const rows = await db
-    .selectFrom('children')
-    .select(['id', 'name', 'birthYear', 'avatar', 'primaryLanguage', 'secondLanguage'])
-    .select(['dailyLimitMinutes', 'bedtime', 'growsSecondLanguage', 'showsLatinSpelling'])
-    .where('accountId', '=', accountId)
-    .orderBy('creationOrder')
-    .execute();
-  return rows.map(({ primaryLanguage, secondLanguage, ...child }) => ({
-    ...child,
-    languages: { primary: primaryLanguage, second: secondLanguage },
-  }));
+export function childrenOf(accountId: string): Expression<Child[]> {
+  return sql`array(
+    select json_build_object(
+      'id', id, 'name', name, 'birthYear', birth_year, 'avatar', avatar,
+      'languages', json_build_object('primary', primary_language, 'second', second_language),
+      'dailyLimitMinutes', daily_limit_minutes, 'bedtime', bedtime,
+      'growsSecondLanguage', grows_second_language, 'showsLatinSpelling', shows_latin_spelling)
+    from children where account_id = ${accountId} order by creation_order)`;
+}
+
+export function listChildren(db: Database, accountId: string): Promise<Child[]> {
+  return selectJson(db, childrenOf(accountId));
 }
 
 /** Saves nothing if the id is that of another account's child. */

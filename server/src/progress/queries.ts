@@ -1,17 +1,20 @@
 import { recordKey, type ProgressRecord } from '@story/core';
+import { sql, type Expression } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
 
+export function lastChangeNumberOf(accountId: string): Expression<number> {
+  return sql`(select last_change_number from accounts where id = ${accountId})`;
+}
+
+/** A key begins with its child's id, and the caller has checked whose child that is. */
 export async function findRecords(
   db: Database,
-  accountId: string,
   keys: string[],
 ): Promise<Map<string, ProgressRecord>> {
-  if (keys.length === 0) return new Map();
   const rows = await db
     .selectFrom('progressRecords')
     .select(['key', 'record'])
-    .where('accountId', '=', accountId)
-    .where('key', 'in', keys)
+    .where('key', '=', sql<string>`any(${keys})`)
     .execute();
   return new Map(rows.map(({ key, record }) => [key, record]));
 }
@@ -26,26 +29,23 @@ export async function saveChanges(
   if (records.length === 0) return;
   const rows = records.map((record, index) => ({
     key: recordKey(record),
-    accountId,
     childId: record.childId,
     changeNumber: lastChangeNumber + index + 1,
-    record: JSON.stringify(record),
+    record,
   }));
-  await transaction
-    .insertInto('progressRecords')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet((row) => ({
-        changeNumber: row.ref('excluded.changeNumber'),
-        record: row.ref('excluded.record'),
-      })),
+  // The rows go as one value, so the statement is the same for any number of them.
+  await sql`
+    with saved as (
+      insert into progress_records (key, account_id, child_id, change_number, record)
+      select key, ${accountId}, "childId", "changeNumber", record
+      from jsonb_to_recordset(${JSON.stringify(rows)})
+        as (key text, "childId" uuid, "changeNumber" integer, record jsonb)
+      on conflict (key) do update
+        set change_number = excluded.change_number, record = excluded.record
     )
-    .execute();
-  await transaction
-    .updateTable('accounts')
-    .set({ lastChangeNumber: lastChangeNumber + records.length })
-    .where('id', '=', accountId)
-    .execute();
+    update accounts set last_change_number = ${lastChangeNumber + records.length}
+    where id = ${accountId}
+  `.execute(transaction);
 }
 
 export function listChangesAfter(

@@ -7,8 +7,9 @@ import pg from 'pg';
 import { assertRefused, type Phone } from '../../test/api.ts';
 import { aChild, ANA, aReading } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
+import { pageAfter } from './pages.ts';
 
-const { api, clock } = await serveThisFile();
+const { api, clock, db } = await serveThisFile();
 const MORNING = '2027-03-14T08:00:00.000Z';
 const YEARS_AHEAD = '2035-01-01T00:00:00.000Z';
 const EVENING = '2027-03-14T19:00:00.000Z';
@@ -162,6 +163,11 @@ test("a cursor ahead of the server's starts again from the beginning", async () 
   assert.deepEqual([body.records, body.cursor], [[reading], 1]);
 });
 
+test('a cursor that was ahead starts again even if its own records overtake it', async () => {
+  await phone.sync([reading]);
+  assert.deepEqual((await phone.sync([quiz, word], 2)).body.records, [reading, quiz, word]);
+});
+
 test('copies sent at once lose nothing to each other', async () => {
   const readings = range(10).map(() => aReading(meera, { seconds: 90, completed: true }));
   for (const whole of readings) {
@@ -200,4 +206,17 @@ test('200 records take as many queries as one', async (t) => {
   await phone.sync(range(200).map(() => aReading(meera)));
   assert.ok(forOne > 0);
   assert.equal(queries.callCount(), forOne);
+});
+
+test('a change that is newer than the rest of a reply waits for the next one', async () => {
+  const { cursor } = await storedAfter([reading]);
+  await phone.sync([quiz]);
+  const page = await pageAfter(db, phone.account.id, 0, cursor);
+  assert.deepEqual(page, { records: [reading], cursor, hasMore: true });
+});
+
+test('a sync without records opens no transaction', async (t) => {
+  const transactions = t.mock.method(db, 'transaction').mock;
+  assert.equal((await phone.sync()).status, 200);
+  assert.equal(transactions.callCount(), 0);
 });

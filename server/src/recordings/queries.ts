@@ -1,7 +1,12 @@
 import type { Recording, RecordingDetails } from '@story/core';
 import { groupBy } from 'es-toolkit';
+import { sql, type Expression } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
 import { clipPath } from './clipQueries.ts';
+
+export function hasRecordings(accountId: string): Expression<boolean> {
+  return sql`exists (select from recordings where account_id = ${accountId})`;
+}
 
 /** Oldest first, each with its clips in the order of the pages. */
 export async function listRecordings(db: Database, accountId: string): Promise<Recording[]> {

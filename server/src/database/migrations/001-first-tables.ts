@@ -60,6 +60,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       summary jsonb not null,
       content jsonb not null
     );
-    create index on stories (published_on desc, id) include (revision);
+    create index on stories (published_on desc, id);
+
+    create table catalog_digests (
+      day date primary key,
+      digest text not null
+    );
   `.execute(db);
 }

@@ -1,0 +1,13 @@
+import { sql, type Expression } from 'kysely';
+import type { Database } from './connection.ts';
+
+/** The value of one expression. Several that `jsonBuildObject` joins take one round trip. */
+export async function selectJson<Value>(db: Database, value: Expression<Value>): Promise<Value> {
+  const query = db.selectNoFrom(sql<Value>`to_json(${value})`.as('json'));
+  return (await query.$castTo<{ json: Value }>().executeTakeFirstOrThrow()).json;
+}
+
+/** A time as `instantSchema` wants it. PostgreSQL's own JSON would use the session's zone. */
+export function instantIn(column: string): Expression<string> {
+  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
