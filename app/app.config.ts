@@ -1,7 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import plugins from 'expo/config-plugins.js';
-
-const { AndroidConfig, withAndroidManifest } = plugins;
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 // Firebase comes with push messages on Android. It is to do nothing until a parent asks for them.
 const FIREBASE_SWITCHES = {

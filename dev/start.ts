@@ -25,7 +25,7 @@ async function develop(): Promise<number> {
   await publishLibrary({ library: REPOSITORY_LIBRARY, db, media, onProgress });
   await startApi(db, media, Number(API_PORT));
   console.log(WELCOME);
-  return runExpo(['start', '--port', EXPO_PORT], { EXPO_PUBLIC_API_PORT: API_PORT });
+  return runExpo(['start', '--port', EXPO_PORT], { settings: { EXPO_PUBLIC_API_PORT: API_PORT } });
 }
 
 // The API lives in this process, so exiting stops it too.

@@ -12,7 +12,7 @@ jest.mock(
 setUpTests();
 
 // Generous, so that a busy machine makes a test slow and never red.
-configure({ asyncUtilTimeout: Number(process.env.T ?? 20_000) });
+configure({ asyncUtilTimeout: 20_000 });
 
 // A real server answers when it likes, and so outside act(). moti imports a deprecated view.
 const EXPECTED_COMPLAINTS = /not wrapped in act|SafeAreaView has been deprecated/;
