@@ -30,7 +30,9 @@ export async function prepareDatabase(): Promise<Database> {
   await createIfMissing(db).catch((cause: NodeJS.ErrnoException) => {
     // When every address of a host refuses, the error has a code and no message.
     const reason = cause.message || cause.code;
-    throw new Error(`Cannot use PostgreSQL (${reason}): start it, or set DATABASE_URL to its address.`);
+    throw new Error(
+      `Cannot use PostgreSQL (${reason}): start it, or set DATABASE_URL to its address.`,
+    );
   });
   await migrate(db);
   return db;

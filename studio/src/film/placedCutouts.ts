@@ -1,4 +1,4 @@
-import type { Box, Cutout, Motion, Piece } from '@story/core';
+import type { Cutout, Motion, Piece } from '@story/core';
 import { placingAt, type Moment } from '@story/core/magic';
 import {
   applyToPoints,
