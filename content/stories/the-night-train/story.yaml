@@ -1,6 +1,5 @@
 theme: bedtime
 ages: 6-8
 access: free
-draft: true
 published: 2027-01-07
 credits: Model-written, model-translated.
