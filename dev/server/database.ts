@@ -1,4 +1,4 @@
-import { connectDatabase, type Database } from '@story/server/database/connection.ts';
+import { connectDatabase, reasonOf, type Database } from '@story/server/database/connection.ts';
 import { migrate } from '@story/server/database/migrate.ts';
 import { sql, type RawBuilder } from 'kysely';
 
@@ -28,10 +28,8 @@ export async function runOnServer(statement: RawBuilder<unknown>): Promise<void>
 export async function prepareDatabase(): Promise<Database> {
   const db = connectDatabase(DATABASE_URL);
   await createIfMissing(db).catch((cause: NodeJS.ErrnoException) => {
-    // When every address of a host refuses, the error has a code and no message.
-    const reason = cause.message || cause.code;
     throw new Error(
-      `Cannot use PostgreSQL (${reason}): start it, or set DATABASE_URL to its address.`,
+      `Cannot use PostgreSQL (${reasonOf(cause)}): start it, or set DATABASE_URL to its address.`,
     );
   });
   await migrate(db);

@@ -7,7 +7,7 @@ import { range } from 'es-toolkit';
 import { bearer } from '../test/api.ts';
 import { ANA, aStory } from '../test/examples.ts';
 import { NODE_ARGUMENTS, prepareDeployment } from '../test/processes.ts';
-import { saveStories } from './catalog/queries.ts';
+import { saveStories } from './catalog/publishing.ts';
 
 // Shorter than the 72 seconds after which a connection that was kept alive would end by itself.
 const HANG_MS = 60_000;

@@ -7,7 +7,7 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '../../test/support/server.ts';
-import { saveStories } from '../src/catalog/queries.ts';
+import { saveStories } from '../src/catalog/publishing.ts';
 import type { Database } from '../src/database/connection.ts';
 import { createApi, type Api, type Phone } from './api.ts';
 

@@ -1,5 +1,5 @@
 import type { Language } from '@story/core';
-import { reinstateStory, withdrawStory } from '@story/server/catalog/queries.ts';
+import { reinstateStory, withdrawStory } from '@story/server/catalog/publishing.ts';
 import { uniq } from 'es-toolkit';
 import { bundleInterfaceArt } from './bundle/bundleInterfaceArt.ts';
 import { bundleStories } from './bundle/bundleStories.ts';
@@ -9,7 +9,7 @@ import { countLibrary } from './library/countLibrary.ts';
 import { storyFolder, storyIdsIn } from './library/folders.ts';
 import { readLibrary, readLibraryWithoutDrafts } from './library/readLibrary.ts';
 import { narrowToLanguages, readScripts } from './library/readScripts.ts';
-import { readVoices } from './narration/manifest.ts';
+import { requireVoices } from './library/voices.ts';
 import { APP_ASSETS, PREVIEWS, REPOSITORY_LIBRARY } from './paths.ts';
 import { previewStory, type PreviewOptions } from './preview/previewStory.ts';
 import { showProgress } from './progress.ts';
@@ -29,7 +29,7 @@ export async function narrate(
 ): Promise<void> {
   const { scripts, problems } = readScripts(library, chosenOrAll(library, ids));
   for (const problem of problems) console.error(problem);
-  const voices = await readVoices(library);
+  const voices = requireVoices(library);
   const wanted = await Promise.all(
     scripts.map((script) => narrowToLanguages(script, languages, voices)),
   );

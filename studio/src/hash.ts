@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
-
-const HASH_LENGTH = 32;
+import { MEDIA_HASH_LENGTH } from '@story/core';
 
 export function hashOf(data: string | Buffer): string {
-  return hash('sha256', data).slice(0, HASH_LENGTH);
+  return hash('sha256', data).slice(0, MEDIA_HASH_LENGTH);
 }

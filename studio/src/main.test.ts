@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { basename, dirname, join } from 'node:path';
 import { test } from 'node:test';
-import { listSummaries, saveStories } from '@story/server/catalog/queries.ts';
+import { saveStories, withdrawStory } from '@story/server/catalog/publishing.ts';
+import { listSummaries } from '@story/server/catalog/queries.ts';
 import { aStory } from '../../server/test/examples.ts';
 import { createTestDatabase } from '../../test/support/database.ts';
 import { createLibrary, scratchFolder } from '../test/fixtureLibrary.ts';
@@ -60,17 +61,32 @@ test('publish shows its progress and its result', async (context) => {
   assert.equal(stdout, 'Published 1 story, and left 0 unchanged.\n');
 });
 
-test('withdraw hides a story until reinstate', async (context) => {
+async function serverWithCrow(context) {
   const { db, url, drop } = await createTestDatabase();
   context.after(drop);
   await saveStories(db, [aStory('crow')]);
-  const library = await createLibrary();
-  const countAfter = async (command) => {
-    run(library, [command, 'crow'], { DATABASE_URL: url });
-    return (await listSummaries(db, new Date('2028-01-01'))).length;
-  };
+  const listed = async () => (await listSummaries(db, new Date('2028-01-01'))).map(({ id }) => id);
+  return { db, listed, settings: { DATABASE_URL: url } };
+}
 
-  assert.deepEqual([await countAfter('withdraw'), await countAfter('reinstate')], [0, 1]);
+test('withdraw hides a story', async (context) => {
+  const { listed, settings } = await serverWithCrow(context);
+  const { status } = run(await createLibrary(), ['withdraw', 'crow'], settings);
+  assert.deepEqual([status, await listed()], [0, []]);
+});
+
+test('reinstate shows a withdrawn story again', async (context) => {
+  const { db, listed, settings } = await serverWithCrow(context);
+  await withdrawStory(db, 'crow');
+  const { status } = run(await createLibrary(), ['reinstate', 'crow'], settings);
+  assert.deepEqual([status, await listed()], [0, ['crow']]);
+});
+
+test("an editor's command refuses to migrate an older server's database", async (context) => {
+  const { db, settings } = await serverWithCrow(context);
+  await db.deleteFrom('kysely_migration').where('name', '>', '002').execute();
+  const { stderr } = run(await createLibrary(), ['withdraw', 'crow'], settings);
+  assert.match(stderr, /its server is older, so deploy that first/);
 });
 
 test('stats counts each quiz and question once, and again for each voiced language', async () => {

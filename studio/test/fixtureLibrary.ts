@@ -6,7 +6,8 @@ import { invariant, noop, once } from 'es-toolkit';
 import { storyIdsIn } from '../src/library/folders.ts';
 import { readLibrary } from '../src/library/readLibrary.ts';
 import { readScripts } from '../src/library/readScripts.ts';
-import { readVoices, type Script } from '../src/narration/manifest.ts';
+import { requireVoices } from '../src/library/voices.ts';
+import type { Script } from '../src/narration/manifest.ts';
 import { renderMissing, type Renderer } from '../src/narration/renderMissing.ts';
 import { FILMED_SCENES, SHARED_FILES, STORY_FILES } from './fixtureFiles.ts';
 
@@ -90,7 +91,7 @@ class FixtureLibrary {
 
   async narrate(scripts?: Script[]): Promise<void> {
     scripts ??= readScripts(this.folder, storyIdsIn(this.folder)).scripts;
-    await renderMissing(scripts, await readVoices(this.folder), textRenderer, noop);
+    await renderMissing(scripts, requireVoices(this.folder), textRenderer, noop);
   }
 
   /** What `check` lists, with paths from the library's folder. */

@@ -7,7 +7,7 @@ import { assertRefused } from '../../test/api.ts';
 import { clipFile, clipOfSize } from '../../test/clips.ts';
 import { aChild, ANA, aReading, aRecording, aStory } from '../../test/examples.ts';
 import { dumpDatabase, filesIn, serveThisFile, tableNames } from '../../test/harness.ts';
-import { saveStories } from '../catalog/queries.ts';
+import { saveStories } from '../catalog/publishing.ts';
 
 const { api, clock, db, media, mediaFolder } = await serveThisFile();
 const TABLES_OF_NO_FAMILY = [
@@ -15,6 +15,7 @@ const TABLES_OF_NO_FAMILY = [
   'catalog_digests',
   'daily_picks',
   'client_limits',
+  'deletions',
   'nonces',
   'revocations',
 ];
@@ -46,6 +47,15 @@ test('the family of these tests has a row in every table that can hold one', asy
 test('deleting the account leaves no row', async () => {
   await (await familyWithEverything()).deleteAccount();
   assert.deepEqual(await filledTables(), []);
+});
+
+test("no table keeps a deleted account's id or address", async () => {
+  const phone = await familyWithEverything();
+  await phone.deleteAccount();
+  assert.doesNotMatch(
+    JSON.stringify(await dumpDatabase(db)),
+    new RegExp(`${phone.account.id}|${ANA}`),
+  );
 });
 
 test('deleting the account leaves no file', async () => {

@@ -27,7 +27,7 @@ export async function findAccountId(
   return (await query.executeTakeFirst())?.id;
 }
 
-export function settingsOf(accountId: string): Expression<AccountSettings | null> {
+export function settingsSql(accountId: string): Expression<AccountSettings | null> {
   return sql`(
     select json_build_object('timeZone', time_zone, 'announcements', announcements, 'consent', (
       select json_build_object('policyVersion', policy_version, 'givenAt', ${instantIn('givenAt')})
@@ -37,7 +37,7 @@ export function settingsOf(accountId: string): Expression<AccountSettings | null
 }
 
 export async function getSettings(db: Database, accountId: string): Promise<AccountSettings> {
-  const settings = await selectJson(db, settingsOf(accountId));
+  const settings = await selectJson(db, settingsSql(accountId));
   if (!settings) throw accountGone();
   return settings;
 }

@@ -138,6 +138,12 @@ test("the family's other phone hears that the account was deleted", async () => 
   assertRefused(await api.refresh(tokens.refreshToken, account.id), 401, 'account-deleted');
 });
 
+test('a database that lacks the account, as after a restore, tells of no deletion', async () => {
+  const { tokens, account } = await api.signedInPhone(ANA);
+  await db.deleteFrom('accounts').execute();
+  assertRefused(await api.refresh(tokens.refreshToken, account.id), 401, 'not-signed-in');
+});
+
 test('a phone that was only signed out hears of no deletion', async () => {
   const { tokens, account } = await api.signedInPhone(ANA);
   await api.signOut(tokens.refreshToken);

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { RefreshRequest, SignInReply, Tokens } from '@story/core';
-import { findAccountId } from '../account/queries.ts';
+import { wasDeleted } from '../account/deletion.ts';
 import { DAY_MS, later } from '../clock.ts';
 import type { Database } from '../database/connection.ts';
 import { withAccountLock } from '../family/accountLock.ts';
@@ -57,7 +57,7 @@ export async function refreshDevice(
 
 /** A phone that hears of the deletion erases what it holds of the family. */
 async function refusalOfRefresh(db: Database, accountId: string | undefined): Promise<Refusal> {
-  if (accountId && !(await findAccountId(db, { id: accountId }))) {
+  if (accountId && (await wasDeleted(db, accountId))) {
     return new Refusal('account-deleted', 'The account no longer exists.');
   }
   return new Refusal('not-signed-in', 'The refresh token is unknown or has expired.');

@@ -3,14 +3,14 @@ import type { Database } from '../database/connection.ts';
 import { selectJson } from '../database/selectJson.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
-import { bestSubscriptionOf, type BestSubscription } from './queries.ts';
+import { bestSubscriptionSql, type BestSubscription } from './queries.ts';
 
 export async function entitlementOf(
   db: Database,
   accountId: string,
   now: Date,
 ): Promise<Entitlement> {
-  return entitlementFrom(await selectJson(db, bestSubscriptionOf(accountId)), now);
+  return entitlementFrom(await selectJson(db, bestSubscriptionSql(accountId)), now);
 }
 
 export function entitlementFrom(subscription: BestSubscription | null, now: Date): Entitlement {

@@ -43,7 +43,7 @@ export async function findSubscriberId(
 }
 
 /** The one that lasts longest, of those that no change of plan has replaced. */
-export function bestSubscriptionOf(accountId: string): Expression<BestSubscription | null> {
+export function bestSubscriptionSql(accountId: string): Expression<BestSubscription | null> {
   return sql`(
     select json_build_object(
       'plan', plan, 'willRenew', will_renew, 'store', store, 'expiresAt', ${instantIn('expiresAt')})

@@ -6,7 +6,7 @@ import { assertRefused } from '../../test/api.ts';
 import { aChild, ANA, aStory } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
 import { dailyStoriesAt } from './dailyStories.ts';
-import { saveStories, withdrawStory } from './queries.ts';
+import { saveStories, withdrawStory } from './publishing.ts';
 
 const { api, clock, db, media } = await serveThisFile();
 const KOLKATA = 'Asia/Kolkata';
@@ -131,6 +131,12 @@ test('families who ask at once get the same pick', async () => {
 test('a withdrawn daily story is replaced', async () => {
   const before = await pick();
   await withdrawStory(db, before);
+  assert.notEqual(await pick(), before);
+});
+
+test('a daily story whose date is moved into the future is replaced', async () => {
+  const before = await pick();
+  await saveStories(db, [aStory(before, { revision: 'later', publishedOn: '2027-04-01' })]);
   assert.notEqual(await pick(), before);
 });
 

@@ -26,7 +26,7 @@ export async function dailyStoriesAt(
   timeZone: string,
 ): Promise<DailyStory[]> {
   const window = dailyWindowAt(now, timeZone);
-  return dailyStoriesFrom(db, await selectJson(db, picksOn(window.day)), window, now);
+  return dailyStoriesFrom(db, await selectJson(db, picksSql(window.day)), window, now);
 }
 
 /** For a caller who has read the stored picks already. It makes those that are missing. */
@@ -41,7 +41,7 @@ export async function dailyStoriesFrom(
   return picks.map((pick) => ({ ...pick, ...times }));
 }
 
-export function picksOn(day: LocalDay): Expression<DailyPick[]> {
+export function picksSql(day: LocalDay): Expression<DailyPick[]> {
   return sql`array(
     select json_build_object('ageBand', age_band, 'storyId', story_id)
     from daily_picks where day = ${day} order by age_band)`;
@@ -52,7 +52,7 @@ async function makePicks(db: Database, wanted: LocalDay, now: Date): Promise<Dai
   for (let { day } = dailyWindowAt(now, LAST_TIME_ZONE); day <= wanted; day = addDays(day, 1)) {
     await makeMissingPicks(db, day, now);
   }
-  return selectJson(db, picksOn(wanted));
+  return selectJson(db, picksSql(wanted));
 }
 
 /** Each band gets its premium story that has waited longest. Of two processes, the first wins. */

@@ -4,7 +4,7 @@ import { filmFolderOf, type StoryFiles } from '@story/core';
 import { assertRefused, type Phone } from '../../test/api.ts';
 import { ANA, aStory, BEN, NEXT_MONTH } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
-import { saveStories, withdrawStory } from './queries.ts';
+import { saveStories, withdrawStory } from './publishing.ts';
 
 const { api, clock, db, media } = await serveThisFile();
 const title = {

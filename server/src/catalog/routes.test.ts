@@ -4,7 +4,7 @@ import { assertRefused, type Phone } from '../../test/api.ts';
 import { ANA, aStory } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
 import { renewCatalogDigests } from './digests.ts';
-import { reinstateStory, saveStories, withdrawStory } from './queries.ts';
+import { reinstateStory, saveStories, withdrawStory } from './publishing.ts';
 
 const { api, clock, db } = await serveThisFile();
 const free = aStory('free', { publishedOn: '2027-01-01' });

@@ -31,3 +31,8 @@ export function connectDatabase(url: string): Database {
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
+
+/** When every address of a host refuses, the error has a code and no message. */
+export function reasonOf({ message, code }: NodeJS.ErrnoException): string | undefined {
+  return message || code;
+}

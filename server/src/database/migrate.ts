@@ -1,20 +1,28 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Database } from './connection.ts';
-import * as firstTables from './migrations/001-first-tables.ts';
-import * as parentsAndDailyStories from './migrations/002-parents-and-daily-stories.ts';
+import * as families from './migrations/001-families.ts';
+import * as stories from './migrations/002-stories.ts';
 import * as premium from './migrations/003-premium.ts';
 import * as providersAndPush from './migrations/004-providers-and-push.ts';
 
 const MIGRATIONS: Record<string, Migration> = {
-  '001-first-tables': firstTables,
-  '002-parents-and-daily-stories': parentsAndDailyStories,
+  '001-families': families,
+  '002-stories': stories,
   '003-premium': premium,
   '004-providers-and-push': providersAndPush,
 };
 
 /** Safe when two processes start together: Kysely migrates in one transaction, under a lock. */
 export async function migrate(db: Database): Promise<void> {
-  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await migratorOf(db).migrateToLatest();
   if (error) throw error as Error;
+}
+
+export async function hasOlderSchema(db: Database): Promise<boolean> {
+  const applied = (await migratorOf(db).getMigrations()).filter(({ executedAt }) => executedAt);
+  return applied.length > 0 && applied.length < Object.keys(MIGRATIONS).length;
+}
+
+function migratorOf(db: Database): Migrator {
+  return new Migrator({ db, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
 }

@@ -18,6 +18,7 @@ import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 /** The schema that the migrations build, with its names in camel case. */
 export interface Tables {
   accounts: AccountsTable;
+  deletions: { accountHash: string; expiresAt: Date };
   signInCodes: SignInCodesTable;
   devices: DevicesTable;
   children: ChildrenTable;

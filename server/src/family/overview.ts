@@ -1,15 +1,15 @@
 import { dailyWindowAt, type SyncReply } from '@story/core';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
-import { settingsOf } from '../account/queries.ts';
+import { settingsSql } from '../account/queries.ts';
 import { entitlementFrom } from '../billing/entitlement.ts';
-import { bestSubscriptionOf } from '../billing/queries.ts';
-import { dailyStoriesFrom, picksOn } from '../catalog/dailyStories.ts';
+import { bestSubscriptionSql } from '../billing/queries.ts';
+import { dailyStoriesFrom, picksSql } from '../catalog/dailyStories.ts';
 import type { Database } from '../database/connection.ts';
 import { selectJson } from '../database/selectJson.ts';
-import { lastChangeNumberOf } from '../progress/queries.ts';
-import { hasRecordings, listRecordings } from '../recordings/queries.ts';
+import { lastChangeNumberSql } from '../progress/queries.ts';
+import { hasRecordingsSql, listRecordings } from '../recordings/queries.ts';
 import { accountGone } from './accountLock.ts';
-import { childrenOf } from './queries.ts';
+import { childrenSql } from './queries.ts';
 
 export interface Overview extends Pick<
   SyncReply,
@@ -18,7 +18,7 @@ export interface Overview extends Pick<
   lastChangeNumber: number;
 }
 
-/** Every sync asks for this, so it is one statement, unless the family has recordings. */
+/** Every sync asks for this, so it is one statement, but for recordings and a day's first picks. */
 export async function getOverview(
   db: Database,
   accountId: string,
@@ -27,12 +27,12 @@ export async function getOverview(
 ): Promise<Overview> {
   const window = dailyWindowAt(now, timeZone);
   const parts = jsonBuildObject({
-    settings: settingsOf(accountId),
-    children: childrenOf(accountId),
-    subscription: bestSubscriptionOf(accountId),
-    picks: picksOn(window.day),
-    hasRecordings: hasRecordings(accountId),
-    lastChangeNumber: lastChangeNumberOf(accountId),
+    settings: settingsSql(accountId),
+    children: childrenSql(accountId),
+    subscription: bestSubscriptionSql(accountId),
+    picks: picksSql(window.day),
+    hasRecordings: hasRecordingsSql(accountId),
+    lastChangeNumber: lastChangeNumberSql(accountId),
   });
   const family = await selectJson(db, parts);
   if (!family.settings) throw accountGone();

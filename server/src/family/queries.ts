@@ -34,7 +34,7 @@ export function lockAccount(
 }
 
 /** Oldest profile first. */
-export function childrenOf(accountId: string): Expression<Child[]> {
+export function childrenSql(accountId: string): Expression<Child[]> {
   return sql`array(
     select json_build_object(
       'id', id, 'name', name, 'birthYear', birth_year, 'avatar', avatar,
@@ -45,7 +45,7 @@ export function childrenOf(accountId: string): Expression<Child[]> {
 }
 
 export function listChildren(db: Database, accountId: string): Promise<Child[]> {
-  return selectJson(db, childrenOf(accountId));
+  return selectJson(db, childrenSql(accountId));
 }
 
 /** Saves nothing if the id is that of another account's child. */

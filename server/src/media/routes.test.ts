@@ -4,7 +4,7 @@ import { OPEN_MEDIA_FOLDER } from '@story/core';
 import { assertRefused, type Phone } from '../../test/api.ts';
 import { ANA, aStory, BEN } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
-import { saveStories } from '../catalog/queries.ts';
+import { saveStories } from '../catalog/publishing.ts';
 
 const { api, clock, db, media } = await serveThisFile();
 await media.put('free/a1.m4a', Buffer.from('0123456789'));

@@ -2,7 +2,7 @@ import { recordKey, type ProgressRecord } from '@story/core';
 import { sql, type Expression } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
 
-export function lastChangeNumberOf(accountId: string): Expression<number> {
+export function lastChangeNumberSql(accountId: string): Expression<number> {
   return sql`(select last_change_number from accounts where id = ${accountId})`;
 }
 

@@ -24,9 +24,7 @@ export async function sync(
 
   const timeZone = timeZoneOf(request, device);
   const { lastChangeNumber, settings, ...family } = await getOverview(db, accountId, now, timeZone);
-  if (timeZone !== device.timeZone || timeZone !== settings.timeZone) {
-    await saveTimeZone(db, device, timeZone);
-  }
+  if (timeZone !== device.timeZone) await saveTimeZone(db, device, timeZone);
 
   return {
     ...family,

@@ -6,7 +6,7 @@ import { createTestClock } from '../../../test/support/clock.ts';
 import { startPushServices } from '../../test/doubles/pushServices.ts';
 import { aChild, ANA, aStory, BEN } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
-import { saveStories } from '../catalog/queries.ts';
+import { saveStories } from '../catalog/publishing.ts';
 import { planAnnouncements, sendAnnouncements } from './announcements.ts';
 
 const clock = createTestClock();
@@ -48,12 +48,14 @@ for (const platform of ['ios', 'android'] as const) {
     ]);
   });
 
-  test(`${platform}: a dead token is dropped`, async () => {
-    await listen({ platform });
-    push.answers.set('a1', 'dead');
-    await toldAfter(crow);
-    assert.deepEqual(await db.selectFrom('pushTokens').selectAll().execute(), []);
-  });
+  for (const answer of ['dead', 'malformed'] as const) {
+    test(`${platform}: a ${answer} token is dropped`, async () => {
+      await listen({ platform });
+      push.answers.set('a1', answer);
+      await toldAfter(crow);
+      assert.deepEqual(await db.selectFrom('pushTokens').selectAll().execute(), []);
+    });
+  }
 
   test(`${platform}: a retry reaches only the phones that were missed`, async () => {
     await listen({ platform, token: 'a1' });

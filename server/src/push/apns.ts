@@ -4,7 +4,7 @@ import type { AppleKey } from '../outside/appleKey.ts';
 import { ServiceRefusal } from '../outside/callService.ts';
 import { DELIVER_WITHIN_SECONDS, type PushSender } from './sender.ts';
 
-const UNREGISTERED_STATUS = 410;
+const DEAD_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
 
 interface ApnsOptions {
   bundleId: string;
@@ -31,10 +31,9 @@ export function apnsSender(
       });
       const [failure] = (await provider.send(notification, token)).failed;
       if (!failure) return 'sent';
-      if (failure.status === UNREGISTERED_STATUS) return 'dead';
-      throw (
-        failure.error ?? new ServiceRefusal(Number(failure.status), failure.response?.reason ?? '')
-      );
+      const reason = failure.response?.reason ?? '';
+      if (DEAD_TOKEN_REASONS.includes(reason)) return 'dead';
+      throw failure.error ?? new ServiceRefusal(Number(failure.status), reason);
     },
 
     close: () => provider.shutdown(),

@@ -5,6 +5,8 @@ import { DELIVER_WITHIN_SECONDS, type PushSender } from './sender.ts';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const CHANNEL_ID = 'new-stories';
+// The status alone would not do: an unknown project is a 404 too, and a faulty message a 400.
+const DEAD_TOKEN = /"UNREGISTERED"|not a valid FCM registration token/;
 
 export function fcmSender(account: ServiceAccount, apiUrl: string, clock: Clock): PushSender {
   const api = googleApi(account, SCOPE, clock);
@@ -21,8 +23,7 @@ export function fcmSender(account: ServiceAccount, apiUrl: string, clock: Clock)
         await api.post(`${apiUrl}/v1/projects/${account.project_id}/messages:send`, { message });
         return 'sent';
       } catch (error) {
-        // The status alone would not do: an unknown project is a 404 too.
-        if (error instanceof ServiceRefusal && error.body.includes('"UNREGISTERED"')) return 'dead';
+        if (error instanceof ServiceRefusal && DEAD_TOKEN.test(error.body)) return 'dead';
         throw error;
       }
     },

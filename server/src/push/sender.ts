@@ -12,7 +12,7 @@ export interface PushMessage {
 }
 
 export interface PushSender {
-  /** A token is 'dead' once its app is gone from the phone. Rejects if another try may help. */
+  /** A token is 'dead' if it is invalid, or its app is gone. Rejects if another try may help. */
   send(token: string, message: PushMessage): Promise<'sent' | 'dead'>;
   close?(): Promise<void>;
 }

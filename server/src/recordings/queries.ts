@@ -4,7 +4,7 @@ import { sql, type Expression } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
 import { clipPath } from './clipQueries.ts';
 
-export function hasRecordings(accountId: string): Expression<boolean> {
+export function hasRecordingsSql(accountId: string): Expression<boolean> {
   return sql`exists (select from recordings where account_id = ${accountId})`;
 }
 

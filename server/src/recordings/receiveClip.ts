@@ -3,12 +3,11 @@ import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { MAX_CLIP_BYTES } from '@story/core';
+import { MAX_CLIP_BYTES, MEDIA_HASH_LENGTH } from '@story/core';
 import { Refusal } from '../http/refusal.ts';
 import { inspectAudio } from './inspectAudio.ts';
 
 // As in the names of the library's files, so that a phone verifies both in one way.
-const HASH_LENGTH = 32;
 
 export interface Clip {
   handle: string;
@@ -37,7 +36,11 @@ export async function receiveClip(upload: Readable, file: FileHandle): Promise<C
     await file.appendFile(chunk);
   }
   const { extension, durationMs } = await inspectAudio(file, size);
-  return { handle: `${hash.digest('hex').slice(0, HASH_LENGTH)}.${extension}`, size, durationMs };
+  return {
+    handle: `${hash.digest('hex').slice(0, MEDIA_HASH_LENGTH)}.${extension}`,
+    size,
+    durationMs,
+  };
 }
 
 export function checkClipSize(bytes: number): void {

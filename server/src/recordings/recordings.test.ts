@@ -7,7 +7,7 @@ import { assertRefused, type Phone } from '../../test/api.ts';
 import { clipFile, clipOfSize } from '../../test/clips.ts';
 import { ANA, aRecording, aStory, BEN, NEXT_YEAR } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
-import { saveStories } from '../catalog/queries.ts';
+import { saveStories } from '../catalog/publishing.ts';
 import { removeAbandonedClips } from './clips.ts';
 
 const { api, clock, db, media, services, url } = await serveThisFile();

@@ -14,7 +14,7 @@ import { createLoopbackCertificate, pemOf } from './certificates.ts';
 import { startGoogleAccount } from './googleAccount.ts';
 import { serveDouble } from './loopback.ts';
 
-type Answer = 'delivered' | 'dead' | 'busy';
+type Answer = 'delivered' | 'dead' | 'malformed' | 'busy';
 type Receive = (token: string, message: PushMessage) => Answer;
 type Alert = Pick<PushMessage, 'title' | 'body'>;
 
@@ -29,6 +29,12 @@ interface FcmMessage {
   data: PushMessage['data'];
   android: { notification: { tag: string } };
 }
+
+const FCM_UNREGISTERED = { status: 'NOT_FOUND', details: [{ errorCode: 'UNREGISTERED' }] };
+const FCM_MALFORMED = {
+  status: 'INVALID_ARGUMENT',
+  message: 'The registration token is not a valid FCM registration token',
+};
 
 /** APNs and FCM on loopback, and the real clients pointed at them. */
 export async function startPushServices(clock: Clock) {
@@ -62,6 +68,7 @@ async function startApns(receive: Receive, clock: Clock): Promise<PushSender> {
     const collapseId = String(headers['apns-collapse-id']);
     const answer = receive(params.token, { ...aps.alert, collapseId, data });
     if (answer === 'dead') return reply.code(410).send({ reason: 'Unregistered' });
+    if (answer === 'malformed') return reply.code(400).send({ reason: 'BadDeviceToken' });
     if (answer === 'busy') return reply.code(503).send({ reason: 'ServiceUnavailable' });
     return reply.send();
   });
@@ -91,8 +98,8 @@ async function startFcm(receive: Receive, clock: Clock): Promise<PushSender> {
           collapseId: android.notification.tag,
           data,
         });
-        const unregistered = { status: 'NOT_FOUND', details: [{ errorCode: 'UNREGISTERED' }] };
-        if (answer === 'dead') return reply.code(404).send({ error: unregistered });
+        if (answer === 'dead') return reply.code(404).send({ error: FCM_UNREGISTERED });
+        if (answer === 'malformed') return reply.code(400).send({ error: FCM_MALFORMED });
         if (answer === 'busy') return reply.code(503).send({ error: { status: 'UNAVAILABLE' } });
         return { name: 'projects/stories/messages/1' };
       },

@@ -4,7 +4,7 @@ import { range, sortBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { createTestClock } from '../../../test/support/clock.ts';
 import { seededRandom } from '../../../test/support/seededRandom.ts';
-import { saveStories } from '../../src/catalog/queries.ts';
+import { saveStories } from '../../src/catalog/publishing.ts';
 import { startPushServices } from '../doubles/pushServices.ts';
 import { aStory, NEXT_YEAR, YESTERDAY } from '../examples.ts';
 import { serveThisFile } from '../harness.ts';

@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { countBy, range } from 'es-toolkit';
 import { seededRandom } from '../../../test/support/seededRandom.ts';
-import { saveStories } from '../../src/catalog/queries.ts';
+import { saveStories } from '../../src/catalog/publishing.ts';
 import type { Reply } from '../api.ts';
 import { clipOfSize } from '../clips.ts';
 import { aChild, ANA, aReading, aRecording, aStory } from '../examples.ts';
@@ -48,7 +48,7 @@ test('a deletion that races sync and upload leaves no row and no file', async (t
     statuses.push(...(await race(seed)));
     assert.deepEqual(
       Object.keys(await dumpDatabase(db)),
-      ['client_limits', 'stories'],
+      ['catalog_digests', 'client_limits', 'deletions', 'stories'],
       `seed ${seed}`,
     );
     assert.deepEqual(await readdir(mediaFolder), [], `seed ${seed}`);

@@ -4,7 +4,7 @@ import type { Drawing } from '../art/drawing.ts';
 import type { Scissors } from '../film/cutOut.ts';
 import { cutFilmPage } from '../film/filmPage.ts';
 import { roleOf } from '../film/role.ts';
-import type { Script } from '../film/script.ts';
+import type { FilmScript } from '../film/script.ts';
 import type { StoryBuild } from './buildQuiz.ts';
 
 /** Pixels for each unit of the stage. The eye is on the faces, so the rest may be softer. */
@@ -21,7 +21,7 @@ export function buildFilmPages({ story, media }: StoryBuild): Promise<FilmPage[]
 }
 
 /** A drawing is cut as finely as its largest appearance needs, so that all pages share its pieces. */
-function largestSizes(scripts: Script[]): Map<Drawing, number> {
+function largestSizes(scripts: FilmScript[]): Map<Drawing, number> {
   const sizes = new Map<Drawing, number>();
   for (const script of scripts) {
     for (const member of script.scene.cast) {

@@ -7,7 +7,7 @@ import writeFileAtomic from 'write-file-atomic';
 import { hashOf } from '../hash.ts';
 import { requireLibrary } from '../library/folders.ts';
 import { readLibraryWithoutDrafts } from '../library/readLibrary.ts';
-import { readVoices } from '../narration/manifest.ts';
+import { requireVoices } from '../library/voices.ts';
 import { CODE_FOLDERS, LAST_BUILD, REPOSITORY_LIBRARY } from '../paths.ts';
 import type { OnProgress } from '../progress.ts';
 import { buildStories } from './buildStories.ts';
@@ -45,7 +45,7 @@ async function stampOf(library: string): Promise<string> {
     const stats = statSync(file, { throwIfNoEntry: false });
     return [file, stats?.size, stats?.ctimeMs];
   });
-  return hashOf(JSON.stringify([states, await readVoices(library)]));
+  return hashOf(JSON.stringify([states, requireVoices(library)]));
 }
 
 async function readLastBuild(): Promise<LibraryBuild | null> {

@@ -6,7 +6,7 @@ import type { Joint } from './joint.ts';
 import { combined, track } from './moves.ts';
 import { cornersOf, placedCutouts } from './placedCutouts.ts';
 import { openingOf, roleOf, timedBeats, type Span } from './role.ts';
-import { CAMERA, type Script } from './script.ts';
+import { CAMERA, type FilmScript } from './script.ts';
 import { CAMERA_TREMBLE } from './swings.ts';
 
 const ROOM_AROUND_SUBJECT = 50;
@@ -17,7 +17,7 @@ const SPOT_CHANNELS = ['x', 'y', 'size'] as const;
 
 type Spot = Record<(typeof SPOT_CHANNELS)[number], number>;
 
-export function shotOf(script: Script): Motion {
+export function shotOf(script: FilmScript): Motion {
   const role = roleOf(script, CAMERA, script.scene.camera);
   const trembles = role.cues.filter(({ gestures }) => gestures.includes('tremble'));
   return combined(
@@ -31,7 +31,7 @@ export function shotOf(script: Script): Motion {
 }
 
 /** Turns to the first cast member of each beat, and then goes along with it. */
-export function subjectOf(script: Script, cast: Map<string, Joint<Cutout>>): Motion {
+export function subjectOf(script: FilmScript, cast: Map<string, Joint<Cutout>>): Motion {
   const sightings = timedBeats(script).flatMap(({ actions, from, to }) => {
     const members = compact([...actions.keys()].map((name) => cast.get(name)));
     return compact(members.map((member) => sightingOf(member, { from, to }))).slice(0, 1);

@@ -9,7 +9,7 @@ import type { Joint } from './joint.ts';
 import { combined, journeyOf } from './moves.ts';
 import { matrixAt } from './placedCutouts.ts';
 import { roleOf } from './role.ts';
-import type { Script } from './script.ts';
+import type { FilmScript } from './script.ts';
 
 interface Player {
   member: CastMember;
@@ -19,7 +19,7 @@ interface Player {
 
 /** Each cast member's pieces by its name, back to front. */
 export async function cutCast(
-  script: Script,
+  script: FilmScript,
   scissors: Scissors,
 ): Promise<Map<string, Joint<Cutout>>> {
   const players = await Promise.all(
@@ -43,7 +43,11 @@ export function narrowedTo(name: string, pieces: Cutouts): Joint<Cutout>[] {
   });
 }
 
-async function cutMember(member: CastMember, script: Script, scissors: Scissors): Promise<Player> {
+async function cutMember(
+  member: CastMember,
+  script: FilmScript,
+  scissors: Scissors,
+): Promise<Player> {
   const { name, kind, drawing } = member;
   const carries = script.scene.cast.flatMap(
     ({ carrier }) => (carrier?.name === name && carrier.part) || [],

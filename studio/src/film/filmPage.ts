@@ -8,13 +8,13 @@ import { cutCast } from './cast.ts';
 import { condenseMotion, condensePieces } from './condense.ts';
 import { cutOut, type Scissors } from './cutOut.ts';
 import { roleOf } from './role.ts';
-import { BACKDROP, type Script } from './script.ts';
+import { BACKDROP, type FilmScript } from './script.ts';
 
 type Layer = FilmPage['layers'][number];
 
 const LAYER_DEPTHS: Record<string, number> = { sky: 0.1, distance: 0.04, foreground: -0.04 };
 
-export async function cutFilmPage(script: Script, scissors: Scissors): Promise<FilmPage> {
+export async function cutFilmPage(script: FilmScript, scissors: Scissors): Promise<FilmPage> {
   const [[behind, inFront], cast] = await Promise.all([
     cutBackdrop(script, scissors),
     cutCast(script, scissors),
@@ -28,7 +28,7 @@ export async function cutFilmPage(script: Script, scissors: Scissors): Promise<F
 }
 
 function cutBackdrop(
-  script: Script,
+  script: FilmScript,
   scissors: Scissors,
 ): Promise<[behind: Layer[], inFront: Layer[]]> {
   const { backdrop } = script.scene;

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { Figure } from '../art/scene.ts';
-import type { Action, Beat, Change, Script } from './script.ts';
+import type { Action, Beat, Change, FilmScript } from './script.ts';
 
 export type State = Required<Change>;
 
@@ -35,7 +35,7 @@ const PLAIN: State = {
   turn: {},
 };
 
-export function timedBeats({ lines }: Script): (Beat & Span)[] {
+export function timedBeats({ lines }: FilmScript): (Beat & Span)[] {
   return lines.flatMap((beats, line) => {
     const startOf = (index: number): number =>
       line + lengthOf(beats.slice(0, index)) / lengthOf(beats);
@@ -43,7 +43,7 @@ export function timedBeats({ lines }: Script): (Beat & Span)[] {
   });
 }
 
-export function roleOf(script: Script, name: string, pictured: Change & Partial<Figure>): Role {
+export function roleOf(script: FilmScript, name: string, pictured: Change & Partial<Figure>): Role {
   const variants = Array.from(
     pictured.drawing?.variants ?? [],
     ([variant, [first = '']]) => [variant, first] as const,

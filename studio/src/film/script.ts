@@ -49,7 +49,7 @@ export interface Beat {
 }
 
 /** What happens on one page. */
-export interface Script {
+export interface FilmScript {
   scene: Scene;
   /** How the first frame differs from the still picture. */
   start: Map<string, Change>;

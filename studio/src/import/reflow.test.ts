@@ -9,7 +9,22 @@ test('a sentence that the layout broke becomes one line', () => {
   ]);
 });
 
-test('a paragraph too long for one clip becomes a line for each sentence', () => {
-  const sentences = Array(12).fill('हवा मीरा की टोपी उड़ा ले गई।');
-  assert.deepEqual(reflow([sentences.join(' ')], 'hi'), sentences);
-});
+const SENTENCES = [
+  ['hi', 'हवा मीरा की टोपी उड़ा ले गई।'],
+  ['hi', 'डॉ. राव घर आए।'],
+  ['en', 'Mr. Rao met Dr. J. Sen at noon.'],
+  ['en', '“Stop!” said Tom.'],
+  ['en', '“We are late.”'],
+  ['de', 'Am 3. Mai aß sie z. B. Äpfel.'],
+  ['de', '„Komm her!“'],
+  ['fr', '« Viens ici ! » dit-elle.'],
+  ['fr', '« Il pleut. »'],
+  ['es', '¿Dónde está el Sr. Ruiz?'],
+];
+
+for (const [language, sentence] of SENTENCES) {
+  test(`a paragraph too long for one clip is cut into sentences such as: ${sentence}`, () => {
+    const sentences = Array(30).fill(sentence);
+    assert.deepEqual(reflow([sentences.join(' ')], language), sentences);
+  });
+}

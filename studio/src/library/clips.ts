@@ -1,5 +1,12 @@
 import { groupBy, sortBy, uniq } from 'es-toolkit';
-import { readNarration, type Clip, type Script, type Voices } from '../narration/manifest.ts';
+import { DamagedManifest, REPAIR_ADVICE } from '../narration/clipStore.ts';
+import {
+  readNarration,
+  type Clip,
+  type Narration,
+  type Script,
+  type Voices,
+} from '../narration/manifest.ts';
 import type { Problems } from './problems.ts';
 import { nameOf, type Wording } from './wordings.ts';
 
@@ -9,13 +16,14 @@ export interface WrittenScript extends Script {
 
 export async function findClips(
   scripts: WrittenScript[],
-  voices: Voices,
+  voices: Voices | null,
   problems: Problems,
 ): Promise<Map<Wording, Clip>> {
   const clips = new Map<Wording, Clip>();
   const unspoken: Wording[] = [];
   for (const { folder, utterances } of scripts) {
-    const narration = await readNarration(folder, voices);
+    const narration = voices && (await readUnlessDamaged(folder, voices, problems));
+    if (!narration) continue;
     for (const wording of utterances) {
       const clip = narration.clipOf(wording);
       if (clip) clips.set(wording, clip);
@@ -24,6 +32,20 @@ export async function findClips(
   }
   reportUnspoken(unspoken, problems);
   return clips;
+}
+
+async function readUnlessDamaged(
+  folder: string,
+  voices: Voices,
+  problems: Problems,
+): Promise<Narration | null> {
+  try {
+    return await readNarration(folder, voices);
+  } catch (error) {
+    if (!(error instanceof DamagedManifest)) throw error;
+    problems.add({ file: error.file, line: 1 }, `This file is damaged. ${REPAIR_ADVICE}`);
+    return null;
+  }
 }
 
 // One problem for each file and language, or a new story's 500 clips would bury every other.

@@ -40,3 +40,7 @@ test('a no-break space after a key, as pasted from the web, is named', async () 
     `${FILE}:2: This is not valid YAML. Retype the space after the colon: it is a no-break space.`,
   ]);
 });
+
+test('a no-break space after a colon in a block of text is no mistake', async () => {
+  assert.deepEqual(await problemsAfter(FILE, 'credits: ', 'credits: |\n  Text:\u00a0'), []);
+});

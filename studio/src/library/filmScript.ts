@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Scene } from '../art/scene.ts';
-import { BACKDROP, CAMERA, type Beat, type Script } from '../film/script.ts';
+import { BACKDROP, CAMERA, type Beat, type FilmScript } from '../film/script.ts';
 import {
   BACKDROP_WORDS,
   CAMERA_WORDS,
@@ -27,7 +27,7 @@ const beatsSchema = z.array(
 type Actors = Map<string, Vocabulary>;
 
 /** Reads a page's `film`. */
-export function readFilmScript(entry: Entry, scene: Scene): Script | null {
+export function readFilmScript(entry: Entry, scene: Scene): FilmScript | null {
   if (!entry.parse(filmSchema)) return null;
   const actors = actorsOf(scene);
   const lines = entry.children().filter(({ key }) => key !== START);

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { compact } from 'es-toolkit';
-import { readVoices, type Clip } from '../narration/manifest.ts';
+import type { Clip } from '../narration/manifest.ts';
 import type { Corrections } from '../spelling/latinSpelling.ts';
 import { openArt } from './art.ts';
 import { findClips } from './clips.ts';
@@ -12,6 +12,7 @@ import { Problems } from './problems.ts';
 import { readSpellings } from './spellings.ts';
 import { completeStory, type StorySource } from './story.ts';
 import { readStoryWords } from './storyWords.ts';
+import { readVoices } from './voices.ts';
 import type { Wording } from './wordings.ts';
 
 export interface Library {
@@ -46,8 +47,8 @@ export async function readLibrary(library: string, ids: string[]): Promise<Libra
   const finished = words.filter(({ script }) => !isDraft(script.folder));
   const scripts = [...finished, phrases].map(({ script }) => script);
   const clips = new Map([
-    ...(await findClips(scripts, await readVoices(library), problems)),
-    ...(await findClips([pictureNames.script], await readVoices(picturesOwner), problems)),
+    ...(await findClips(scripts, readVoices(library, problems), problems)),
+    ...(await findClips([pictureNames.script], readVoices(picturesOwner, problems), problems)),
   ]);
   return problems.refuseOr({ stories, pictures, phrases: phrases.wordingsById, spellings, clips });
 }

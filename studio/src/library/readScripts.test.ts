@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { basename } from 'node:path';
 import { test } from 'node:test';
 import { createLibrary } from '../../test/fixtureLibrary.ts';
-import { readVoices } from '../narration/manifest.ts';
+import { requireVoices } from './voices.ts';
 import { narrowToLanguages, readScripts } from './readScripts.ts';
 
 function foldersToNarrate(library) {
@@ -37,9 +37,7 @@ test("narrating one language neither renders nor deletes another's clips", async
   library.replace('stories/crow/hi.md', 'गर्मी', 'बहुत गर्मी');
   const [script] = readScripts(library.folder, ['crow']).scripts;
 
-  await library.narrate([
-    await narrowToLanguages(script, ['en'], await readVoices(library.folder)),
-  ]);
+  await library.narrate([await narrowToLanguages(script, ['en'], requireVoices(library.folder))]);
 
   assert.deepEqual(await library.problems(), [
     'stories/crow/hi.md:3: Run narrate: the Hindi narration is missing or stale on line 3.',

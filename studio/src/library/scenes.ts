@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Pose } from '../art/drawing.ts';
 import { pictureOfFile, pictureOfScene, type Illustration, type Picture } from '../art/picture.ts';
 import type { CastMember, Figure, Scene } from '../art/scene.ts';
-import type { Script } from '../film/script.ts';
+import type { FilmScript } from '../film/script.ts';
 import type { Art, DrawingKind } from './art.ts';
 import { readFilmScript, RESERVED_NAMES } from './filmScript.ts';
 import { ILLUSTRATIONS_FOLDER, pictureFilesIn } from './illustrations.ts';
@@ -49,7 +49,7 @@ const scenesSchema = z.looseObject({ pages: z.array(z.unknown()) });
 export interface PageScene {
   picture: Picture;
   /** Null for a page without a `film`. */
-  script: Script | null;
+  script: FilmScript | null;
   scriptPlace: Place;
 }
 
@@ -99,7 +99,8 @@ function readIllustration(entry: Entry, story: string, fit: Illustration['fit'])
   if (name === undefined) return null;
   const folder = join(story, ILLUSTRATIONS_FOLDER);
   const known = pictureFilesIn(folder);
-  if (known.includes(name)) return pictureOfFile(join(folder, name), fit);
+  const file = known.find((fileName) => fileName.normalize() === name.normalize());
+  if (file) return pictureOfFile(join(folder, file), fit);
   entry.child('picture').report(unknown('picture', name, known));
   return null;
 }

@@ -4,7 +4,7 @@ import { slugSchema } from '@story/core/schemas';
 import { compact } from 'es-toolkit';
 import type { Picture } from '../art/picture.ts';
 import { counted } from '../counted.ts';
-import type { Script } from '../film/script.ts';
+import type { FilmScript } from '../film/script.ts';
 import type { Art } from './art.ts';
 import { factsFile, readFacts, type Facts } from './facts.ts';
 import { LIMITS } from './limits.ts';
@@ -27,7 +27,7 @@ export interface StorySource extends StoryWords {
   cover: Picture;
   scenes: Picture[];
   /** One for each page, or none in a story without Magic Mode. */
-  filmScripts: Script[];
+  filmScripts: FilmScript[];
 }
 
 /** Reads the rest of a story, and checks that it fits the story's words. */

@@ -50,3 +50,9 @@ test('a file named after no language is reported', async () => {
     'stories/crow/ka.md:1: Unknown language "ka". Choose from: en, hi, ta, kn, fr, es, de.',
   ]);
 });
+
+test('a language in which every line is missing is refused', async () => {
+  const library = await createLibrary();
+  library.write(HINDI, '# कौआ\n##\n-\n##\n-\n');
+  assert.ok((await library.problems()).includes(`${HINDI}:1: The story has no text.`));
+});

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { LANGUAGES, type Language } from '@story/core';
-import { partition } from 'es-toolkit';
+import { isNull, partition } from 'es-toolkit';
 import { namesIn } from './folders.ts';
 import { LIMITS } from './limits.ts';
 import { MISSING_LINE_MARK, PAGE_MARK, PAGE_RULE, readMarkdown } from './markdown.ts';
@@ -36,7 +36,10 @@ export function readStoryText(
   checkText(title, problems);
   if (rows.length === 0) problems.add(title.place, 'The story has no pages.');
   if (!checkLength(rows, problems)) return null;
-  return { language, title, pages: pagesOf(rows, problems) };
+  const pages = pagesOf(rows, problems);
+  const lines = pages.flatMap((page) => page.lines);
+  if (lines.length > 0 && lines.every(isNull)) problems.add(title.place, 'The story has no text.');
+  return { language, title, pages };
 }
 
 function startOfText(folder: string, name: string): Place {

@@ -1,11 +1,10 @@
 import { uniqBy } from 'es-toolkit';
-import { isMap, isNode, LineCounter, parseDocument, visit, type Document } from 'yaml';
+import { isMap, isNode, LineCounter, parseDocument, type Document } from 'yaml';
 import type { z } from 'zod';
 import { LIMITS } from './limits.ts';
 import { unknown, type Place, type Problems } from './problems.ts';
 import { readTextFile } from './textFile.ts';
-
-const NO_BREAK_SPACE_AFTER_KEY = /^[ -]*\w[\w-]*:\u00a0/gm;
+import { yamlMistakes } from './yamlMistakes.ts';
 
 /** A value in a YAML file that knows its line. Parsed one by one, a bad entry hides no other. */
 export interface Entry {
@@ -17,11 +16,6 @@ export interface Entry {
   /** Null, with the reasons reported, if the value does not fit the schema. */
   parse: <Value>(schema: z.ZodType<Value>) => Value | null;
   report: (message: string) => void;
-}
-
-interface Mistake {
-  offset: number;
-  message: string;
 }
 
 interface Source {
@@ -40,7 +34,7 @@ export function readYamlFile(file: string, problems: Problems): Entry | null {
     line: lineCounter.linePos(offset).line || 1,
   });
 
-  const mistakes = [...misplacedSpacesIn(text), ...mistakesIn(document)];
+  const mistakes = yamlMistakes(text, document);
   // A line's later mistakes follow from its first.
   for (const { offset, message } of uniqBy(mistakes, ({ offset }) => placeAt(offset).line)) {
     problems.add(placeAt(offset), `This is not valid YAML. ${message}.`);
@@ -66,33 +60,6 @@ function rootOf(source: Source): Entry | null {
     source.problems.add(source.placeAt(0), message);
     return null;
   }
-}
-
-function misplacedSpacesIn(text: string): Mistake[] {
-  return Array.from(text.matchAll(NO_BREAK_SPACE_AFTER_KEY), ({ index }) => ({
-    offset: index,
-    message: 'Retype the space after the colon: it is a no-break space',
-  }));
-}
-
-function mistakesIn(document: Document): Mistake[] {
-  const mistakes = [...document.errors, ...document.warnings].map(({ code, pos, message }) => ({
-    offset: pos[0],
-    message:
-      code === 'BLOCK_AS_IMPLICIT_KEY'
-        ? 'Check the indentation, and put quotes around a text that has a colon'
-        : message,
-  }));
-  visit(document, {
-    Alias(_key, alias) {
-      if (alias.resolve(document)) return;
-      mistakes.push({
-        offset: alias.range?.[0] ?? 0,
-        message: `No anchor is named ${alias.source}`,
-      });
-    },
-  });
-  return mistakes;
 }
 
 function entryAt(path: string[], value: unknown, source: Source): Entry {

@@ -27,6 +27,17 @@ const clipRecordSchema = z.object({
 });
 export type ClipRecord = z.infer<typeof clipRecordSchema>;
 
+export const REPAIR_ADVICE = 'Restore it, or delete it and narrate again.';
+
+export class DamagedManifest extends Error {
+  readonly file: string;
+
+  constructor(file: string, cause: unknown) {
+    super(`${file} is damaged. ${REPAIR_ADVICE}`, { cause });
+    this.file = file;
+  }
+}
+
 /** A clip is named after all that decides its sound, so a stale clip is never found. */
 export function clipIdOf({ language, text, kind }: Utterance, voice: Voice): string {
   const recipe = JSON.stringify([language, kind, text, describeVoice(voice)]);
@@ -81,7 +92,7 @@ function parseManifest(file: string, json: string): ClipRecord[] {
   try {
     return z.array(clipRecordSchema).parse(JSON.parse(json));
   } catch (cause) {
-    throw new Error(`${file} is damaged. Restore it, or delete it and narrate again.`, { cause });
+    throw new DamagedManifest(file, cause);
   }
 }
 

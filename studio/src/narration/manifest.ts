@@ -3,7 +3,7 @@ import { clipFile, clipIdOf, readRecords, type Utterance } from './clipStore.ts'
 import type { Voices } from './voices.ts';
 
 export type { Utterance } from './clipStore.ts';
-export { readVoices, type Voices } from './voices.ts';
+export type { Voices } from './voices.ts';
 
 /** All that is said in a story, or in the shared pictures or phrases. */
 export interface Script {

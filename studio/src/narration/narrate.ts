@@ -4,7 +4,7 @@ import { Tinypool } from 'tinypool';
 import { ENGINES } from './engines/engines.ts';
 import { requireFfmpeg } from './ffmpeg.ts';
 import type { Script } from './manifest.ts';
-import { renderMissing, type OnProgress, type Renderer } from './renderMissing.ts';
+import { renderMissing, type OnClipDone, type Renderer } from './renderMissing.ts';
 import type { Voice, Voices } from './voices.ts';
 
 /** Each worker holds its own copy of a model. This leaves about as much again for other programs. */
@@ -17,7 +17,7 @@ const MEMORY_PER_WORKER = 3 * 2 ** 30;
 export async function narrate(
   scripts: Script[],
   voices: Voices,
-  onProgress: OnProgress,
+  onProgress: OnClipDone,
 ): Promise<void> {
   const pool = startWorkers();
   const renderer: Renderer = { prepare, render: (order) => pool.run(order) };

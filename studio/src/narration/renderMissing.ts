@@ -33,7 +33,7 @@ export interface Renderer {
   render(order: ClipOrder): Promise<RenderedClip>;
 }
 
-export type OnProgress = (done: number, total: number) => void;
+export type OnClipDone = (done: number, total: number) => void;
 
 /** One language of one script: the clips that it needs, and those that it has. */
 interface Track {
@@ -47,7 +47,7 @@ export async function renderMissing(
   scripts: Script[],
   voices: Voices,
   renderer: Renderer,
-  onProgress: OnProgress,
+  onProgress: OnClipDone,
 ): Promise<void> {
   const tracks = await readTracks(scripts, voices);
   const missing = tracks.flatMap((track) =>

@@ -7,7 +7,7 @@ import type { Scissors } from '../film/cutOut.ts';
 import { cutFilmPage } from '../film/filmPage.ts';
 import { placedCutouts } from '../film/placedCutouts.ts';
 import { pictureOfScrap } from '../film/scrap.ts';
-import type { Script } from '../film/script.ts';
+import type { FilmScript } from '../film/script.ts';
 import { hashOf } from '../hash.ts';
 import { PICTURE_CACHE } from '../paths.ts';
 
@@ -25,7 +25,7 @@ const keepMarkup: Scissors = async (scrap) => {
   );
 };
 
-export function sketchFilmPage(script: Script): Promise<FilmPage> {
+export function sketchFilmPage(script: FilmScript): Promise<FilmPage> {
   return cutFilmPage(script, keepMarkup);
 }
 

@@ -1,7 +1,7 @@
 import type { FilmPage } from '@story/core';
 import { viewAt, type Size } from '@story/core/magic';
 import { chunk, range } from 'es-toolkit';
-import type { Script } from '../film/script.ts';
+import type { FilmScript } from '../film/script.ts';
 import { pictureOfView, sketchFilmPage } from './filmFrames.ts';
 import type { Tile } from './sheet.ts';
 
@@ -19,14 +19,14 @@ const UPRIGHT: Strip = { frame: { width: 182, height: 394 }, framesPerLine: 5 };
 const DETAIL_COLUMNS = 5;
 
 /** One row: the page's first frame and a few of each line. */
-export async function overviewOf(script: Script, pageNumber: string): Promise<Tile[]> {
+export async function overviewOf(script: FilmScript, pageNumber: string): Promise<Tile[]> {
   const sketch = await sketchFilmPage(script);
   const first = { ...tileAt(sketch, 0, OVERVIEW.frame), caption: `page ${pageNumber}` };
   return [first, ...tilesOf(sketch, OVERVIEW)];
 }
 
 /** Many frames of each line, and then what an upright phone shows. */
-export async function detailsOf(script: Script): Promise<Tile[][]> {
+export async function detailsOf(script: FilmScript): Promise<Tile[][]> {
   const sketch = await sketchFilmPage(script);
   return [
     ...chunk(tilesOf(sketch, DETAIL), DETAIL_COLUMNS),

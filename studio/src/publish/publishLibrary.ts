@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { saveStories } from '@story/server/catalog/queries.ts';
+import { saveStories } from '@story/server/catalog/publishing.ts';
 import type { Database } from '@story/server/database/connection.ts';
 import type { MediaStorage } from '@story/server/media/storage.ts';
 import { buildLibrary, type LibraryBuild } from '../build/buildLibrary.ts';

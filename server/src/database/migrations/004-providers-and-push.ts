@@ -35,8 +35,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       registered_at timestamptz not null,
       announced_at timestamptz
     );
-
-    alter table stories add released_at timestamptz;
-    create index on stories (released_at);
   `.execute(db);
 }

@@ -3,7 +3,8 @@ import { after, beforeEach, test } from 'node:test';
 import { OPEN_MEDIA_FOLDER } from '@story/core';
 import { createTestDatabase } from '../../../test/support/database.ts';
 import { aStory } from '../../test/examples.ts';
-import { getContent, saveStories, withdrawStory } from './queries.ts';
+import { saveStories, withdrawStory } from './publishing.ts';
+import { getContent } from './queries.ts';
 
 const { db, drop } = await createTestDatabase();
 after(drop);

@@ -6,12 +6,25 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       email text not null unique,
       created_at timestamptz not null,
-      last_change_number integer not null default 0
+      last_change_number integer not null default 0,
+      time_zone text not null default 'UTC',
+      announcements boolean not null default false
+    );
+
+    create table deletions (
+      account_hash text primary key,
+      expires_at timestamptz not null
+    );
+
+    create table consents (
+      account_id uuid not null references accounts on delete cascade,
+      policy_version text not null,
+      given_at timestamptz not null,
+      primary key (account_id, policy_version)
     );
 
     create table sign_in_codes (
       email text primary key,
-      account_id uuid references accounts on delete cascade,
       code_hash text,
       expires_at timestamptz not null,
       wrong_tries integer not null default 0,
@@ -19,7 +32,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       failure_times timestamptz[] not null default '{}',
       requested_at timestamptz not null
     );
-    create index on sign_in_codes (account_id);
     create index on sign_in_codes (requested_at);
 
     create table devices (
@@ -27,6 +39,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       account_id uuid not null references accounts on delete cascade,
       token_hash text not null unique,
       previous_token_hash text unique,
+      time_zone text not null default 'UTC',
       expires_at timestamptz not null
     );
     create index on devices (account_id);
@@ -39,7 +52,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       birth_year integer not null,
       avatar text not null,
       primary_language text not null,
-      second_language text check (second_language <> primary_language)
+      second_language text check (second_language <> primary_language),
+      daily_limit_minutes integer,
+      bedtime jsonb,
+      grows_second_language boolean not null default false,
+      shows_latin_spelling boolean not null default false
     );
     create index on children (account_id, creation_order);
 
@@ -52,19 +69,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       unique (account_id, change_number)
     );
     create index on progress_records (child_id);
-
-    create table stories (
-      id text primary key,
-      revision text not null,
-      published_on date not null,
-      summary jsonb not null,
-      content jsonb not null
-    );
-    create index on stories (published_on desc, id);
-
-    create table catalog_digests (
-      day date primary key,
-      digest text not null
-    );
   `.execute(db);
 }
