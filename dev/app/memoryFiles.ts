@@ -34,6 +34,7 @@ export function memoryFiles(
       cache: folder(),
       downloads: folder(),
       dictionary: folder(),
+      microphone: folder(),
       takes: folder(),
     },
     write(bytes) {

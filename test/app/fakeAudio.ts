@@ -26,6 +26,7 @@ export function hashIn(source: string | number): string {
 export function fakeAudio(): FakeAudio {
   let listener: ClipListener | null = null;
   const audio: FakeAudio = {
+    silence: 'silence',
     started: [],
     isPlaying: false,
     sound: { speed: 1, volume: 1 },

@@ -71,7 +71,8 @@ export async function startTestServer({
   const server = buildServer(services, { logger, trustedProxies, signInCallsPerHour });
 
   async function stop(): Promise<void> {
-    // A reply that a test never read would otherwise hold the server open.
+    // A reply that a test never read, or a client that reconnects, would hold the server open.
+    server.server.on('connection', (socket) => socket.destroy());
     server.server.closeAllConnections();
     await server.close();
     await drop();

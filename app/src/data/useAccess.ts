@@ -3,12 +3,14 @@ import {
   hasPremium,
   storyAccess,
   type DailyStory,
+  type Language,
   type StorySummary,
 } from '@story/core';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { bundledStories } from '../../assets/bundle/stories.ts';
 import { useFamily } from './contexts.ts';
+import { languagesFor } from './downloads/packingList.ts';
 import { useIsOffline } from './refresh.ts';
 import { useNow } from './useNow.ts';
 import { useBand } from './useReader.ts';
@@ -35,8 +37,23 @@ export function useDailyStory(): DailyStory | null {
 /** Gives a function that says whether a story can be had with the connection as it is. */
 export function useIsWithinReach(): (story: StorySummary) => boolean {
   const isOffline = useIsOffline();
-  const ready = useStore(useFamily().downloads.list).filter(({ readyEdition }) => readyEdition);
-  const downloaded = useIsPremium() ? ready.map(({ story }) => story.id) : [];
-  const onPhone = [...bundledStories.map(({ summary }) => summary.id), ...downloaded];
-  return ({ id }) => !isOffline || onPhone.includes(id);
+  const downloads = useStore(useFamily().downloads.list);
+  const isPremium = useIsPremium();
+  return useCallback(
+    ({ id }) =>
+      !isOffline ||
+      isBundled(id) ||
+      (isPremium && downloads.some(({ story, readyEdition }) => story.id === id && readyEdition)),
+    [isOffline, downloads, isPremium],
+  );
+}
+
+/** A download holds only the family's languages. */
+export function useLanguagesWithinReach(story: StorySummary): Language[] {
+  const family = useFamily();
+  return useIsOffline() && !isBundled(story.id) ? languagesFor(story, family) : story.languages;
+}
+
+function isBundled(storyId: string): boolean {
+  return bundledStories.some(({ summary }) => summary.id === storyId);
 }

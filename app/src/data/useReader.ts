@@ -2,6 +2,7 @@ import {
   ageBandOf,
   progressOf,
   suitsBedtime,
+  yearOf,
   type AgeBand,
   type ChildProgress,
   type Reader,
@@ -11,10 +12,10 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useChild, useFamily } from './contexts.ts';
 import { useIsBedtime } from './useBedtime.ts';
-import { useNow, useToday } from './useNow.ts';
+import { useToday } from './useNow.ts';
 
 export function useBand(): AgeBand {
-  return ageBandOf(useChild().birthYear, useNow().getFullYear());
+  return ageBandOf(useChild().birthYear, yearOf(useToday()));
 }
 
 export function useProgressOf(childId: string): ChildProgress {

@@ -26,6 +26,8 @@ export interface ClipPart {
 
 /** Plays one clip at a time. */
 export interface AudioPlayer {
+  /** Three seconds of it, to wait by. A timer would stop with the screen off. */
+  silence: MediaSource;
   /** Replaces the clip in hand, whose listener hears nothing more. */
   play: (source: MediaSource, listener: ClipListener, part?: ClipPart) => void;
   pause: () => void;

@@ -47,20 +47,31 @@ test('a clip ends once, however often the player says so', () => {
   expect(kinds).toEqual(['ended']);
 });
 
-test('a call interrupts a clip, and its end resumes it', () => {
+test('the stop of a clip that a fast tap replaced does not interrupt the new one', () => {
   const { play, report, kinds } = setUp();
   play();
+  play();
 
-  for (const playing of [true, false, true]) report({ playing });
+  for (const playing of [true, false]) report({ playing, currentTime: 0.02 });
+
+  expect(kinds).not.toContain('interrupted');
+});
+
+test('a call interrupts a clip, and its end resumes it', () => {
+  const { play, wait, report, kinds } = setUp();
+  play();
+  wait(1000);
+
+  for (const playing of [true, false, true]) report({ playing, currentTime: 1 });
 
   expect(kinds).toEqual(['progressed', 'interrupted', 'resumed', 'progressed']);
 });
 
 test('a clip that the app paused during a call stays paused after it', () => {
-  const { play, report, audio, native } = setUp();
+  const { play, wait, report, audio, native } = setUp();
   play();
-  report({ playing: true });
-  report({ playing: false });
+  wait(1000);
+  for (const playing of [true, false]) report({ playing, currentTime: 1 });
   audio.pause();
 
   native.play();

@@ -1,4 +1,5 @@
 import type { AudioStatus, AudioPlayer as NativePlayer } from 'expo-audio';
+import silence from '../../assets/silence.m4a';
 import type { AudioPlayer, ClipListener, ClipPart } from './audio.ts';
 import type { Clock } from './clock.ts';
 import { showCard } from './lockScreen.ts';
@@ -84,6 +85,7 @@ export function playClipsOn(player: NativePlayer, clock: Clock): AudioPlayer {
   });
 
   return {
+    silence,
     play(source, listener, part) {
       pause();
       const state = part ? 'cueing' : 'starting';
@@ -123,7 +125,9 @@ function followStopped(status: AudioStatus, clip: Clip): void {
   if (clip.state === 'pausing') clip.state = 'paused';
   // iOS can report that a clip has stopped just before it reports that the clip has finished.
   const isAtEnd = (status.duration - status.currentTime) * 1000 < POSITION_TOLERANCE_MS;
-  if (clip.state !== 'playing' || isAtEnd) return;
+  // So soon, it is still loading, or the status is about a clip that fast taps have replaced.
+  const isAtStart = status.currentTime * 1000 < POSITION_TOLERANCE_MS;
+  if (clip.state !== 'playing' || isAtStart || isAtEnd) return;
   clip.state = 'interrupted';
   clip.listener({ kind: 'interrupted' });
 }

@@ -1,4 +1,5 @@
-import { localDayOf, type LocalDay } from '@story/core';
+import { isTimeZone, localDayOf, type LocalDay } from '@story/core';
+import { memoize } from 'es-toolkit';
 
 export interface Clock {
   now: () => Date;
@@ -9,9 +10,12 @@ export interface Clock {
 
 export const MS_PER_MINUTE = 60_000;
 
+// Hermes rejects some names that phones give. Luxon's "system" zone goes by the phone's offset.
+const usableZone = memoize((name: string) => (isTimeZone(name) ? name : 'system'));
+
 export const phoneClock: Clock = {
   now: () => new Date(),
-  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  timeZone: () => usableZone(Intl.DateTimeFormat().resolvedOptions().timeZone),
   elapsedMs: () => performance.now(),
 };
 

@@ -2,6 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 /** A bundled asset's number or a file's URI. */
 export type MediaSource = number | string;
@@ -24,7 +25,7 @@ export interface Folder {
   clear: () => void;
 }
 
-export type FolderName = 'arriving' | 'cache' | 'downloads' | 'dictionary' | 'takes';
+export type FolderName = 'arriving' | 'cache' | 'downloads' | 'dictionary' | 'microphone' | 'takes';
 
 export interface Watch {
   signal: AbortSignal;
@@ -46,6 +47,9 @@ export interface Files {
   freeBytes: () => number;
 }
 
+// Where expo-audio records, and so where a take stays that was too short or cut off by a crash.
+const MICROPHONE_FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+
 const arriving = (): Directory => new Directory(Paths.cache, 'arriving');
 
 export const phoneFiles: Files = {
@@ -55,6 +59,7 @@ export const phoneFiles: Files = {
     cache: folderAt(() => new Directory(Paths.cache, 'media')),
     downloads: folderAt(() => new Directory(Paths.document, 'downloads')),
     dictionary: folderAt(() => new Directory(Paths.document, 'dictionary')),
+    microphone: folderAt(() => new Directory(Paths.cache, MICROPHONE_FOLDER)),
     takes: folderAt(() => new Directory(Paths.document, 'takes')),
   },
   async download(address, name, watch) {

@@ -63,7 +63,7 @@ async function offeringOf(plan: PaidPlan): Promise<Offering> {
   return { plan, price, trialDays: isEligible ? trialDays : null };
 }
 
-/** expo-iap tells how a purchase went through its listeners, and not through the call. */
+/** expo-iap tells how a purchase went through its listeners, but of a repeated one only in its reply. */
 function outcomeOf(
   sku: string,
   request: Store.RequestSubscriptionPropsByPlatforms,
@@ -80,7 +80,10 @@ function outcomeOf(
       else reject(error);
     }
     listeners.push(Store.purchaseUpdatedListener(settle), Store.purchaseErrorListener(fail));
-    Store.requestPurchase({ type: 'subs', request }).catch(fail);
+    Store.requestPurchase({ type: 'subs', request }).then(
+      (reply) => [reply ?? []].flat().forEach(settle),
+      fail,
+    );
   }).finally(() => listeners.forEach((listener) => listener.remove()));
 }
 

@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useFamily } from '../data/contexts.ts';
 import { useBackgroundRefresh } from '../data/refresh.ts';
 import { useIsBedtimeFor } from '../data/useBedtime.ts';
+import { whenAppBecomes } from '../device/appState.ts';
 import {
   usePushRegistration,
   useScheduledReminder,
@@ -27,6 +28,7 @@ export function FamilyNavigator(): ReactNode {
   useBackgroundRefresh();
   useScheduledReminder();
   usePushRegistration();
+  useEffect(() => whenAppBecomes('background', family.media.trimCache), [family]);
 
   return (
     <PaletteContext value={useIsBedtimeFor(children) ? BEDTIME : null}>

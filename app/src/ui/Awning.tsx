@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   whole: { zIndex: 1 },
   sky: { paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium, gap: SPACE.small },
   // It hangs over what scrolls beneath, and overlaps the sky a little so that no seam shows.
-  edge: { position: 'absolute', bottom: 0.5 - SCALLOP_DEPTH },
+  edge: { position: 'absolute', bottom: 1 - SCALLOP_DEPTH },
 });

@@ -18,7 +18,8 @@ interface Manner {
 
 /** The app's one voice. The clip asked for last is the one heard, however slowly each loads. */
 export interface Narrator {
-  say: (clip: MediaPath, listener: ClipListener, manner?: Manner) => Utterance;
+  /** Null keeps silent for a few seconds. */
+  say: (clip: MediaPath | null, listener: ClipListener, manner?: Manner) => Utterance;
   /** Scales the volume of everything that is said. */
   setLoudness: (loudness: number) => void;
 }
@@ -61,19 +62,22 @@ export function createNarrator(
     }
   }
 
-  function say(clip: MediaPath, listener: ClipListener, manner?: Manner): Utterance {
+  function load(clip: MediaPath, request: Request): void {
+    // A clip that is on the phone starts at once, before React draws whatever goes with it.
+    const onPhone = media.onPhone(clip);
+    if (onPhone !== null) return update(request, { source: onPhone });
+    media.load(clip).then(
+      (source) => update(request, { source }),
+      () => request === latest && request.listener({ kind: 'failed' }),
+    );
+  }
+
+  function say(clip: MediaPath | null, listener: ClipListener, manner?: Manner): Utterance {
     const request = { ...manner, listener, source: null, isPaused: false, hasStarted: false };
     latest = request;
     audio.pause();
-    // A clip that is on the phone starts at once, before React draws whatever goes with it.
-    const onPhone = media.onPhone(clip);
-    if (onPhone !== null) update(request, { source: onPhone });
-    else {
-      media.load(clip).then(
-        (source) => update(request, { source }),
-        () => request === latest && listener({ kind: 'failed' }),
-      );
-    }
+    if (clip === null) update(request, { source: audio.silence });
+    else load(clip, request);
     return {
       isLatest: () => request === latest,
       pause: () => update(request, { isPaused: true }),

@@ -7,9 +7,10 @@ import type { Utterance } from './narrator.ts';
 
 /** Things to say in a row. One that a language lacks is passed over. */
 export type Speech = (Spoken | undefined)[];
+type Clips = (Pick<Spoken, 'audio'> | undefined)[];
 
 export interface Voice {
-  say: (speech: Speech) => void;
+  say: (speech: Clips) => void;
   /** The clip being heard. */
   saying: MediaPath | null;
 }
@@ -21,7 +22,7 @@ export function useVoice(opening: Speech = []): Voice {
   const utterance = useRef<Utterance | null>(null);
 
   const say = useCallback(
-    function sayInTurn(speech: Speech): void {
+    function sayInTurn(speech: Clips): void {
       const [first, ...rest] = speech.filter((spoken) => spoken !== undefined);
       utterance.current?.pause();
       utterance.current = null;

@@ -48,7 +48,7 @@ function recordingsOf(story: StorySummary, { recordings }: Mirror): Recording[] 
   return recordings.getState().filter(({ storyId }) => storyId === story.id);
 }
 
-function languagesFor(story: StorySummary, mirror: Mirror): Language[] {
+export function languagesFor(story: StorySummary, mirror: Mirror): Language[] {
   const pairs = mirror.children
     .getState()
     .map((child) => pairWithin(child.languages, story.languages));

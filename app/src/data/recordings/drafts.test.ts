@@ -45,7 +45,7 @@ test('a retry after a lost reply makes no second recording', async () => {
   ]);
 });
 
-test('a recording still plays after premium has ended', async () => {
+test("a recording's clips can still be fetched after premium has ended", async () => {
   const { phone, family, id } = await withDraft();
   await family.drafts.save(id);
   phone.backend.clock.advance({ days: 60 });

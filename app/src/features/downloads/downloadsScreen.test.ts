@@ -2,6 +2,9 @@ import { downloadStory, dragonStory } from '@story/test/app/premium.ts';
 import { clipOf, listen } from '@story/test/app/listening.ts';
 import {
   answerQuiz,
+  APPU,
+  CROW,
+  LAMP,
   findStory,
   linesOf,
   openStory,
@@ -18,6 +21,7 @@ import {
   tapLabelled,
   typePin,
 } from '@story/test/app/user.ts';
+import { screen, within } from '@testing-library/react-native';
 
 async function withDownload() {
   const phone = await atHome({ isPremium: true });
@@ -98,4 +102,26 @@ test('a full disk is named, and the download finishes once there is room', async
   await tap('Try again');
 
   await expectToSee('Saved on this phone');
+});
+
+test('offline, Home picks only stories that are on the phone', async () => {
+  const { phone } = await withDownload();
+  const lion = await phone.backend.story('the-lion-and-the-mouse');
+
+  await coldStartOffline(phone);
+  await expectToSee(/You're offline/);
+
+  const shown = [APPU, CROW, LAMP, lion].filter((story) => screen.queryByText(titleOf(story)));
+  expect(shown).toEqual([APPU, CROW, LAMP]);
+});
+
+test('offline, a download offers only the languages that it holds', async () => {
+  const { phone, story } = await withDownload();
+  await coldStartOffline(phone);
+
+  await findStory(story);
+
+  expect(within(await screen.findByLabelText('Languages')).getByRole('radio')).toHaveTextContent(
+    'English',
+  );
 });

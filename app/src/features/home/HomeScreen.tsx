@@ -7,7 +7,7 @@ import {
 } from '@story/core';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useDailyStory, useIsOpen } from '../../data/useAccess.ts';
+import { useDailyStory, useIsOpen, useIsWithinReach } from '../../data/useAccess.ts';
 import { useIsBedtime } from '../../data/useBedtime.ts';
 import { useReader, useStories } from '../../data/useReader.ts';
 import { useWords } from '../../i18n/useWords.ts';
@@ -32,6 +32,7 @@ export function HomeScreen(): ReactNode {
   const reader = useReader();
   const stories = useStories();
   const isOpen = useIsOpen();
+  const isWithinReach = useIsWithinReach();
   const isBedtime = useIsBedtime();
   const daily = useDailyStory();
   useVoice([usePhrases()(isBedtime ? 'sleepy-time' : 'pick-a-story')]);
@@ -40,8 +41,8 @@ export function HomeScreen(): ReactNode {
   const started = storiesInProgress(stories, reader.progress);
   const picks = useMemo(() => {
     const open = stories.filter((story) => isOpen(story) && story !== dailyStory);
-    return bestStories(open, reader, PICK_COUNT);
-  }, [stories, isOpen, dailyStory, reader]);
+    return bestStories(open.filter(isWithinReach), reader, PICK_COUNT);
+  }, [stories, isOpen, isWithinReach, dailyStory, reader]);
 
   return (
     <Screen isInTabs>

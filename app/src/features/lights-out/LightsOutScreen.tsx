@@ -1,10 +1,10 @@
-import { pairWithin, suitsBedtime, type StorySummary } from '@story/core';
+import { helpForChild, pairWithin, suitsBedtime, type StorySummary } from '@story/core';
 import { useMutation } from '@tanstack/react-query';
 import { xor } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useChild, useFamily, usePhone } from '../../data/contexts.ts';
 import { useIsOpen, useIsWithinReach } from '../../data/useAccess.ts';
-import { useStories } from '../../data/useReader.ts';
+import { useReader, useStories } from '../../data/useReader.ts';
 import { describeFailure } from '../../i18n/describeFailure.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -57,15 +57,17 @@ export function LightsOutScreen(): ReactNode {
 /** Each story starts from its first page, and only the last one fades. */
 function usePrepareReadings(): (stories: StorySummary[]) => Promise<Reading[]> {
   const reader = { phone: usePhone(), family: useFamily(), child: useChild() };
+  const { sessions } = useReader().progress;
 
   async function prepare(story: StorySummary, isLast: boolean): Promise<Reading> {
+    const pair = pairWithin(reader.child.languages, story.languages);
     return createReading({
       ...reader,
       story,
       content: await reader.family.library.contentOf(story),
-      pair: pairWithin(reader.child.languages, story.languages),
+      pair,
       mode: 'play',
-      help: 'line-by-line',
+      help: helpForChild(reader.child, story.id, pair, sessions),
       ownVoice: null,
       film: null,
       firstPage: 0,

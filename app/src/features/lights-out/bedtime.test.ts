@@ -1,6 +1,6 @@
 import { BEDTIME_VOLUME, WIND_DOWN_SPEED } from '@story/core';
 import { sendAppTo } from '@story/test/app/appState.ts';
-import { BORN } from '@story/test/app/examples.ts';
+import { aReading, BORN } from '@story/test/app/examples.ts';
 import { miasProgressOnServer } from '@story/test/app/session.ts';
 import { clipOf, listen } from '@story/test/app/listening.ts';
 import {
@@ -83,6 +83,22 @@ test('Lights out plays the queued stories in turn, and then falls silent', async
 
   expect(await listen(phone, lines.length)).toEqual(lines.map(clipOf));
   expect(phone.audio.isPlaying).toBe(false);
+});
+
+test('Lights out gives as little help as the child has grown to need', async () => {
+  const phone = await atHome({
+    time: '20:30',
+    child: {
+      bedtime: { start: '20:00', windDown: false },
+      languages: { primary: 'en', second: 'ta' },
+      growsSecondLanguage: true,
+    },
+    readings: [aReading({ languages: ['en', 'ta'] }), aReading({ languages: ['en', 'ta'] })],
+  });
+
+  await queueInTheDark([APPU]);
+
+  expect(await listen(phone, 3)).toEqual(linesOf(APPU, 'ta').slice(0, 3).map(clipOf));
 });
 
 test('Lights out fades over the last page', async () => {

@@ -1,5 +1,5 @@
 import { EXTRA_MINUTES, minutesToGrant, secondsLeft, type ExtraTime } from '@story/core';
-import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useChild, useFamily, useServices } from '../../data/contexts.ts';
 import { useReader } from '../../data/useReader.ts';
@@ -8,7 +8,6 @@ import { useWords } from '../../i18n/useWords.ts';
 import { useChildNavigation } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { Problem } from '../../ui/Problem.tsx';
 import { Screen, Scroller } from '../../ui/Screen.tsx';
 import { usePhrases } from '../../voice/usePhrases.ts';
 import { useVoice } from '../../voice/useVoice.ts';
@@ -29,35 +28,23 @@ export function WithinLimit({ playback, children }: WithinLimitProps): ReactNode
   const { progress, today } = useReader();
   const left = secondsLeft(child.dailyLimitMinutes, progress, today);
 
-  const grant = useMutation({
-    async mutationFn() {
-      const minutes = minutesToGrant(left);
-      const extra: ExtraTime = {
-        kind: 'extra-time',
-        id: newId(),
-        childId: child.id,
-        localDay: todayOn(clock),
-        minutes,
-      };
-      await records.save([extra]);
-      playback?.send({ kind: 'resumed' });
-    },
-  });
+  async function grant(): Promise<void> {
+    const extra: ExtraTime = {
+      kind: 'extra-time',
+      id: newId(),
+      childId: child.id,
+      localDay: todayOn(clock),
+      minutes: minutesToGrant(left),
+    };
+    // A record that the disk refuses still counts.
+    await records.save([extra]).catch(noop);
+    playback?.send({ kind: 'resumed' });
+  }
 
-  return left > 0 ? (
-    children
-  ) : (
-    <TimesUp hasGrantFailed={grant.isError} onGrant={() => grant.mutate()} />
-  );
+  return left > 0 ? children : <TimesUp onGrant={() => void grant()} />;
 }
 
-function TimesUp({
-  hasGrantFailed,
-  onGrant,
-}: {
-  hasGrantFailed: boolean;
-  onGrant: () => void;
-}): ReactNode {
+function TimesUp({ onGrant }: { onGrant: () => void }): ReactNode {
   const words = useWords();
   const navigation = useChildNavigation();
   const goodbye = usePhrases()('times-up');
@@ -79,7 +66,6 @@ function TimesUp({
             label={words('player.moreTime', { minutes: EXTRA_MINUTES })}
             onPress={() => setIsAskingForPin(true)}
           />
-          {hasGrantFailed && <Problem message={words('common.notSaved')} />}
         </Notice>
       </Scroller>
       {isAskingForPin && <PinSheet onUnlocked={onGrant} onClose={() => setIsAskingForPin(false)} />}

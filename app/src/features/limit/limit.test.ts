@@ -3,6 +3,7 @@ import { aReading } from '@story/test/app/examples.ts';
 import { clipOf, listen, listenForSeconds } from '@story/test/app/listening.ts';
 import { APPU, findStory, lineOf, openStory } from '@story/test/app/reading.ts';
 import { atHome, comeBackAt, expectToSee, relaunch, tap, typePin } from '@story/test/app/user.ts';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { phrases } from '../../../assets/bundle/phrases.ts';
 
 function withSecondsLeft(seconds) {
@@ -35,6 +36,17 @@ test('the limit stops the voice behind a locked screen', async () => {
   await listenForSeconds(phone, 10);
 
   expect(phone.audio.isPlaying).toBe(false);
+});
+
+test('lines that are heard by tapping while paused count too', async () => {
+  const phone = await withSecondsLeft(10);
+  await openStory(APPU, 'Play');
+  await tap('Pause');
+
+  fireEvent.press(screen.getAllByLabelText('Hear this line')[0]);
+  await listenForSeconds(phone, 10);
+
+  await expectToSee("Time's up");
 });
 
 test('with no time left, not one line is started', async () => {

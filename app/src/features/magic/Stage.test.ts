@@ -33,11 +33,11 @@ function depthsOf(source) {
   );
 }
 
-function opacitiesOfTakes() {
-  const takes = screen.UNSAFE_root.findAll(
+function opacitiesOfShowings() {
+  const showings = screen.UNSAFE_root.findAll(
     ({ type, props }) => type === 'View' && props.needsOffscreenAlphaCompositing,
   );
-  return takes.map((take) => getAnimatedStyle(take).opacity);
+  return showings.map((showing) => getAnimatedStyle(showing).opacity);
 }
 
 function decode(...sources) {
@@ -123,10 +123,10 @@ test('a page comes into sight only when all its images are there', async () => {
   await openStage();
   decode('pebble');
   await pass(1000);
-  expect(opacitiesOfTakes()).toEqual([0]);
+  expect(opacitiesOfShowings()).toEqual([0]);
   decode('pot for pebble');
   await pass(1000);
-  expect(opacitiesOfTakes()).toEqual([1]);
+  expect(opacitiesOfShowings()).toEqual([1]);
 });
 
 describe('when the page is turned', () => {
@@ -138,7 +138,7 @@ describe('when the page is turned', () => {
   });
 
   test('the old page stays until the new one has covered it', async () => {
-    expect(opacitiesOfTakes()).toEqual([1, 0]);
+    expect(opacitiesOfShowings()).toEqual([1, 0]);
     decode('plum', 'pot for plum');
     await pass(1000);
     expect(imagesOf('pebble')).toEqual([]);
@@ -146,7 +146,7 @@ describe('when the page is turned', () => {
 
   test('the still picture shows if the new images do not come', async () => {
     await pass(3000);
-    expect(opacitiesOfTakes()).toEqual([0, 0]);
+    expect(opacitiesOfShowings()).toEqual([0, 0]);
   });
 });
 

@@ -3,9 +3,9 @@ import type { Size, Telling } from '@story/core/magic';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Picture } from '../../ui/Picture.tsx';
-import { TakeView } from './TakeView.tsx';
+import { ShowingView } from './ShowingView.tsx';
 import { useFilmClock } from './useMoment.ts';
-import { useTake, type Take } from './useTake.ts';
+import { useShowing, type Showing } from './useShowing.ts';
 
 interface StageProps {
   page: FilmPage;
@@ -30,18 +30,18 @@ export function Stage({
   size,
 }: StageProps): ReactNode {
   const clock = useFilmClock(isPlaying, speed);
-  const current = useTake(page, telling, clock, reducesMotion);
-  const [shown, setShown] = useState<Take | null>(null);
-  const takes = shown && shown.key !== current.key ? [shown, current] : [current];
+  const current = useShowing(page, telling, clock, reducesMotion);
+  const [shown, setShown] = useState<Showing | null>(null);
+  const showings = shown && shown.key !== current.key ? [shown, current] : [current];
 
   return (
     <View aria-hidden style={[styles.stage, size]}>
       <Picture path={still} style={StyleSheet.absoluteFill} />
-      {takes.map((take) => (
-        <TakeView
-          key={take.key}
-          take={take}
-          telling={take === current ? telling : null}
+      {showings.map((showing) => (
+        <ShowingView
+          key={showing.key}
+          showing={showing}
+          telling={showing === current ? telling : null}
           clock={clock}
           size={size}
           onShown={setShown}

@@ -74,16 +74,30 @@ test('the next account on a phone sees nothing of the last one', async () => {
   expect(next.grants.getState().entitlement.premium).toBe(false);
 });
 
-test('deleting the account leaves nothing of it on the server or the phone', async () => {
-  const phone = await inParentArea({ readings: [aReading()] });
-
+async function deleteAccount() {
   await tap('Delete account');
   await tap('Yes, erase everything');
   await screen.findByText('Send me a code');
+}
+
+test('deleting the account removes it from the server', async () => {
+  const phone = await inParentArea();
+
+  await deleteAccount();
 
   expect(await phone.backend.db.selectFrom('accounts').select('id').execute()).toEqual([]);
+});
+
+test('deleting the account leaves no database, secret or file of it on the phone', async () => {
+  const { databases, secureStore, files } = await inParentArea({ readings: [aReading()] });
+  const folders = Object.values(files.folders);
+  for (const folder of folders) await folder.take(files.write(new Uint8Array(1)), 'clip.m4a');
+
+  await deleteAccount();
+
+  const fileNames = () => folders.flatMap((folder) => folder.list()).map(({ name }) => name);
   await waitFor(() =>
-    expect([...phone.databases.files.keys(), ...phone.secureStore.values.keys()]).toEqual([
+    expect([...databases.files.keys(), ...secureStore.values.keys(), ...fileNames()]).toEqual([
       'phone.db',
     ]),
   );

@@ -15,7 +15,7 @@ export function ForgotPinScreen(): ReactNode {
   const { email } = useFamily().account;
   const codeRequest = useCodeRequest();
 
-  if (codeRequest.isSuccess) return <CodeEntry email={email} />;
+  if (codeRequest.isSuccess) return <CodeEntry email={email} offersCode={false} />;
   return (
     <Page title={words('pin.forgot')}>
       <Text>{words('pin.resetAdvice', { email })}</Text>

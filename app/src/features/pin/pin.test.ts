@@ -119,6 +119,16 @@ test('a new PIN must be typed the same way twice', async () => {
   await expectToSee('The two PINs differed. Start again.');
 });
 
+test("the keyboard is not asked to offer a child the code from the parent's mail", async () => {
+  await atProfilePicker();
+  await tap('Parents');
+  await tap('Forgot your PIN?');
+
+  await tap('Send me a code');
+
+  expect(await screen.findByLabelText('Six-digit code')).toHaveProp('autoComplete', 'off');
+});
+
 test('a forgotten PIN is replaced after signing in again', async () => {
   const phone = await atProfilePicker();
   await tap('Parents');

@@ -21,6 +21,7 @@ export interface Playhead {
 export interface Playback {
   queue: StoreApi<LineQueue>;
   playhead: StoreApi<Playhead | null>;
+  asidePositionMs: StoreApi<number>;
   send: (event: QueueEvent) => void;
   setSound: (sound: Sound) => void;
   /** Says a word or a line while the story is not playing. */
@@ -32,6 +33,7 @@ export interface Playback {
 export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
   const queue = createStore(() => first);
   const playhead = createStore<Playhead | null>(() => null);
+  const asidePositionMs = createStore(() => 0);
   let line: Utterance | null = null;
   let aside: Utterance | null = null;
   let announcement: MediaPath | null = null;
@@ -51,14 +53,12 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
 
   function speak(state: LineQueue): void {
     const { playId } = state;
-    const step = currentStep(state);
+    // A page without words is shown in silence.
+    const clip = currentStep(state)?.line.audio ?? null;
     // If anything else was said during a pause, the line starts again from its first word.
     if (line?.isLatest()) line.resume();
     else if (announcement) line = narrator.say(announcement, hearAnnouncement);
-    else if (step)
-      line = narrator.say(step.line.audio, (event) => hearLine(event, playId), { sound });
-    // Every line of this page is missing in the chosen language.
-    else send({ kind: 'line-ended', playId });
+    else line = narrator.say(clip, (event) => hearLine(event, playId), { sound });
   }
 
   function hearLine(event: ClipEvent, playId: number): void {
@@ -87,7 +87,11 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
   }
 
   function sayAside(clip: MediaPath, listener: ClipListener, part?: ClipPart): void {
-    aside = narrator.say(clip, listener, { part });
+    function hearAside(event: ClipEvent): void {
+      if (event.kind === 'progressed') asidePositionMs.setState(event.positionMs);
+      listener(event);
+    }
+    aside = narrator.say(clip, hearAside, { part });
   }
 
   function announce(clip: MediaPath | null): void {
@@ -101,5 +105,5 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
     line?.setSound(newSound);
   }
 
-  return { queue, playhead, send, setSound, sayAside, announce };
+  return { queue, playhead, asidePositionMs, send, setSound, sayAside, announce };
 }

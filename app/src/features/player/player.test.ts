@@ -161,3 +161,19 @@ test('a new word draws only its own line again', async () => {
   expect(redrawn).not.toHaveLength(0);
   expect(redrawn.every((view) => spokenLine.includes(view))).toBe(true);
 });
+
+test('a page without words is shown in silence before the next one', async () => {
+  const phone = await atHome({ isPremium: true });
+  const story = await dragonStory(phone);
+  story.content.pages[0].lines.en = [null];
+  const content = JSON.stringify(story.content);
+  await phone.backend.db
+    .updateTable('stories')
+    .set({ content })
+    .where('id', '=', story.summary.id)
+    .execute();
+
+  await openStory(story, 'Play');
+
+  expect(await listen(phone, 2)).toEqual(['silence', clipOf(lineOf(story, 'en', 2, 1))]);
+});

@@ -7,7 +7,7 @@ import {
 } from '@story/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOpen } from '../../data/useAccess.ts';
+import { useIsOpen, useIsWithinReach } from '../../data/useAccess.ts';
 import { useIsWindingDown } from '../../data/useBedtime.ts';
 import { useReader, useStories } from '../../data/useReader.ts';
 import { useWords } from '../../i18n/useWords.ts';
@@ -93,6 +93,7 @@ function WaysOn({
   const navigation = useChildNavigation();
   const others = useStories()
     .filter(useIsOpen())
+    .filter(useIsWithinReach())
     .filter((story) => story.id !== finished.id);
   const [next] = bestStories(others, useReader(), 1);
 

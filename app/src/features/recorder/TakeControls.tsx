@@ -47,7 +47,7 @@ export function TakeControls({
         <Button
           icon={voice.saying ? 'pause' : 'play'}
           label={words('recorder.listen')}
-          onPress={() => voice.say(voice.saying ? [] : [{ text: '', audio: clip }])}
+          onPress={() => voice.say(voice.saying ? [] : [{ audio: clip }])}
         />
       )}
       <Row style={styles.buttons}>

@@ -83,14 +83,17 @@ test('a recorded page outlasts a crash before saving', async () => {
   await expectToSee('Listen');
 });
 
-test('a refused upload says "Couldn\'t save, try again"', async () => {
+test.each([
+  ['not-audio', 400, "Couldn't save, try again"],
+  ['recordings-full', 409, 'An account holds 500 recordings or 2 GB. Delete one, then try again.'],
+])('an upload refused with %s (%i) says "%s"', async (code, status, message) => {
   const phone = await inRecorder();
   await recordPage();
-  phone.network.meddle = async () => new Response('{"code":"recordings-full"}', { status: 409 });
+  phone.network.meddle = async () => new Response(JSON.stringify({ code }), { status });
 
   await tap('Save');
 
-  await expectToSee("Couldn't save, try again");
+  await expectToSee(message);
 });
 
 test('a recording that is not uploaded yet plays in Magic Mode, taking turns by page', async () => {

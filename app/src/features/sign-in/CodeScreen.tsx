@@ -16,11 +16,17 @@ import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useCodeRequest } from './useCodeRequest.ts';
 
+type CodeEntryProps = SignInRoutes['Code'] & {
+  /** Whether the phone may offer the code from the parent's mailbox. */
+  offersCode: boolean;
+};
+
 export function CodeScreen({ route }: SignInScreenProps<'Code'>): ReactNode {
-  return <CodeEntry {...route.params} />;
+  return <CodeEntry {...route.params} offersCode />;
 }
 
-export function CodeEntry({ email, linkTicket }: SignInRoutes['Code']): ReactNode {
+export function CodeEntry(props: CodeEntryProps): ReactNode {
+  const { email } = props;
   const words = useWords();
   const resend = useCodeRequest();
   return (
@@ -32,7 +38,7 @@ export function CodeEntry({ email, linkTicket }: SignInRoutes['Code']): ReactNod
         </Text>
       </Row>
       {/* A new code starts with an empty field. */}
-      <CodeForm key={resend.submittedAt} email={email} linkTicket={linkTicket} />
+      <CodeForm key={resend.submittedAt} {...props} />
       <Button
         label={words('signIn.sendNewCode')}
         isBusy={resend.isPending}
@@ -43,7 +49,7 @@ export function CodeEntry({ email, linkTicket }: SignInRoutes['Code']): ReactNod
   );
 }
 
-function CodeForm({ email, linkTicket }: SignInRoutes['Code']): ReactNode {
+function CodeForm({ email, linkTicket, offersCode }: CodeEntryProps): ReactNode {
   const words = useWords();
   const { session } = usePhone();
   const signIn = useMutation({
@@ -77,7 +83,7 @@ function CodeForm({ email, linkTicket }: SignInRoutes['Code']): ReactNode {
           value={field.value}
           onChangeText={type}
           inputMode="numeric"
-          autoComplete="one-time-code"
+          autoComplete={offersCode ? 'one-time-code' : 'off'}
           autoFocus
           style={styles.code}
         />

@@ -1,4 +1,10 @@
-import { bookmarkIn, createLineQueue, mediaAhead, type ReadingMode } from '@story/core';
+import {
+  bookmarkIn,
+  createLineQueue,
+  mediaAhead,
+  type OwnVoice,
+  type ReadingMode,
+} from '@story/core';
 import { mediaOfFilmPage } from '@story/core/magic';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +17,7 @@ import { useChildNavigation } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useVoice } from '../../voice/useVoice.ts';
 import type { Choosing } from './useReadingChoice.ts';
 
 type Choice = Choosing['choice'];
@@ -19,12 +26,17 @@ const ICONS = { play: 'play', read: 'book', magic: 'magic' } as const;
 
 export function ModeButtons({ choice }: { choice: Choice }): ReactNode {
   const words = useWords();
+  const isOpen = useIsOpen()(choice.story);
   const bookmark = bookmarkIn(choice.story.id, useReader().progress);
   useOpeningAhead(choice, bookmark ?? 0);
   return (
     <>
       <Row style={styles.modes}>
-        <ModeButton choice={choice} mode="play" />
+        {choice.ownVoice && !isOpen ? (
+          <RecordingButton voice={choice.ownVoice} />
+        ) : (
+          <ModeButton choice={choice} mode="play" />
+        )}
         <ModeButton choice={choice} mode="read" />
         {choice.story.hasMagic && <ModeButton choice={choice} mode="magic" />}
       </Row>
@@ -57,6 +69,21 @@ function ModeButton({ choice, mode }: { choice: Choice; mode: ReadingMode }): Re
       isLocked={isLocked}
       style={mode === 'play' ? styles.main : styles.other}
       onPress={open}
+    />
+  );
+}
+
+/** A family never loses a parent's voice. While the pages are locked, it plays under the cover. */
+function RecordingButton({ voice }: { voice: OwnVoice }): ReactNode {
+  const words = useWords();
+  const { say, saying } = useVoice();
+  return (
+    <Button
+      tone="lamp"
+      icon={saying ? 'stop' : 'play'}
+      label={words(saying ? 'story.stop' : 'story.play')}
+      style={styles.main}
+      onPress={() => say(saying ? [] : voice.pageClips)}
     />
   );
 }

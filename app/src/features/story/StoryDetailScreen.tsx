@@ -1,7 +1,7 @@
 import { languagesOf, suitsBedtime, type LanguagePair, type StorySummary } from '@story/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsOpen } from '../../data/useAccess.ts';
+import { useIsOpen, useLanguagesWithinReach } from '../../data/useAccess.ts';
 import { useIsBedtime } from '../../data/useBedtime.ts';
 import { nameLanguages } from '../../i18n/languageNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
@@ -63,6 +63,7 @@ export function StoryDetailScreen({
 function WaysIn({ choosing }: { choosing: Choosing }): ReactNode {
   const words = useWords();
   const { story, pair } = choosing.choice;
+  const languages = useLanguagesWithinReach(story);
   return (
     <>
       <ModeButtons choice={choosing.choice} />
@@ -78,11 +79,7 @@ function WaysIn({ choosing }: { choosing: Choosing }): ReactNode {
       <StoryFacts story={story} pair={pair} />
       <DownloadButton story={story} />
       <ChipGroup label={words('story.languages')}>
-        <LanguageChips
-          languages={story.languages}
-          chosen={pair.primary}
-          onChoose={choosing.setPrimary}
-        />
+        <LanguageChips languages={languages} chosen={pair.primary} onChoose={choosing.setPrimary} />
       </ChipGroup>
     </>
   );

@@ -1,5 +1,5 @@
 import {
-  helpFor,
+  helpForChild,
   languagesOf,
   pairWithin,
   type Language,
@@ -22,7 +22,7 @@ export interface Choosing {
   setOwnVoice: (voice: OwnVoice | null) => void;
 }
 
-/** The languages and voice of one reading. Any of the story's languages can lead, and one of the child's follows. */
+/** Any of the story's languages can lead, and one of the child's follows. */
 export function useReadingChoice(story: StorySummary): Choosing {
   const child = useChild();
   const { sessions } = useProgressOf(child.id);
@@ -37,8 +37,9 @@ export function useReadingChoice(story: StorySummary): Choosing {
   const pair = { primary, second: isBilingual && other ? other : null };
   const isHeard = (voice: OwnVoice): boolean => languagesOf(pair).includes(voice.language);
   const ownVoice = ownVoices.find((voice) => voice.id === voiceId && isHeard(voice)) ?? null;
-  const isGrowing = child.growsSecondLanguage && pair.second === child.languages.second;
-  const help = isGrowing && pair.second ? helpFor(story.id, pair.second, sessions) : 'line-by-line';
+  // Fading would drop the first language, and with it the voice that the child has just chosen.
+  const help =
+    ownVoice?.language === primary ? 'line-by-line' : helpForChild(child, story.id, pair, sessions);
 
   return {
     choice: { story, pair, help, ownVoice },

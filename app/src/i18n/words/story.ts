@@ -3,6 +3,7 @@ import { inEveryLanguage } from '../inEveryLanguage.ts';
 export const story = inEveryLanguage({
   en: {
     play: 'Play',
+    stop: 'Stop',
     read: 'Read',
     bilingual: 'Two languages',
     languages: 'Languages',
@@ -16,6 +17,7 @@ export const story = inEveryLanguage({
   },
   hi: {
     play: 'सुनो',
+    stop: 'रोको',
     read: 'पढ़ो',
     bilingual: 'दो भाषाएँ',
     languages: 'भाषाएँ',
@@ -29,6 +31,7 @@ export const story = inEveryLanguage({
   },
   ta: {
     play: 'கேள்',
+    stop: 'நிறுத்து',
     read: 'படி',
     bilingual: 'இரு மொழிகள்',
     languages: 'மொழிகள்',
@@ -42,6 +45,7 @@ export const story = inEveryLanguage({
   },
   kn: {
     play: 'ಕೇಳು',
+    stop: 'ನಿಲ್ಲಿಸು',
     read: 'ಓದು',
     bilingual: 'ಎರಡು ಭಾಷೆಗಳು',
     languages: 'ಭಾಷೆಗಳು',
@@ -55,6 +59,7 @@ export const story = inEveryLanguage({
   },
   fr: {
     play: 'Écouter',
+    stop: 'Arrêter',
     read: 'Lire',
     bilingual: 'Deux langues',
     languages: 'Langues',
@@ -68,6 +73,7 @@ export const story = inEveryLanguage({
   },
   es: {
     play: 'Escuchar',
+    stop: 'Parar',
     read: 'Leer',
     bilingual: 'Dos idiomas',
     languages: 'Idiomas',
@@ -81,6 +87,7 @@ export const story = inEveryLanguage({
   },
   de: {
     play: 'Anhören',
+    stop: 'Stopp',
     read: 'Lesen',
     bilingual: 'Zwei Sprachen',
     languages: 'Sprachen',

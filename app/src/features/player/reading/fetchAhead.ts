@@ -1,5 +1,13 @@
-import { ageBandOf, languagesOf, mediaOfPage, mediaOfQuiz, type MediaPath } from '@story/core';
+import {
+  ageBandOf,
+  languagesOf,
+  mediaOfPage,
+  mediaOfQuiz,
+  yearOf,
+  type MediaPath,
+} from '@story/core';
 import { mediaOfFilmPage } from '@story/core/magic';
+import { todayOn } from '../../../device/clock.ts';
 import { stopAll, type Companion } from './reading.ts';
 
 const URGENT_PAGES = 2;
@@ -15,7 +23,7 @@ export const fetchAhead: Companion = ({ playback, family, phone, child, content,
     const filmPage = film?.pages[index];
     return [...mediaOfPage(page), ...(filmPage ? mediaOfFilmPage(filmPage) : [])];
   });
-  const band = ageBandOf(child.birthYear, phone.services.clock.now().getFullYear());
+  const band = ageBandOf(child.birthYear, yearOf(todayOn(phone.services.clock)));
   const quizMedia = mediaOfQuiz(content.quizzes[band], languagesOf(pair));
 
   function hurry(pageIndex: number): void {

@@ -33,11 +33,14 @@ export const keepLog: Companion = (reading) => {
     return () => clearInterval(timer);
   }
 
+  function countWhileHeard(): () => void {
+    const count = (): void => void watch(log.countTime());
+    return stopAll([playback.playhead.subscribe(count), playback.asidePositionMs.subscribe(count)]);
+  }
+
   void watch(log.pageOpened(playback.queue.getState().pageIndex));
   return stopAll([
-    mode === 'read'
-      ? countWhileOnScreen()
-      : playback.playhead.subscribe(() => void watch(log.countTime())),
+    mode === 'read' ? countWhileOnScreen() : countWhileHeard(),
     playback.queue.subscribe(({ pageIndex, status }, before) => {
       if (status === 'finished') void close();
       else if (pageIndex !== before.pageIndex) void watch(log.pageOpened(pageIndex));

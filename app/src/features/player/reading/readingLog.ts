@@ -4,7 +4,7 @@ import type { Records } from '../../../data/progress/records.ts';
 import { todayOn } from '../../../device/clock.ts';
 import type { Services } from '../../../device/services.ts';
 
-type Reading = Pick<ReadingSession, 'childId' | 'storyId' | 'mode' | 'languages'>;
+type Subject = Pick<ReadingSession, 'childId' | 'storyId' | 'mode' | 'languages'>;
 
 /** Writes one reading of a story into the child's records as it happens. */
 export interface ReadingLog {
@@ -20,7 +20,7 @@ const LONGEST_COUNTED_GAP_MS = 1500;
 const SAVE_EVERY_SECONDS = 5;
 
 export function startReadingLog(
-  reading: Reading,
+  subject: Subject,
   records: Records,
   { clock, newId }: Pick<Services, 'clock' | 'newId'>,
 ): ReadingLog {
@@ -30,11 +30,11 @@ export function startReadingLog(
 
   function newSession(): ReadingSession {
     const start = { startedAt: clock.now().toISOString(), localDay: todayOn(clock) };
-    return { kind: 'reading', id: newId(), ...reading, ...start, seconds: 0, completed: false };
+    return { kind: 'reading', id: newId(), ...subject, ...start, seconds: 0, completed: false };
   }
 
   function position(pageIndex: number | null): ReadingPosition {
-    const { childId, storyId } = reading;
+    const { childId, storyId } = subject;
     return { kind: 'position', childId, storyId, pageIndex, updatedAt: clock.now().toISOString() };
   }
 

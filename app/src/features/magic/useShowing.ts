@@ -6,19 +6,19 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useMoment, type FilmClock } from './useMoment.ts';
 
 /** What the stage shows from one fade to the next. */
-export interface Take {
+export interface Showing {
   key: string;
   page: FilmPage;
   /** With reduced motion, the number of lines after which the page stands still. */
   restsAfter: number | null;
 }
 
-export function useTake(
+export function useShowing(
   page: FilmPage,
   telling: Telling,
   clock: FilmClock,
   reducesMotion: boolean,
-): Take {
+): Showing {
   const line = useLineInHand(page, telling, clock, reducesMotion);
   const restsAfter = reducesMotion ? line : null;
   const key = `${telling.pageIndex}/${restsAfter}`;

@@ -12,26 +12,32 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Scenery } from './Scenery.tsx';
 import { useFilmImages } from './useFilmImages.ts';
 import { useMoment, type FilmClock } from './useMoment.ts';
-import type { Take } from './useTake.ts';
+import type { Showing } from './useShowing.ts';
 
 // Fades are what is left of the film with reduced motion, so that setting must not skip them.
 const FADE = { duration: 500, reduceMotion: ReduceMotion.Never };
 
-/** How long a finished take stays while the next one's images are on their way. */
+/** How long a finished showing stays while the next one's images are on their way. */
 const LINGER_MS = 2000;
 
-interface TakeViewProps {
-  take: Take;
-  /** Null once the take is over. */
+interface ShowingViewProps {
+  showing: Showing;
+  /** Null once the showing is over. */
   telling: Telling | null;
   clock: FilmClock;
   size: Size;
-  onShown: (take: Take) => void;
+  onShown: (showing: Showing) => void;
 }
 
 /** Fades in once all its images are there, so that no one is seen without a head. */
-export function TakeView({ take, telling, clock, size, onShown }: TakeViewProps): ReactNode {
-  const { page, restsAfter } = take;
+export function ShowingView({
+  showing,
+  telling,
+  clock,
+  size,
+  onShown,
+}: ShowingViewProps): ReactNode {
+  const { page, restsAfter } = showing;
   const playing = useMoment(telling, page.lineCount, clock);
   const resting = useDerivedValue(() => atRest(restsAfter ?? 0));
   const moment = restsAfter === null ? playing : resting;
@@ -40,7 +46,7 @@ export function TakeView({ take, telling, clock, size, onShown }: TakeViewProps)
   const isOver = telling === null;
 
   useEffect(() => {
-    const reportShown = (): void => onShown(take);
+    const reportShown = (): void => onShown(showing);
     if (isOver) {
       opacity.set(withDelay(LINGER_MS, withTiming(0, FADE), FADE.reduceMotion));
     } else if (isLoaded) {
@@ -50,7 +56,7 @@ export function TakeView({ take, telling, clock, size, onShown }: TakeViewProps)
         }),
       );
     }
-  }, [isOver, isLoaded, opacity, onShown, take]);
+  }, [isOver, isLoaded, opacity, onShown, showing]);
 
   return (
     // Without it, Android fades each piece by itself, and the backdrop shows through the cast.
