@@ -25,7 +25,7 @@ import { Book, NARROWEST_BOOK } from '../story/Book.tsx';
 import { DailyStoryCard } from './DailyStoryCard.tsx';
 import { Greeting } from './Greeting.tsx';
 
-const PICK_COUNT = 6;
+const PICK_ROWS = 3;
 
 export function HomeScreen(): ReactNode {
   const words = useWords();
@@ -35,14 +35,15 @@ export function HomeScreen(): ReactNode {
   const isWithinReach = useIsWithinReach();
   const isBedtime = useIsBedtime();
   const daily = useDailyStory();
+  const { columns } = useGrid(NARROWEST_BOOK);
   useVoice([usePhrases()(isBedtime ? 'sleepy-time' : 'pick-a-story')]);
 
   const dailyStory = stories.find(({ id }) => id === daily?.storyId);
   const started = storiesInProgress(stories, reader.progress);
   const picks = useMemo(() => {
     const open = stories.filter((story) => isOpen(story) && story !== dailyStory);
-    return bestStories(open.filter(isWithinReach), reader, PICK_COUNT);
-  }, [stories, isOpen, isWithinReach, dailyStory, reader]);
+    return bestStories(open.filter(isWithinReach), reader, PICK_ROWS * columns);
+  }, [stories, isOpen, isWithinReach, dailyStory, reader, columns]);
 
   return (
     <Screen isInTabs>

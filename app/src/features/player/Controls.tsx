@@ -65,7 +65,7 @@ export function Controls({
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACE.wide, paddingBottom: SPACE.small, gap: SPACE.small },
+  controls: { paddingHorizontal: SPACE.wide, paddingVertical: SPACE.small, gap: SPACE.small },
   compact: { maxWidth: 200, paddingHorizontal: SPACE.small },
   buttons: { justifyContent: 'center' },
 });

@@ -68,7 +68,7 @@ export const home = inEveryLanguage({
     timeLeft: 'Quedan {{hours}} h {{minutes}} min',
   },
   de: {
-    tab: 'Start',
+    tab: 'Startseite',
     hello: 'Hallo, {{name}}!',
     switchReader: 'Profil wechseln',
     continueReading: 'Weiterlesen',
