@@ -57,7 +57,9 @@ test('a parent records two pages, and the child hears them before the narrator g
   const saved = page.waitForResponse(/\/recordings\//);
   await tap(page, 'Save');
   const { recordings } = await (await saved).json();
+  await page.getByText('Go on recording').waitFor({ state: 'hidden' });
 
+  // The preview's files go with the page, so the clips must come from the server.
   await page.reload();
   await tap(page, 'Mia');
   await findStory(page, APPU);

@@ -40,12 +40,14 @@ export async function listenIn(page: Page): Promise<string[]> {
   await page.addInitScript(`
     const play = HTMLMediaElement.prototype.play;
     async function report({ target }) {
-      const bytes = await (await fetch(target.playedSource)).arrayBuffer();
+      if (!target.ended || target.isReported) return;
+      target.isReported = true;
+      const bytes = await (await fetch(target.src)).arrayBuffer();
       onHeard(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)).slice(0, 16).toHex());
     }
     HTMLMediaElement.prototype.play = function () {
-      this.playedSource = this.src;
-      this.addEventListener('ended', report);
+      // The app drops a clip at the first of these, so its "ended" event never comes.
+      for (const type of ['timeupdate', 'pause']) this.addEventListener(type, report, true);
       return play.call(this);
     };
   `);
