@@ -57,7 +57,8 @@ test('a parent records two pages, and the child hears them before the narrator g
   const saved = page.waitForResponse(/\/recordings\//);
   await tap(page, 'Save');
   const { recordings } = await (await saved).json();
-  await page.getByText('Go on recording').waitFor({ state: 'hidden' });
+  await page.getByText('Amma · English · 2 pages').waitFor();
+  await page.getByText(/waiting to be uploaded/).waitFor({ state: 'hidden' });
 
   // The preview's files go with the page, so the clips must come from the server.
   await page.reload();
