@@ -12,7 +12,13 @@ import type { Database } from '../src/database/connection.ts';
 import { createApi, type Api } from './api.ts';
 import { startSmtpServer } from './smtp.ts';
 
-export const NODE_ARGUMENTS = ['--import', 'tsx', join(import.meta.dirname, '../src/main.ts')];
+/** As in `npm start`. */
+export const NODE_ARGUMENTS = [
+  '--heap-growing-percent=30',
+  '--import',
+  'tsx',
+  join(import.meta.dirname, '../src/main.ts'),
+];
 
 interface RunningProcess {
   server: ChildProcess;

@@ -10,7 +10,19 @@ export interface DailyWindow {
   closesAt: Date;
 }
 
+// Time zones are slow to work with, and every sync asks for its window.
+const latestByZone = new Map<string, DailyWindow>();
+
 export function dailyWindowAt(now: Date, timeZone: string): DailyWindow {
+  const key = timeZone.toLowerCase();
+  const latest = latestByZone.get(key);
+  if (latest && latest.opensAt <= now && now < latest.closesAt) return latest;
+  const window = workOutWindow(now, timeZone);
+  latestByZone.set(key, window);
+  return window;
+}
+
+function workOutWindow(now: Date, timeZone: string): DailyWindow {
   const today = localDayOf(now, timeZone);
   const thisEvening = openingOn(today, timeZone);
   if (now >= thisEvening) {

@@ -30,7 +30,7 @@ export async function findAccountId(
 export function settingsSql(accountId: string): Expression<AccountSettings | null> {
   return sql`(
     select json_build_object('timeZone', time_zone, 'announcements', announcements, 'consent', (
-      select json_build_object('policyVersion', policy_version, 'givenAt', ${instantIn('givenAt')})
+      select json_build_object('policyVersion', policy_version, 'givenAt', ${instantIn('given_at')})
       from consents where account_id = accounts.id
       order by given_at desc, policy_version desc limit 1))
     from accounts where id = ${accountId})`;

@@ -46,7 +46,7 @@ export async function findSubscriberId(
 export function bestSubscriptionSql(accountId: string): Expression<BestSubscription | null> {
   return sql`(
     select json_build_object(
-      'plan', plan, 'willRenew', will_renew, 'store', store, 'expiresAt', ${instantIn('expiresAt')})
+      'plan', plan, 'willRenew', will_renew, 'store', store, 'expiresAt', ${instantIn('expires_at')})
     from subscriptions as own
     where account_id = ${accountId}
       and not exists (select from subscriptions where replaces = own.id)

@@ -1,6 +1,7 @@
 import type { LocalDay } from '@story/core';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
+import { selectJson } from '../database/selectJson.ts';
 
 /**
  * Every change to the stories ends with this. It stores the catalog's digest for each day on which
@@ -21,12 +22,7 @@ export async function renewCatalogDigests(transaction: DatabaseTransaction): Pro
 }
 
 export async function catalogDigestOn(db: Database, day: LocalDay): Promise<string> {
-  const latest = await db
-    .selectFrom('catalogDigests')
-    .select('digest')
-    .where('day', '<=', day)
-    .orderBy('day', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return latest?.digest ?? 'empty';
+  const latest = sql<string | null>`(
+    select digest from catalog_digests where day <= ${day} order by day desc limit 1)`;
+  return (await selectJson(db, latest)) ?? 'empty';
 }

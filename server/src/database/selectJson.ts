@@ -3,7 +3,8 @@ import type { Database } from './connection.ts';
 
 /** The value of one expression. Several that `jsonBuildObject` joins take one round trip. */
 export async function selectJson<Value>(db: Database, value: Expression<Value>): Promise<Value> {
-  const query = db.selectNoFrom(sql<Value>`to_json(${value})`.as('json'));
+  // These are written in plain SQL, so the plugin for camel case would only cost time.
+  const query = db.withoutPlugins().selectNoFrom(sql<Value>`to_json(${value})`.as('json'));
   return (await query.$castTo<{ json: Value }>().executeTakeFirstOrThrow()).json;
 }
 

@@ -5,11 +5,7 @@ import fastify, {
   type FastifyInstance,
   type FastifyServerOptions,
 } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { createRequestLogger, RouteLogController } from './logging.ts';
 import { Refusal, replyToError } from './refusal.ts';
@@ -49,7 +45,7 @@ export function createHttpServer({ logger, trustedProxies }: HttpOptions): Serve
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   server.setErrorHandler(replyToError);
   server.setNotFoundHandler(() => {
     throw new Refusal('not-found', 'There is no such route.');
@@ -69,6 +65,12 @@ export function createHttpServer({ logger, trustedProxies }: HttpOptions): Serve
   });
 
   return server;
+}
+
+/** Checks a reply and drops unknown fields. The type provider's own cannot use a compiled schema. */
+function serializerFor(schema: z.ZodType): (reply: unknown) => string {
+  const compiled = z.compile(schema);
+  return (reply) => JSON.stringify(compiled.parse(reply));
 }
 
 /** Hooks, parsers and error handlers that are added to a scope hold for its routes alone. */

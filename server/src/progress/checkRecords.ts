@@ -1,9 +1,11 @@
 import type { Child, ProgressRecord, SyncReply } from '@story/core';
 import { progressRecordSchema } from '@story/core/schemas';
-import type { ZodError } from 'zod';
+import { z, type ZodError } from 'zod';
 import { NO_SUCH_CHILD } from '../family/children.ts';
 
 const MAX_PROBLEMS_NAMED = 3;
+
+const recordSchema = z.compile(progressRecordSchema);
 
 interface CheckedRecords {
   accepted: ProgressRecord[];
@@ -13,7 +15,7 @@ interface CheckedRecords {
 export function checkRecords(sent: unknown[], children: Child[]): CheckedRecords {
   const checked: CheckedRecords = { accepted: [], rejected: [] };
   for (const [index, candidate] of sent.entries()) {
-    const parsed = progressRecordSchema.safeParse(candidate);
+    const parsed = recordSchema.safeParse(candidate);
     if (!parsed.success) {
       checked.rejected.push({ index, reason: describeProblems(parsed.error) });
       continue;

@@ -68,7 +68,18 @@ test("every kind of record reaches the family's other phone", async () => {
 test('a reply holds only what changed since the cursor', async () => {
   const { cursor } = await storedAfter([reading, quiz]);
   const longer = { ...reading, seconds: 90 };
-  assert.deepEqual((await phone.sync([longer], cursor)).body.records, [longer]);
+  await phone.sync([longer]);
+  assert.deepEqual((await phone.sync([], cursor)).body.records, [longer]);
+});
+
+test('a phone that is up to date is not sent its own records back', async () => {
+  const { body } = await phone.sync([reading, quiz]);
+  assert.deepEqual([body.records, body.cursor], [[], 2]);
+});
+
+test('a record that the server had to correct is sent back', async () => {
+  const { body } = await phone.sync([{ ...position, updatedAt: YEARS_AHEAD }]);
+  assert.deepEqual(body.records, [{ ...position, updatedAt: body.serverTime }]);
 });
 
 test('repeated and outdated copies do not move the cursor', async () => {
@@ -200,10 +211,13 @@ test('a phone that follows its cursor while others write misses nothing', async 
 
 test('200 records take as many queries as one', async (t) => {
   const queries = t.mock.method(pg.Client.prototype, 'query').mock;
-  await phone.sync([reading]);
+  const { cursor } = (await phone.sync([reading])).body;
   const forOne = queries.callCount();
   queries.resetCalls();
-  await phone.sync(range(200).map(() => aReading(meera)));
+  await phone.sync(
+    range(200).map(() => aReading(meera)),
+    cursor,
+  );
   assert.ok(forOne > 0);
   assert.equal(queries.callCount(), forOne);
 });

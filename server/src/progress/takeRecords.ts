@@ -32,7 +32,11 @@ export function takeRecords(
     );
     const arrivals = accepted.map((record) => boundRecord(record, serverTime));
     const stored = await findRecords(transaction, arrivals.map(recordKey));
-    await saveChanges(transaction, accountId, changedRecords(stored, arrivals), lastChangeNumber);
+    const changed = changedRecords(stored, arrivals);
+    await saveChanges(transaction, accountId, changed, lastChangeNumber);
+
+    const hasAllAlready = cursor === lastChangeNumber && isEqual(changed, accepted);
+    if (hasAllAlready) return { rejected, cursor: cursor + changed.length };
     // Judged by the number from before these records, which could carry ours past the phone's.
     return { rejected, cursor: usableCursor(cursor, lastChangeNumber) };
   });

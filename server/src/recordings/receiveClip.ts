@@ -7,8 +7,6 @@ import { MAX_CLIP_BYTES, MEDIA_HASH_LENGTH } from '@story/core';
 import { Refusal } from '../http/refusal.ts';
 import { inspectAudio } from './inspectAudio.ts';
 
-// As in the names of the library's files, so that a phone verifies both in one way.
-
 export interface Clip {
   handle: string;
   size: number;
