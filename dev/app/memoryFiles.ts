@@ -1,4 +1,3 @@
-import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Files, Folder } from '@story/app/src/device/files.ts';
 import type { Network } from '@story/app/src/device/network.ts';
@@ -60,7 +59,8 @@ export function memoryFiles(
       return { status: response.status, body: await response.text() };
     },
     uriOf: async (source) => String(source),
-    sha256Of: async (uri) => bytesToHex(sha256(read(uri))),
+    sha256Of: async (uri) =>
+      bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', read(uri)))),
     freeBytes: () => files.capacity - sumBy(Object.values(files.folders), (one) => one.bytes()),
   };
   return files;

@@ -49,7 +49,11 @@ function ChildScreens(): ReactNode {
         screenLayout={({ children }) => <OpensTappedStory>{children}</OpensTappedStory>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ freezeOnBlur: true }} />
-        <Stack.Screen name="StoryDetail" component={StoryDetailScreen} />
+        <Stack.Screen
+          name="StoryDetail"
+          component={StoryDetailScreen}
+          options={{ freezeOnBlur: true }}
+        />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="MyWords" component={MyWordsScreen} />
         {/* Here a swipe turns the page, so it must not also leave the story. */}

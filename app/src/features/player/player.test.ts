@@ -11,7 +11,7 @@ import {
 } from '@story/test/app/reading.ts';
 import { atHome, expectToSee, relaunch, setSwitch, tap } from '@story/test/app/user.ts';
 import { LET_THROUGH } from '@story/test/app/fakeNetwork.ts';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const ENGLISH_AND_TAMIL = { child: { languages: { primary: 'en', second: 'ta' } } } as const;
@@ -176,4 +176,18 @@ test('a page without words is shown in silence before the next one', async () =>
   await openStory(story, 'Play');
 
   expect(await listen(phone, 2)).toEqual(['silence', clipOf(lineOf(story, 'en', 2, 1))]);
+});
+
+test('a highlight that ran ahead of the audio waits for it, and does not step back', async () => {
+  const phone = await playAppu();
+  const { text, words } = lineOf(APPU, 'en', 1, 1);
+  const last = words.at(-1);
+  await reportAudio(phone, { kind: 'progressed', positionMs: last.startMs - 20 });
+  await waitFor(() =>
+    expect(screen.getByTestId('lit')).toHaveTextContent(text.slice(last.from, last.to)),
+  );
+
+  act(() => phone.audio.report({ kind: 'progressed', positionMs: last.startMs - 10 }));
+
+  expect(screen.getByTestId('lit')).toHaveTextContent(text.slice(last.from, last.to));
 });

@@ -12,12 +12,14 @@ export function useSpokenWord(
 
   useEffect(() => {
     if (playId === null) return;
+    let begun = 0;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function follow(playhead: Playhead | null): void {
       clearTimeout(timer);
       if (playhead?.playId !== playId || playback.queue.getState().status !== 'playing') return;
-      const begun = wordsBegun(line, playhead.positionMs);
+      // The clock may have run a little ahead of the audio, and a step back would flicker.
+      begun = Math.max(begun, wordsBegun(line, playhead.positionMs));
       setWord(line.words[begun - 1]);
       // The audio reports only a few times a second, so the next word is lit by the clock.
       const next = line.words[begun];
@@ -27,7 +29,11 @@ export function useSpokenWord(
     }
 
     follow(playback.playhead.getState());
-    const unsubscribe = playback.playhead.subscribe(follow);
+    const unsubscribe = playback.playhead.subscribe((playhead, before) => {
+      const hasStartedAgain = playhead && before && playhead.positionMs < before.positionMs;
+      if (hasStartedAgain) begun = 0;
+      follow(playhead);
+    });
     return () => {
       unsubscribe();
       clearTimeout(timer);
