@@ -39,7 +39,7 @@ export const bundledStories: Story[] = [
           "audio": "catalog/ae826f45133e7e295ebcdeb568407736.m4a"
         }
       },
-      "cover": "catalog/5578b1eb3dcf7389291bb9a89e5393db.webp",
+      "cover": "catalog/f1dc0462dafe9455fb31e3d6ac72c067.webp",
       "theme": "bedtime",
       "ageBand": "3-5",
       "isFree": true,
@@ -65,14 +65,14 @@ export const bundledStories: Story[] = [
       },
       "publishedOn": "2027-01-07",
       "credits": "An original story. Model-written, model-translated.",
-      "revision": "149b79e48feb81e94064217e0d30aea5"
+      "revision": "9f3663b3bd7b825ae23b81e5d5cb24e0"
     },
     "content": {
       "id": "appu-and-the-moon",
-      "revision": "149b79e48feb81e94064217e0d30aea5",
+      "revision": "9f3663b3bd7b825ae23b81e5d5cb24e0",
       "pages": [
         {
-          "picture": "appu-and-the-moon/10d9333f69b29c8caf7116c70797c23b.webp",
+          "picture": "appu-and-the-moon/28349d9715ed1b19f23e34adc7a0c7fa.webp",
           "lines": {
             "en": [
               {
@@ -308,7 +308,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "appu-and-the-moon/48319a47bad57df85ee90f5040ddb81f.webp",
+          "picture": "appu-and-the-moon/54b9d89c4642a1db64bfbe88e77090e4.webp",
           "lines": {
             "en": [
               {
@@ -539,7 +539,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "appu-and-the-moon/5e8632683d0dc1bb6836ba1df5ee64ec.webp",
+          "picture": "appu-and-the-moon/8e3ccde9c1c3581372f4461fdf5e50f9.webp",
           "lines": {
             "en": [
               {
@@ -772,7 +772,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "appu-and-the-moon/7de5acf79d2ff64bc9cf1ca878ed44c2.webp",
+          "picture": "appu-and-the-moon/282de33f05dabcfc48229e7556bc43f6.webp",
           "lines": {
             "en": [
               {
@@ -1009,7 +1009,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "appu-and-the-moon/f91c763dfc60fb7cc2378dd11b89f585.webp",
+          "picture": "appu-and-the-moon/7229ba0566bfece82ca6a53faa4f2c70.webp",
           "lines": {
             "en": [
               {
@@ -1247,7 +1247,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "appu-and-the-moon/c586a52f6d7ff3b09fdbdaee2fc546af.webp",
+          "picture": "appu-and-the-moon/566ab5a29e97314d018d4bdb20561ff1.webp",
           "lines": {
             "en": [
               {
@@ -1479,7 +1479,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "appu-and-the-moon/b265a7ef37ab9ee6c79927c2ac54ef4d.webp",
+          "picture": "appu-and-the-moon/a36a0783cf5e0072a6d37b81d2641b98.webp",
           "lines": {
             "en": [
               {
@@ -1718,7 +1718,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "appu-and-the-moon/febd187b4adae56e92f401f691cabd84.webp",
+          "picture": "appu-and-the-moon/fc6012154b72511ff89be6ffd3d3d76a.webp",
           "lines": {
             "en": [
               {
@@ -2029,7 +2029,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/f22d0d5ee5a1df919de8d061d6b1697f.m4a"
                     }
                   },
-                  "picture": "catalog/6b589a1d1b2ef8ea4874c1d18df9d6c8.webp"
+                  "picture": "catalog/26b86002923ba0916e8584168aa6a6ad.webp"
                 },
                 {
                   "id": "rabbit",
@@ -2063,7 +2063,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/f18b730704d4d33611d02ef5e11f0e14.m4a"
                     }
                   },
-                  "picture": "catalog/0e0a51e71419556c8700f123e1133367.webp"
+                  "picture": "catalog/09226d7dd80dcf82b4195c4080dff645.webp"
                 },
                 {
                   "id": "star",
@@ -2097,7 +2097,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/c4a6e3caf0923f6244c65b5a7f2f59cb.m4a"
                     }
                   },
-                  "picture": "catalog/b2cce43cbd0afecfbbe6824a0f247425.webp"
+                  "picture": "catalog/7ee9b92b28901b4144439ff2c676b875.webp"
                 }
               ],
               "rightAnswerId": "moon"
@@ -2168,7 +2168,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/c0b3af9d8cf76acb1bf29117ae1774b3.m4a"
                     }
                   },
-                  "picture": "catalog/b5ebb57d662cd09fb3d927ab8b4b4d3f.webp"
+                  "picture": "catalog/90477c2b0723fdafac8f9153efbdc23e.webp"
                 },
                 {
                   "id": "monkey",
@@ -2202,7 +2202,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/0dcdeb8ae50674511ccdc299cefee462.m4a"
                     }
                   },
-                  "picture": "catalog/bb1a2a8ffc51256d571cf0c2de1c8a87.webp"
+                  "picture": "catalog/a7d41b73612aba6f60603b647e90ee88.webp"
                 },
                 {
                   "id": "rabbit",
@@ -2236,7 +2236,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/f18b730704d4d33611d02ef5e11f0e14.m4a"
                     }
                   },
-                  "picture": "catalog/0e0a51e71419556c8700f123e1133367.webp"
+                  "picture": "catalog/09226d7dd80dcf82b4195c4080dff645.webp"
                 }
               ],
               "rightAnswerId": "frog"
@@ -2307,7 +2307,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/57daafa74f4d0df87f2fa846d7dec1c8.m4a"
                     }
                   },
-                  "picture": "catalog/b436259e063111e293b37c66261a1449.webp"
+                  "picture": "catalog/d547e5c23ddb5828fa53c38c02c6de92.webp"
                 },
                 {
                   "id": "carrot",
@@ -2341,7 +2341,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/0b41f839de828a92ddbae9469f779bb3.m4a"
                     }
                   },
-                  "picture": "catalog/7ca560203edf4cf16175c37795d31ee4.webp"
+                  "picture": "catalog/b77b11125408dc8fc99e90a6c48b12d5.webp"
                 },
                 {
                   "id": "mango",
@@ -2375,7 +2375,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/9eccd4932b47f94d32c3ca1350ade524.m4a"
                     }
                   },
-                  "picture": "catalog/e78066cae41a8839815c5e62fb09ca2a.webp"
+                  "picture": "catalog/1fe80acc3ded9f2a430e9672d0424638.webp"
                 }
               ],
               "rightAnswerId": "banana"
@@ -2446,7 +2446,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/dec5d73f6c31351266251a1946876266.m4a"
                     }
                   },
-                  "picture": "catalog/81de4e63271542a9277657764c31ec9c.webp"
+                  "picture": "catalog/8855a98692431731feaa26f3d7ea5baf.webp"
                 },
                 {
                   "id": "blanket",
@@ -2480,7 +2480,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/6b13340908ab79de55cd222f77ad1ceb.m4a"
                     }
                   },
-                  "picture": "catalog/4e84ad0b6c4db8df2770f10f911335cf.webp"
+                  "picture": "catalog/ef1018118df7b659561b6a2f6f456709.webp"
                 },
                 {
                   "id": "leaf",
@@ -2514,7 +2514,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/4f571515a2d4392e1fc50bc147fe7da4.m4a"
                     }
                   },
-                  "picture": "catalog/b5a6f836b9df00decf0ea2967a9dcd6a.webp"
+                  "picture": "catalog/308afd9c8309b16a50c43bda0544b04d.webp"
                 }
               ],
               "rightAnswerId": "blanket"
@@ -2585,7 +2585,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/ef6d1d57b7c58f948bfc6ddf2bfbb0a3.m4a"
                     }
                   },
-                  "picture": "catalog/5caddc03900d9e61158011e830a9a4d0.webp"
+                  "picture": "catalog/1e0ba6319030c63f564705f85734e43b.webp"
                 },
                 {
                   "id": "cloud",
@@ -2619,7 +2619,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/7423bd16c2c3851b47518b541f7f372f.m4a"
                     }
                   },
-                  "picture": "catalog/3e84ff3b62bbcf3d696679c0812788c2.webp"
+                  "picture": "catalog/96d4134b3fc26c7fbec23b5d2f6b7606.webp"
                 },
                 {
                   "id": "kite",
@@ -2653,7 +2653,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/46ccfb6ef0487fe8e9d32e3345dc9191.m4a"
                     }
                   },
-                  "picture": "catalog/d03fda2b3fd1f4eadbcce473d00288d7.webp"
+                  "picture": "catalog/b712a3ce3b968875a302da057643764a.webp"
                 }
               ],
               "rightAnswerId": "cloud"
@@ -4100,7 +4100,7 @@ export const bundledStories: Story[] = [
           "audio": "catalog/05c2fb3c0a676c6df41fd438325672da.m4a"
         }
       },
-      "cover": "catalog/78011698f0b3f38b35609f011e1b05fc.webp",
+      "cover": "catalog/25ebe48832704f6add4ad29cc1ac3fb9.webp",
       "theme": "festival",
       "ageBand": "9-12",
       "isFree": true,
@@ -4126,14 +4126,14 @@ export const bundledStories: Story[] = [
       },
       "publishedOn": "2027-01-07",
       "credits": "An original Deepavali story. Model-written, model-translated.",
-      "revision": "fd8c61dbd2b780e76331414f26405e67"
+      "revision": "26cf46af394e3d59acadfa338ad95376"
     },
     "content": {
       "id": "the-last-lamp",
-      "revision": "fd8c61dbd2b780e76331414f26405e67",
+      "revision": "26cf46af394e3d59acadfa338ad95376",
       "pages": [
         {
-          "picture": "the-last-lamp/b883b951e6c7ed95f5e0920b9163f6fc.webp",
+          "picture": "the-last-lamp/e13487116f7ca9682ae93845d50f2218.webp",
           "lines": {
             "en": [
               {
@@ -4550,7 +4550,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/98c7930464fa48d6fb2a93d1f9ccaa4b.webp",
+          "picture": "the-last-lamp/dc8e48405e24f31107876767b4174f9b.webp",
           "lines": {
             "en": [
               {
@@ -4934,7 +4934,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/fe4e363f48a74efcc240309e08707511.webp",
+          "picture": "the-last-lamp/06326a66684ebff5b273bd11ca3b5b87.webp",
           "lines": {
             "en": [
               {
@@ -5249,7 +5249,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/39839b72c929c86fdbb0d36a10ef6018.webp",
+          "picture": "the-last-lamp/f5162327546e6a570e0a6cca14312c7a.webp",
           "lines": {
             "en": [
               {
@@ -5702,7 +5702,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/38391c593a2307262b1bd2d06359e195.webp",
+          "picture": "the-last-lamp/963fcad128cf778783eb0a8a60d761b1.webp",
           "lines": {
             "en": [
               {
@@ -6137,7 +6137,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/eec868d571cd0da80083ac7e09c4c7ea.webp",
+          "picture": "the-last-lamp/b11badaf8ae52ce2ff7cc4c64f99e187.webp",
           "lines": {
             "en": [
               {
@@ -6434,7 +6434,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/5dde651cd721e1d02112b104cfaee728.webp",
+          "picture": "the-last-lamp/49c5453e7568287749250a325627f1d1.webp",
           "lines": {
             "en": [
               {
@@ -6894,7 +6894,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/bafc107082b994b769d203a67ad679fc.webp",
+          "picture": "the-last-lamp/e0877e10254021b81234cc12578652a1.webp",
           "lines": {
             "en": [
               {
@@ -7199,7 +7199,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/86bf7ce061a63f9755d8da6ccbfd80b6.webp",
+          "picture": "the-last-lamp/51f9c73376a1954e3ec2fde3de790600.webp",
           "lines": {
             "en": [
               {
@@ -7654,7 +7654,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/80f349bbae3c589a5eda6f86a2749fdd.webp",
+          "picture": "the-last-lamp/9f10c7536465447b39cd80bd92188dab.webp",
           "lines": {
             "en": [
               {
@@ -8029,7 +8029,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/1e695d4057f106709ccb32c4e4d31633.webp",
+          "picture": "the-last-lamp/1730b50b0997af2a532dddfcf0c66963.webp",
           "lines": {
             "en": [
               {
@@ -8487,7 +8487,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-last-lamp/d711de183ac11fb87ff80608aa15ceb1.webp",
+          "picture": "the-last-lamp/d14a9fa02cca01eb4e06d68e13d9feea.webp",
           "lines": {
             "en": [
               {
@@ -8998,7 +8998,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/03ccda951bf43c526cd9f485ccaae728.m4a"
                     }
                   },
-                  "picture": "catalog/d0ef23c9812c1300adcaa2218be753c0.webp"
+                  "picture": "catalog/bf9fb982c3ab9cc875421eaad6de5582.webp"
                 },
                 {
                   "id": "kite",
@@ -9032,7 +9032,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/46ccfb6ef0487fe8e9d32e3345dc9191.m4a"
                     }
                   },
-                  "picture": "catalog/d03fda2b3fd1f4eadbcce473d00288d7.webp"
+                  "picture": "catalog/b712a3ce3b968875a302da057643764a.webp"
                 },
                 {
                   "id": "lamp",
@@ -9066,7 +9066,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/5362200085faa2d99f385728591ccc59.m4a"
                     }
                   },
-                  "picture": "catalog/32436cc2b0539bd5ee8e4718d76932e8.webp"
+                  "picture": "catalog/c03f46236aaf3a0c350173bc08d23d62.webp"
                 }
               ],
               "rightAnswerId": "lamp"
@@ -9137,7 +9137,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/d258bbb60ba0cfa47c7b8ea14da033d2.m4a"
                     }
                   },
-                  "picture": "catalog/432c5f7ef96811e7d6bd135a396d47f0.webp"
+                  "picture": "catalog/108cf82f86eb7301422dee97dfdf7920.webp"
                 },
                 {
                   "id": "monkey",
@@ -9171,7 +9171,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/0dcdeb8ae50674511ccdc299cefee462.m4a"
                     }
                   },
-                  "picture": "catalog/bb1a2a8ffc51256d571cf0c2de1c8a87.webp"
+                  "picture": "catalog/a7d41b73612aba6f60603b647e90ee88.webp"
                 },
                 {
                   "id": "rabbit",
@@ -9205,7 +9205,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/f18b730704d4d33611d02ef5e11f0e14.m4a"
                     }
                   },
-                  "picture": "catalog/0e0a51e71419556c8700f123e1133367.webp"
+                  "picture": "catalog/09226d7dd80dcf82b4195c4080dff645.webp"
                 }
               ],
               "rightAnswerId": "grandmother"
@@ -9276,7 +9276,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/8551b58367ce1c1e68403bf53c8df6f7.m4a"
                     }
                   },
-                  "picture": "catalog/3df4d15dd067a373ba7bc4525fd3138d.webp"
+                  "picture": "catalog/e0978510cc13a64837a493036c2ba7dd.webp"
                 },
                 {
                   "id": "grandmother",
@@ -9310,7 +9310,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/d258bbb60ba0cfa47c7b8ea14da033d2.m4a"
                     }
                   },
-                  "picture": "catalog/432c5f7ef96811e7d6bd135a396d47f0.webp"
+                  "picture": "catalog/108cf82f86eb7301422dee97dfdf7920.webp"
                 },
                 {
                   "id": "potter",
@@ -9344,7 +9344,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/cb65dbb41bbee88c033b15aaebf99014.m4a"
                     }
                   },
-                  "picture": "catalog/9777b3018797542462aeba2c5250629a.webp"
+                  "picture": "catalog/a8b81be1d2dfd135f120e3e0ff077197.webp"
                 }
               ],
               "rightAnswerId": "potter"
@@ -9415,7 +9415,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/8c9869cdd452d95621c19905770213bc.m4a"
                     }
                   },
-                  "picture": "catalog/4bb74a2bbf7a9b4afc6086f6d5274c87.webp"
+                  "picture": "catalog/e301f224b75d92c7f19c7ab1b4460173.webp"
                 },
                 {
                   "id": "elephant",
@@ -9449,7 +9449,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/005848000883c81846f44da91926e016.m4a"
                     }
                   },
-                  "picture": "catalog/b3e56a0360dc5bf24b5b34f153f2c0de.webp"
+                  "picture": "catalog/acdc84a9520b091754b0e2460943b71b.webp"
                 },
                 {
                   "id": "wind",
@@ -9483,7 +9483,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/d1a4bb0c30575e07c443a1362f6aa7a7.m4a"
                     }
                   },
-                  "picture": "catalog/b874b2f348e03896057307b428590ca1.webp"
+                  "picture": "catalog/b19bd89b8855dc647baffaf3e1941943.webp"
                 }
               ],
               "rightAnswerId": "wind"
@@ -9554,7 +9554,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/57daafa74f4d0df87f2fa846d7dec1c8.m4a"
                     }
                   },
-                  "picture": "catalog/b436259e063111e293b37c66261a1449.webp"
+                  "picture": "catalog/d547e5c23ddb5828fa53c38c02c6de92.webp"
                 },
                 {
                   "id": "carrot",
@@ -9588,7 +9588,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/0b41f839de828a92ddbae9469f779bb3.m4a"
                     }
                   },
-                  "picture": "catalog/7ca560203edf4cf16175c37795d31ee4.webp"
+                  "picture": "catalog/b77b11125408dc8fc99e90a6c48b12d5.webp"
                 },
                 {
                   "id": "sweets",
@@ -9622,7 +9622,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/d27a945814517077f2632eb9c1f63a09.m4a"
                     }
                   },
-                  "picture": "catalog/16755395cd08595a8b779dbe2121b8bd.webp"
+                  "picture": "catalog/693b200b7f2efee40686dcb049cef52d.webp"
                 }
               ],
               "rightAnswerId": "sweets"
@@ -11069,7 +11069,7 @@ export const bundledStories: Story[] = [
           "audio": "catalog/7c0f5a3d1e48139fcfb992e2303b7a0f.m4a"
         }
       },
-      "cover": "catalog/a60dc721c5a02a0f9c8bb75469409b62.webp",
+      "cover": "catalog/292e85596474c145dc5d7d93cf4b5b25.webp",
       "theme": "moral",
       "ageBand": "6-8",
       "isFree": true,
@@ -11095,14 +11095,14 @@ export const bundledStories: Story[] = [
       },
       "publishedOn": "2027-01-07",
       "credits": "A fable of Aesop. Model-written retelling, model-translated.",
-      "revision": "3567bf087f64b8219b3ac130b22f42e6"
+      "revision": "dd793d002a13361ea6f88ef5f1a247ea"
     },
     "content": {
       "id": "the-thirsty-crow",
-      "revision": "3567bf087f64b8219b3ac130b22f42e6",
+      "revision": "dd793d002a13361ea6f88ef5f1a247ea",
       "pages": [
         {
-          "picture": "the-thirsty-crow/9170cbda9e929c049bb7d7ee5506eb7f.webp",
+          "picture": "the-thirsty-crow/1b7a4733982595ed612111bc4b6a9daf.webp",
           "lines": {
             "en": [
               {
@@ -11388,7 +11388,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/de5b17f5b69c39c2d170a51d6d5d0e5a.webp",
+          "picture": "the-thirsty-crow/e82ebdceca7d0077eff69f99fb90096a.webp",
           "lines": {
             "en": [
               {
@@ -11669,7 +11669,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/9f16eec6a95817dee812359ba124fc3e.webp",
+          "picture": "the-thirsty-crow/c202339cbe7b47174b2f08c108fa2030.webp",
           "lines": {
             "en": [
               {
@@ -11948,7 +11948,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/f88dc73d788cd9af620fc5f378de4766.webp",
+          "picture": "the-thirsty-crow/8e363cd76f7b6ecacef5d5b4f63a4f41.webp",
           "lines": {
             "en": [
               {
@@ -12214,7 +12214,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/3d6fb91c20739b3dec3f3481151b06d7.webp",
+          "picture": "the-thirsty-crow/91b38a4ac0f02db1ee18d0ac1408d2cd.webp",
           "lines": {
             "en": [
               {
@@ -12496,7 +12496,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/f1921e8c638dfc0f2a510b527fb5bbf5.webp",
+          "picture": "the-thirsty-crow/57c138d5a7cb48d1c7f81d296c23dc54.webp",
           "lines": {
             "en": [
               {
@@ -12779,7 +12779,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/f91c52a634d21ff43832ed964ce18927.webp",
+          "picture": "the-thirsty-crow/4262a4a2580619f690c5fd4474dbea00.webp",
           "lines": {
             "en": [
               {
@@ -13061,7 +13061,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/1651eebf48cd33f2ca4654f9270c8440.webp",
+          "picture": "the-thirsty-crow/4048c13a9699fd147294bf798719a965.webp",
           "lines": {
             "en": [
               {
@@ -13352,7 +13352,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/0dea4c23ddb86d3b2183ccf5303a5de0.webp",
+          "picture": "the-thirsty-crow/572d3b1bccf888faddf86311bc76d3c3.webp",
           "lines": {
             "en": [
               {
@@ -13642,7 +13642,7 @@ export const bundledStories: Story[] = [
           }
         },
         {
-          "picture": "the-thirsty-crow/50be94589cec6c44c86f990185d42bbc.webp",
+          "picture": "the-thirsty-crow/2284e5415e5f48c27ab562a62d2a6143.webp",
           "lines": {
             "en": [
               {
@@ -14003,7 +14003,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/8551b58367ce1c1e68403bf53c8df6f7.m4a"
                     }
                   },
-                  "picture": "catalog/3df4d15dd067a373ba7bc4525fd3138d.webp"
+                  "picture": "catalog/e0978510cc13a64837a493036c2ba7dd.webp"
                 },
                 {
                   "id": "kite",
@@ -14037,7 +14037,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/46ccfb6ef0487fe8e9d32e3345dc9191.m4a"
                     }
                   },
-                  "picture": "catalog/d03fda2b3fd1f4eadbcce473d00288d7.webp"
+                  "picture": "catalog/b712a3ce3b968875a302da057643764a.webp"
                 },
                 {
                   "id": "sparrow",
@@ -14071,7 +14071,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/7d5b9f2cef257123cfdcf5623a2cfad7.m4a"
                     }
                   },
-                  "picture": "catalog/bfd8bb0285ae9aac4bc9ed21eec4873f.webp"
+                  "picture": "catalog/1071bb4c757c89b368767c6d582158e7.webp"
                 }
               ],
               "rightAnswerId": "crow"
@@ -14142,7 +14142,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/ef6d1d57b7c58f948bfc6ddf2bfbb0a3.m4a"
                     }
                   },
-                  "picture": "catalog/5caddc03900d9e61158011e830a9a4d0.webp"
+                  "picture": "catalog/1e0ba6319030c63f564705f85734e43b.webp"
                 },
                 {
                   "id": "mango",
@@ -14176,7 +14176,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/9eccd4932b47f94d32c3ca1350ade524.m4a"
                     }
                   },
-                  "picture": "catalog/e78066cae41a8839815c5e62fb09ca2a.webp"
+                  "picture": "catalog/1fe80acc3ded9f2a430e9672d0424638.webp"
                 },
                 {
                   "id": "water",
@@ -14210,7 +14210,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/64b5c39f0876840fd5041e4b524c9f9d.m4a"
                     }
                   },
-                  "picture": "catalog/c80fdcc5fea5325e2b9e0db01df4728b.webp"
+                  "picture": "catalog/9a4981e2eebb120b6f98762a2a9009d4.webp"
                 }
               ],
               "rightAnswerId": "water"
@@ -14281,7 +14281,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/005848000883c81846f44da91926e016.m4a"
                     }
                   },
-                  "picture": "catalog/b3e56a0360dc5bf24b5b34f153f2c0de.webp"
+                  "picture": "catalog/acdc84a9520b091754b0e2460943b71b.webp"
                 },
                 {
                   "id": "frog",
@@ -14315,7 +14315,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/c0b3af9d8cf76acb1bf29117ae1774b3.m4a"
                     }
                   },
-                  "picture": "catalog/b5ebb57d662cd09fb3d927ab8b4b4d3f.webp"
+                  "picture": "catalog/90477c2b0723fdafac8f9153efbdc23e.webp"
                 },
                 {
                   "id": "sparrow",
@@ -14349,7 +14349,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/7d5b9f2cef257123cfdcf5623a2cfad7.m4a"
                     }
                   },
-                  "picture": "catalog/bfd8bb0285ae9aac4bc9ed21eec4873f.webp"
+                  "picture": "catalog/1071bb4c757c89b368767c6d582158e7.webp"
                 }
               ],
               "rightAnswerId": "sparrow"
@@ -14420,7 +14420,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/dec5d73f6c31351266251a1946876266.m4a"
                     }
                   },
-                  "picture": "catalog/81de4e63271542a9277657764c31ec9c.webp"
+                  "picture": "catalog/8855a98692431731feaa26f3d7ea5baf.webp"
                 },
                 {
                   "id": "clay-pot",
@@ -14454,7 +14454,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/18cfe02735ad12a528578b0d6df7db12.m4a"
                     }
                   },
-                  "picture": "catalog/88bab27373d4f2e3761bc7b20d96e178.webp"
+                  "picture": "catalog/ee84ad269297030f59cba6977becc6b9.webp"
                 },
                 {
                   "id": "drum",
@@ -14488,7 +14488,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/8c9869cdd452d95621c19905770213bc.m4a"
                     }
                   },
-                  "picture": "catalog/4bb74a2bbf7a9b4afc6086f6d5274c87.webp"
+                  "picture": "catalog/e301f224b75d92c7f19c7ab1b4460173.webp"
                 }
               ],
               "rightAnswerId": "clay-pot"
@@ -14559,7 +14559,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/03ccda951bf43c526cd9f485ccaae728.m4a"
                     }
                   },
-                  "picture": "catalog/d0ef23c9812c1300adcaa2218be753c0.webp"
+                  "picture": "catalog/bf9fb982c3ab9cc875421eaad6de5582.webp"
                 },
                 {
                   "id": "leaf",
@@ -14593,7 +14593,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/4f571515a2d4392e1fc50bc147fe7da4.m4a"
                     }
                   },
-                  "picture": "catalog/b5a6f836b9df00decf0ea2967a9dcd6a.webp"
+                  "picture": "catalog/308afd9c8309b16a50c43bda0544b04d.webp"
                 },
                 {
                   "id": "pebbles",
@@ -14627,7 +14627,7 @@ export const bundledStories: Story[] = [
                       "audio": "catalog/2874069ff8a5eaabe1df171edcc42149.m4a"
                     }
                   },
-                  "picture": "catalog/bec8cb3cd88eba2f618c0f46cf214b9b.webp"
+                  "picture": "catalog/d4a4efb6a3f2d76982a2bc5301255248.webp"
                 }
               ],
               "rightAnswerId": "pebbles"

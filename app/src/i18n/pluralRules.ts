@@ -1,5 +1,5 @@
-// Hermes has neither Intl.PluralRules nor the Intl.Locale that its polyfill needs. Order matters.
-import '@formatjs/intl-locale/polyfill.js';
+// Hermes has no Intl.PluralRules. Ask this one only for these seven codes: for "en-GB" it would
+// need Intl.Locale, which Hermes lacks too.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 
 import '@formatjs/intl-pluralrules/locale-data/de.js';

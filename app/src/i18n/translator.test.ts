@@ -2,6 +2,9 @@ import { LANGUAGES } from '@story/core';
 import { mapValues } from 'es-toolkit';
 import { AREAS, translator } from './translator.ts';
 
+// As on Hermes.
+delete Intl.Locale;
+
 function blanksIn(language) {
   return mapValues(AREAS, (area) =>
     mapValues(area[language], (text) => text.match(/{{\w+}}/g)?.sort()),
@@ -10,6 +13,10 @@ function blanksIn(language) {
 
 test.each(LANGUAGES)('every text in %s has the blanks of the English one', (language) => {
   expect(blanksIn(language)).toEqual(blanksIn('en'));
+});
+
+test.each(LANGUAGES)('%s has plural rules of its own', (language) => {
+  expect(new Intl.PluralRules(language).resolvedOptions().locale).toBe(language);
 });
 
 test.each([

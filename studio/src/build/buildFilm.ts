@@ -8,7 +8,7 @@ import type { FilmScript } from '../film/script.ts';
 import type { StoryBuild } from './buildQuiz.ts';
 
 /** Pixels for each unit of the stage. The eye is on the faces, so the rest may be softer. */
-const DENSITIES = { puppet: 1.6, prop: 1.2, backdrop: 1 };
+const DENSITIES = { puppet: 1.5, prop: 1.2, backdrop: 1 };
 const MAX_DENSITY = 2;
 
 export function buildFilmPages({ story, media }: StoryBuild): Promise<FilmPage[]> {

@@ -12,11 +12,11 @@ import { hashOf } from '../hash.ts';
 const DRAWING_VERSION = 1;
 
 // Smart subsampling keeps the edges between flat colours clean.
-const STILL_OPTIONS = { quality: 80, smartSubsample: true };
+const STILL_OPTIONS = { quality: 70, smartSubsample: true };
 
 // Transparency is up to half of a film's bytes. An edge needs few levels of it, but a glow would band.
-const SOLID_OPTIONS = { quality: 70, alphaQuality: 40 };
-const GLOW_OPTIONS = { quality: 70, alphaQuality: 100 };
+const SOLID_OPTIONS = { quality: 60, alphaQuality: 40 };
+const GLOW_OPTIONS = { quality: 60, alphaQuality: 100 };
 
 /** Pages are built side by side, and many ask for the same piece at once. */
 const underWay = new Map<string, Promise<void>>();
