@@ -7,7 +7,11 @@ test('joiners are kept', () => {
   assert.equal(tidyText(text), text);
 });
 
-test('no-break spaces are kept', () => {
+test('no-break spaces between words, as pasted from the web, let the line wrap', () => {
+  assert.equal(tidyText('Ja,\u00a0die\u00a0Katze'), 'Ja, die Katze');
+});
+
+test('the no-break spaces of French punctuation are kept', () => {
   const text = '«\u00a0De l’eau\u202f!\u00a0»';
   assert.equal(tidyText(text), text);
 });

@@ -24,6 +24,7 @@ const ALPHABETS: Record<Language, { name: string; letter: RegExp }> = {
 };
 
 // Digits, punctuation and joiners belong to no script, and any line may quote a Latin word.
+const NO_BREAK_SPACE_BETWEEN_WORDS = /(?<![«\d])\u00a0(?=\p{Letter})/gu;
 const BEYOND_LATIN = /[^\p{Script=Latin}\p{Script=Common}\p{Script=Inherited}]/gu;
 const CONTROL_CHARACTER = /\p{Control}/u;
 const LETTER_OR_DIGIT = /[\p{Letter}\p{Number}]/u;
@@ -40,10 +41,11 @@ export function isLanguage(code: string): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 
-/** Joiners and no-break spaces stay, since they change how a text is shown. */
+/** Joiners stay, and so do the no-break spaces of French punctuation and of numbers. */
 export function tidyText(text: string): string {
   return text
     .normalize('NFC')
+    .replaceAll(NO_BREAK_SPACE_BETWEEN_WORDS, ' ')
     .replaceAll(/[ \t\r\n]+/g, ' ')
     .trim();
 }

@@ -8,17 +8,26 @@ import type { Reading } from './reading/reading.ts';
 
 /** Read Mode and Play Mode: a page's picture with all of its lines. */
 export function BookView({ reading }: { reading: Reading }): ReactNode {
-  const { queue, send } = reading.playback;
+  return (
+    <PageSwipe onTurn={(by) => reading.playback.send({ kind: 'page-turned', by })}>
+      <OpenPage reading={reading}>
+        <Controls reading={reading} />
+      </OpenPage>
+    </PageSwipe>
+  );
+}
+
+/** The controls come in as children, so that a page turn does not render them again. */
+function OpenPage({ reading, children }: { reading: Reading; children: ReactNode }): ReactNode {
+  const { queue } = reading.playback;
   const pageIndex = useStore(queue, (state) => state.pageIndex);
   const page = useStore(queue, (state) => state.pages[state.pageIndex]);
 
   if (!page) return null;
   return (
-    <PageSwipe onTurn={(by) => send({ kind: 'page-turned', by })}>
-      <PictureSpread picture={page.picture}>
-        <PageText key={pageIndex} page={page} reading={reading} />
-        <Controls reading={reading} />
-      </PictureSpread>
-    </PageSwipe>
+    <PictureSpread picture={page.picture}>
+      <PageText key={pageIndex} page={page} reading={reading} />
+      {children}
+    </PictureSpread>
   );
 }

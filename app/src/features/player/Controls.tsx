@@ -22,8 +22,6 @@ export function Controls({
   const { queue, send } = reading.playback;
   const words = useWords();
   const status = useStore(queue, (state) => state.status);
-  const page = useStore(queue, (state) => state.pageIndex + 1);
-  const pages = useStore(queue, (state) => state.pages.length);
   const hasSaveFailed = useStore(reading.saving, (saving) => saving.hasFailed);
   const isPlaying = status === 'playing';
   const isNarrated = reading.mode !== 'read';
@@ -33,9 +31,7 @@ export function Controls({
     <View style={[styles.controls, isCompact && styles.compact]}>
       {status === 'failed' && <Problem message={words('player.voiceFailed')} />}
       {hasSaveFailed && <Problem message={words('common.notSaved')} />}
-      <View accessible aria-label={words('player.page', { page, pages })}>
-        <ProgressBar share={page / pages} />
-      </View>
+      <PageProgress reading={reading} />
       <Row style={[styles.buttons, { gap }]}>
         <RoundButton
           icon="back"
@@ -60,6 +56,17 @@ export function Controls({
           onPress={() => send({ kind: 'page-turned', by: 1 })}
         />
       </Row>
+    </View>
+  );
+}
+
+function PageProgress({ reading }: { reading: Reading }): ReactNode {
+  const words = useWords();
+  const page = useStore(reading.playback.queue, (state) => state.pageIndex + 1);
+  const pages = reading.content.pages.length;
+  return (
+    <View accessible aria-label={words('player.page', { page, pages })}>
+      <ProgressBar share={page / pages} />
     </View>
   );
 }
