@@ -21,8 +21,11 @@ export function showProgress(output: NodeJS.WriteStream): OnProgress {
       output.cursorTo(0);
       output.clearLine(0);
     }
-    if (done === total) output.write(`${line}\n`);
-    else if (output.isTTY) output.write(line);
+    if (done === total) {
+      // Its timer would keep the process alive.
+      logSometimes.cancel();
+      output.write(`${line}\n`);
+    } else if (output.isTTY) output.write(line);
     else logSometimes(line);
   };
 }

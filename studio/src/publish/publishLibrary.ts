@@ -2,8 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { saveStories } from '@story/server/catalog/publishing.ts';
 import type { Database } from '@story/server/database/connection.ts';
 import type { MediaStorage } from '@story/server/media/storage.ts';
+import { chunk } from 'es-toolkit';
 import { buildLibrary, type LibraryBuild } from '../build/buildLibrary.ts';
 import type { OnProgress } from '../progress.ts';
+
+const FILES_AT_ONCE = 32;
 
 interface Publication {
   library: string;
@@ -30,8 +33,11 @@ async function storeMedia(
   storage: MediaStorage,
   onProgress: OnProgress,
 ): Promise<void> {
-  for (const [index, { path, file }] of media.entries()) {
+  let done = 0;
+  async function store({ path, file }: LibraryBuild['media'][number]): Promise<void> {
     if (!(await storage.has(path))) await storage.put(path, await readFile(file));
-    onProgress({ label: 'Storing media', done: index + 1, total: media.length });
+    done += 1;
+    onProgress({ label: 'Storing media', done, total: media.length });
   }
+  for (const batch of chunk(media, FILES_AT_ONCE)) await Promise.all(batch.map(store));
 }
