@@ -24,8 +24,9 @@ const ALPHABETS: Record<Language, { name: string; letter: RegExp }> = {
 };
 
 // Digits, punctuation and joiners belong to no script, and any line may quote a Latin word.
-const NO_BREAK_SPACE_BETWEEN_WORDS = /(?<![«\d])\u00a0(?=\p{Letter})/gu;
 const BEYOND_LATIN = /[^\p{Script=Latin}\p{Script=Common}\p{Script=Inherited}]/gu;
+
+const NO_BREAK_SPACE_BETWEEN_WORDS = /(?<![«\d])\u00a0(?=\p{Letter})/gu;
 const CONTROL_CHARACTER = /\p{Control}/u;
 const LETTER_OR_DIGIT = /[\p{Letter}\p{Number}]/u;
 

@@ -27,18 +27,19 @@ const ICONS = { play: 'play', read: 'book', magic: 'magic' } as const;
 export function ModeButtons({ choice }: { choice: Choice }): ReactNode {
   const words = useWords();
   const isOpen = useIsOpen()(choice.story);
+  const isPremium = useIsPremium();
   const bookmark = bookmarkIn(choice.story.id, useReader().progress);
-  useOpeningAhead(choice, bookmark ?? 0);
+  useOpeningAhead(choice, bookmark ?? 0, isOpen);
   return (
     <>
       <Row style={styles.modes}>
         {choice.ownVoice && !isOpen ? (
           <RecordingButton voice={choice.ownVoice} />
         ) : (
-          <ModeButton choice={choice} mode="play" />
+          <ModeButton choice={choice} mode="play" isLocked={!isOpen} />
         )}
-        <ModeButton choice={choice} mode="read" />
-        {choice.story.hasMagic && <ModeButton choice={choice} mode="magic" />}
+        <ModeButton choice={choice} mode="read" isLocked={!isOpen} />
+        {choice.story.hasMagic && <ModeButton choice={choice} mode="magic" isLocked={!isPremium} />}
       </Row>
       {bookmark !== null && (
         <Text kind="caption" color="softInk">
@@ -49,12 +50,15 @@ export function ModeButtons({ choice }: { choice: Choice }): ReactNode {
   );
 }
 
-function ModeButton({ choice, mode }: { choice: Choice; mode: ReadingMode }): ReactNode {
+interface ModeButtonProps {
+  choice: Choice;
+  mode: ReadingMode;
+  isLocked: boolean;
+}
+
+function ModeButton({ choice, mode, isLocked }: ModeButtonProps): ReactNode {
   const words = useWords();
   const navigation = useChildNavigation();
-  const isOpen = useIsOpen()(choice.story);
-  const isPremium = useIsPremium();
-  const isLocked = mode === 'magic' ? !isPremium : !isOpen;
 
   function open(): void {
     if (isLocked) navigation.navigate('Paywall', { read: { ...choice, mode } });
@@ -89,9 +93,13 @@ function RecordingButton({ voice }: { voice: OwnVoice }): ReactNode {
 }
 
 /** Fetches the first pages while the child looks at the cover, so that the voice starts at once. */
-function useOpeningAhead({ story, pair: { primary, second } }: Choice, page: number): void {
+function useOpeningAhead(
+  { story, pair: { primary, second } }: Choice,
+  page: number,
+  isOpen: boolean,
+): void {
   const { media } = useFamily();
-  const { data: content } = useStoryContent(story, useIsOpen()(story));
+  const { data: content } = useStoryContent(story, isOpen);
   const filmPage = useFilm(story, useIsPremium() && story.hasMagic).data?.pages[page];
 
   useEffect(() => {
