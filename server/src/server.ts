@@ -1,4 +1,4 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import { addDeletionPage } from './account/deletionPage/routes.ts';
 import { addAccountRoutes } from './account/routes.ts';
 import { limitByClient } from './auth/clientLimit.ts';
@@ -15,6 +15,13 @@ import { addProgressRoutes } from './progress/routes.ts';
 import { addPushRoutes } from './push/routes.ts';
 import { addRecordingRoutes } from './recordings/routes.ts';
 import type { Services } from './services.ts';
+
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['br', 'gzip'],
+  // In bytes. A shorter reply arrives in one flight of packets either way.
+  threshold: 8192,
+  globalDecompression: false,
+};
 
 export interface ServerOptions extends HttpOptions {
   /** For each client address. */
@@ -42,7 +49,7 @@ export function buildServer(services: Services, options: ServerOptions): Server 
   });
 
   server.register(async (signedIn: Server) => {
-    await signedIn.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+    await signedIn.register(compress, COMPRESSION);
     requireSignIn(signedIn, services);
     addAccountRoutes(signedIn, services);
     addFamilyRoutes(signedIn, services);

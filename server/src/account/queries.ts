@@ -1,7 +1,7 @@
 import type { AccountSettings, Consent } from '@story/core';
 import { sql, type Expression, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../database/connection.ts';
-import { instantIn, selectJson } from '../database/selectJson.ts';
+import { instantIn, selectJson, type TextSql } from '../database/selectJson.ts';
 import type { Tables } from '../database/tables.ts';
 import { accountGone } from '../family/accountLock.ts';
 
@@ -27,7 +27,7 @@ export async function findAccountId(
   return (await query.executeTakeFirst())?.id;
 }
 
-export function settingsSql(accountId: string): Expression<AccountSettings | null> {
+export function settingsSql(accountId: TextSql): Expression<AccountSettings | null> {
   return sql`(
     select json_build_object('timeZone', time_zone, 'announcements', announcements, 'consent', (
       select json_build_object('policyVersion', policy_version, 'givenAt', ${instantIn('given_at')})

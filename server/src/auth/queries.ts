@@ -1,12 +1,14 @@
-import type {
-  ExpressionBuilder,
-  Expression,
-  Insertable,
-  Selectable,
-  SqlBool,
-  Updateable,
+import {
+  sql,
+  type ExpressionBuilder,
+  type Expression,
+  type Insertable,
+  type Selectable,
+  type SqlBool,
+  type Updateable,
 } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
+import { sharedSelect } from '../database/sharedSelect.ts';
 import type { Tables } from '../database/tables.ts';
 
 type SignInCode = Selectable<Tables['signInCodes']>;
@@ -65,13 +67,12 @@ export function insertDevice(db: Database, device: Insertable<Tables['devices']>
     .executeTakeFirstOrThrow();
 }
 
-export function findDevice(db: Database, deviceId: string): Promise<Device | undefined> {
-  return db
-    .selectFrom('devices')
-    .select(DEVICE_COLUMNS)
-    .where('id', '=', deviceId)
-    .executeTakeFirst();
-}
+export const findDevice = sharedSelect(
+  { deviceId: 'uuid' },
+  ({ deviceId }) => sql<Device | null>`(
+    select json_build_object('id', id, 'accountId', account_id, 'timeZone', time_zone)
+    from devices where id = ${deviceId})`,
+);
 
 export async function saveDeviceTimeZone(
   db: Database,

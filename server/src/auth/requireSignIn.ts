@@ -23,7 +23,7 @@ export function requireSignIn(server: Server, { db, clock, keys }: Services): vo
     const token = bearerTokenIn(request.headers.authorization);
     const deviceId = token && (await deviceIdOf(keys, token, clock.now()));
     // Looked up every time, so that signing out or deleting the account ends the token at once.
-    const device = deviceId && (await findDevice(db, deviceId));
+    const device = deviceId && (await findDevice(db, { deviceId }));
     if (!device) {
       reply.header('www-authenticate', 'Bearer');
       throw new Refusal('not-signed-in', 'The access token is missing, wrong or expired.');

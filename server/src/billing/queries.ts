@@ -1,7 +1,7 @@
 import type { StoreName } from '@story/core';
 import { sql, type Expression, type Selectable } from 'kysely';
 import type { Database } from '../database/connection.ts';
-import { instantIn } from '../database/selectJson.ts';
+import { instantIn, type TextSql } from '../database/selectJson.ts';
 import type { Tables } from '../database/tables.ts';
 
 type SubscriptionRow = Selectable<Tables['subscriptions']>;
@@ -43,7 +43,7 @@ export async function findSubscriberId(
 }
 
 /** The one that lasts longest, of those that no change of plan has replaced. */
-export function bestSubscriptionSql(accountId: string): Expression<BestSubscription | null> {
+export function bestSubscriptionSql(accountId: TextSql): Expression<BestSubscription | null> {
   return sql`(
     select json_build_object(
       'plan', plan, 'willRenew', will_renew, 'store', store, 'expiresAt', ${instantIn('expires_at')})

@@ -8,7 +8,7 @@ import {
 } from '@story/core';
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../database/connection.ts';
-import { selectJson } from '../database/selectJson.ts';
+import { selectJson, type TextSql } from '../database/selectJson.ts';
 import { publishedStories } from './queries.ts';
 
 // Twelve hours behind UTC, where each window closes last.
@@ -41,7 +41,7 @@ export async function dailyStoriesFrom(
   return picks.map((pick) => ({ ...pick, ...times }));
 }
 
-export function picksSql(day: LocalDay): Expression<DailyPick[]> {
+export function picksSql(day: TextSql): Expression<DailyPick[]> {
   return sql`array(
     select json_build_object('ageBand', age_band, 'storyId', story_id)
     from daily_picks where day = ${day} order by age_band)`;

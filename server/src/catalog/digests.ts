@@ -1,7 +1,6 @@
-import type { LocalDay } from '@story/core';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
-import { selectJson } from '../database/selectJson.ts';
+import { sharedSelect } from '../database/sharedSelect.ts';
 
 /**
  * Every change to the stories ends with this. It stores the catalog's digest for each day on which
@@ -21,8 +20,8 @@ export async function renewCatalogDigests(transaction: DatabaseTransaction): Pro
   `.execute(transaction);
 }
 
-export async function catalogDigestOn(db: Database, day: LocalDay): Promise<string> {
-  const latest = sql<string | null>`(
-    select digest from catalog_digests where day <= ${day} order by day desc limit 1)`;
-  return (await selectJson(db, latest)) ?? 'empty';
-}
+export const catalogDigestOn = sharedSelect(
+  { day: 'date' },
+  ({ day }) => sql<string>`coalesce(
+    (select digest from catalog_digests where day <= ${day} order by day desc limit 1), 'empty')`,
+);

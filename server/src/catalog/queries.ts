@@ -6,7 +6,7 @@ import { catalogDigestOn } from './digests.ts';
 
 /** Changes whenever `listSummaries` would. */
 export function catalogDigest(db: Database, now: Date): Promise<string> {
-  return catalogDigestOn(db, publishingDayAt(now));
+  return catalogDigestOn(db, { day: publishingDayAt(now) });
 }
 
 /** Newest first. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { range } from 'es-toolkit';
 import { assertRefused, type Phone } from '../../test/api.ts';
 import { ANA, aStory } from '../../test/examples.ts';
 import { serveThisFile } from '../../test/harness.ts';
@@ -120,7 +121,10 @@ test('a reinstated story opens again', async () => {
 });
 
 test('a large catalog is compressed', async () => {
-  await saveStories(db, [aStory('one'), aStory('two'), aStory('three')]);
+  await saveStories(
+    db,
+    range(40).map((index) => aStory(`story-${index}`)),
+  );
   const { headers, body } = await phone.catalog({ 'accept-encoding': 'gzip' });
-  assert.deepEqual([headers.get('content-encoding'), body.stories.length], ['gzip', 5]);
+  assert.deepEqual([headers.get('content-encoding'), body.stories.length], ['gzip', 42]);
 });

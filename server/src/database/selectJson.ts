@@ -1,6 +1,9 @@
 import { sql, type Expression } from 'kysely';
 import type { Database } from './connection.ts';
 
+/** A text, or the SQL that gives it. */
+export type TextSql = string | Expression<string>;
+
 /** The value of one expression. Several that `jsonBuildObject` joins take one round trip. */
 export async function selectJson<Value>(db: Database, value: Expression<Value>): Promise<Value> {
   // These are written in plain SQL, so the plugin for camel case would only cost time.

@@ -3,8 +3,8 @@ import { Refusal } from '../http/refusal.ts';
 import { lockAccount, type LockedAccount } from './queries.ts';
 
 /**
- * Every change to a family's data runs in here: one transaction that holds the account's row. The
- * family's phones therefore take turns, whichever server process each of them reached.
+ * One transaction that holds the account's row. A family's phones therefore take turns with their
+ * changes, whichever server process each of them reached.
  */
 export function withAccountLock<Result>(
   db: Database,

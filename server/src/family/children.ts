@@ -1,6 +1,7 @@
 import { isChildsBirthYear, MAX_CHILDREN, OLDEST_AGE, type Child } from '@story/core';
 import { earlier, HOUR_MS, later } from '../clock.ts';
 import { Refusal } from '../http/refusal.ts';
+import { overtakeSyncs } from '../progress/queries.ts';
 import type { Services } from '../services.ts';
 import { withAccountLock } from './accountLock.ts';
 import { deleteChild, listChildren, saveChild } from './queries.ts';
@@ -51,6 +52,8 @@ export function removeChild(
 ): Promise<Child[]> {
   return withAccountLock(db, accountId, async (transaction) => {
     await deleteChild(transaction, accountId, childId);
+    // A sync may have accepted this child's records already.
+    await overtakeSyncs(transaction, accountId);
     return listChildren(transaction, accountId);
   });
 }

@@ -5,9 +5,9 @@ import { entitlementFrom } from '../billing/entitlement.ts';
 import { bestSubscriptionSql } from '../billing/queries.ts';
 import { dailyStoriesFrom, picksSql } from '../catalog/dailyStories.ts';
 import type { Database } from '../database/connection.ts';
-import { selectJson } from '../database/selectJson.ts';
+import { sharedSelect } from '../database/sharedSelect.ts';
 import { lastChangeNumberSql } from '../progress/queries.ts';
-import { hasRecordingsSql, listRecordings } from '../recordings/queries.ts';
+import { recordingsFrom, recordingsSql } from '../recordings/queries.ts';
 import { accountGone } from './accountLock.ts';
 import { childrenSql } from './queries.ts';
 
@@ -15,10 +15,22 @@ export interface Overview extends Pick<
   SyncReply,
   'children' | 'settings' | 'entitlement' | 'dailyStories' | 'recordings'
 > {
+  accountId: string;
   lastChangeNumber: number;
 }
 
-/** Every sync asks for this, so it is one statement, but for recordings and a day's first picks. */
+const selectFamily = sharedSelect({ accountId: 'uuid', day: 'date' }, ({ accountId, day }) =>
+  jsonBuildObject({
+    settings: settingsSql(accountId),
+    children: childrenSql(accountId),
+    subscription: bestSubscriptionSql(accountId),
+    picks: picksSql(day),
+    recordings: recordingsSql(accountId),
+    lastChangeNumber: lastChangeNumberSql(accountId),
+  }),
+);
+
+/** Every sync asks for this, so it is one statement, but for a day's first picks. */
 export async function getOverview(
   db: Database,
   accountId: string,
@@ -26,22 +38,15 @@ export async function getOverview(
   timeZone: string,
 ): Promise<Overview> {
   const window = dailyWindowAt(now, timeZone);
-  const parts = jsonBuildObject({
-    settings: settingsSql(accountId),
-    children: childrenSql(accountId),
-    subscription: bestSubscriptionSql(accountId),
-    picks: picksSql(window.day),
-    hasRecordings: hasRecordingsSql(accountId),
-    lastChangeNumber: lastChangeNumberSql(accountId),
-  });
-  const family = await selectJson(db, parts);
+  const family = await selectFamily(db, { accountId, day: window.day });
   if (!family.settings) throw accountGone();
   return {
+    accountId,
     settings: family.settings,
     children: family.children,
     entitlement: entitlementFrom(family.subscription, now),
     dailyStories: await dailyStoriesFrom(db, family.picks, window, now),
-    recordings: family.hasRecordings ? await listRecordings(db, accountId) : [],
+    recordings: recordingsFrom(family.recordings, accountId),
     lastChangeNumber: family.lastChangeNumber,
   };
 }

@@ -1,7 +1,7 @@
 import type { Account, Child } from '@story/core';
 import { sql, type Expression } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
-import { selectJson } from '../database/selectJson.ts';
+import { selectJson, type TextSql } from '../database/selectJson.ts';
 
 export interface LockedAccount {
   email: string;
@@ -34,7 +34,7 @@ export function lockAccount(
 }
 
 /** Oldest profile first. */
-export function childrenSql(accountId: string): Expression<Child[]> {
+export function childrenSql(accountId: TextSql): Expression<Child[]> {
   return sql`array(
     select json_build_object(
       'id', id, 'name', name, 'birthYear', birth_year, 'avatar', avatar,

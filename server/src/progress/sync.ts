@@ -8,30 +8,33 @@ import type { Services } from '../services.ts';
 import { pageAfter } from './pages.ts';
 import { takeRecords } from './takeRecords.ts';
 
-/** Most syncs bring nothing and fetch nothing. Those take no lock and read no records. */
+/** Most syncs bring nothing and fetch nothing. For those, the overview is the only query. */
 export async function sync(
-  { db, clock }: Services,
+  services: Services,
   device: Device,
   request: SyncRequest,
 ): Promise<SyncReply> {
-  const { accountId } = device;
+  const { db, clock } = services;
   const now = clock.now();
   const serverTime = now.toISOString();
-  const { rejected, cursor } =
-    request.records.length > 0
-      ? await takeRecords(db, accountId, request, serverTime)
-      : { rejected: [], cursor: request.cursor };
-
   const timeZone = timeZoneOf(request, device);
-  const { lastChangeNumber, settings, ...family } = await getOverview(db, accountId, now, timeZone);
+
+  const overview = await getOverview(db, device.accountId, now, timeZone);
+  const taken = await takeRecords(db, overview, request, serverTime);
+  // Another of the family's requests has got through, so this cannot go on for ever.
+  if (taken === 'overtaken') return sync(services, device, request);
   if (timeZone !== device.timeZone) await saveTimeZone(db, device, timeZone);
 
+  const { children, settings, entitlement, dailyStories, recordings } = overview;
   return {
-    ...family,
-    ...(await pageAfter(db, accountId, cursor, lastChangeNumber)),
-    rejected,
+    rejected: taken.rejected,
+    children,
     settings: { ...settings, timeZone },
+    entitlement,
+    dailyStories,
+    recordings,
     serverTime,
+    ...(await pageAfter(db, device.accountId, taken.cursor, taken.lastChangeNumber)),
   };
 }
 

@@ -8,49 +8,42 @@ import {
 } from '@story/core';
 import { isEqual } from 'es-toolkit';
 import type { Database } from '../database/connection.ts';
-import { withAccountLock } from '../family/accountLock.ts';
-import { listChildren } from '../family/queries.ts';
+import type { Overview } from '../family/overview.ts';
 import { checkRecords } from './checkRecords.ts';
-import { usableCursor } from './pages.ts';
 import { findRecords, saveChanges } from './queries.ts';
 
-/**
- * Merges a phone's records into the family's, and gives those that it rejects. Changes are numbered
- * under the account's lock, so they commit in the order of their numbers, and a phone that has seen
- * one number can never have missed a smaller one.
- */
-export function takeRecords(
+interface Taken extends Pick<SyncReply, 'rejected'> {
+  /** The phone has every change up to this one. */
+  cursor: number;
+  lastChangeNumber: number;
+}
+
+/** Merges a phone's records into the family's, unless the family has changed since the overview. */
+export async function takeRecords(
   db: Database,
-  accountId: string,
+  { accountId, children, lastChangeNumber: before }: Overview,
   { records, cursor }: SyncRequest,
   serverTime: string,
-): Promise<Pick<SyncReply, 'rejected' | 'cursor'>> {
-  return withAccountLock(db, accountId, async (transaction, { lastChangeNumber }) => {
-    const { accepted, rejected } = checkRecords(
-      records,
-      await listChildren(transaction, accountId),
-    );
-    const arrivals = accepted.map((record) => boundRecord(record, serverTime));
-    const stored = await findRecords(transaction, arrivals.map(recordKey));
-    const changed = changedRecords(stored, arrivals);
-    await saveChanges(transaction, accountId, changed, lastChangeNumber);
+): Promise<Taken | 'overtaken'> {
+  const { accepted, rejected } = checkRecords(records, children);
+  const arrivals = accepted.map((record) => boundRecord(record, serverTime));
+  const changed = changedRecords(await findRecords(db, arrivals.map(recordKey)), arrivals);
+  if ((await saveChanges(db, accountId, changed, before)) === 'overtaken') return 'overtaken';
 
-    const hasAllAlready = cursor === lastChangeNumber && isEqual(changed, accepted);
-    if (hasAllAlready) return { rejected, cursor: cursor + changed.length };
-    // Judged by the number from before these records, which could carry ours past the phone's.
-    return { rejected, cursor: usableCursor(cursor, lastChangeNumber) };
-  });
+  const lastChangeNumber = before + changed.length;
+  const hasAllAlready = cursor === before && isEqual(changed, accepted);
+  if (hasAllAlready) return { rejected, lastChangeNumber, cursor: lastChangeNumber };
+  // After a restore from a backup, a phone's cursor can be ahead of ours. It then starts again.
+  return { rejected, lastChangeNumber, cursor: cursor > before ? 0 : cursor };
 }
 
 /** The merged copy of each record that the arrivals add or alter. */
-function changedRecords(
-  stored: Map<string, ProgressRecord>,
-  arrivals: ProgressRecord[],
-): ProgressRecord[] {
+function changedRecords(stored: ProgressRecord[], arrivals: ProgressRecord[]): ProgressRecord[] {
+  const storedByKey = new Map(stored.map((record) => [recordKey(record), record]));
   const changed = new Map<string, ProgressRecord>();
   for (const arrived of arrivals) {
     const key = recordKey(arrived);
-    const kept = changed.get(key) ?? stored.get(key);
+    const kept = changed.get(key) ?? storedByKey.get(key);
     const merged = kept ? mergeRecords(kept, arrived) : arrived;
     if (!isEqual(merged, kept)) changed.set(key, merged);
   }

@@ -1,50 +1,36 @@
 import type { Recording, RecordingDetails } from '@story/core';
-import { groupBy } from 'es-toolkit';
 import { sql, type Expression } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
+import { instantIn, selectJson, type TextSql } from '../database/selectJson.ts';
 import { clipPath } from './clipQueries.ts';
 
-export function hasRecordingsSql(accountId: string): Expression<boolean> {
-  return sql`exists (select from recordings where account_id = ${accountId})`;
+interface StoredRecording extends Omit<Recording, 'pageClips'> {
+  pageClips: Omit<Recording['pageClips'][number], 'audio'>[];
 }
 
 /** Oldest first, each with its clips in the order of the pages. */
-export async function listRecordings(db: Database, accountId: string): Promise<Recording[]> {
-  const recordings = await db
-    .selectFrom('recordings')
-    .select(['id', 'name', 'storyId', 'language', 'createdAt'])
-    .where('accountId', '=', accountId)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-  if (recordings.length === 0) return [];
+export function recordingsSql(accountId: TextSql): Expression<StoredRecording[]> {
+  return sql`array(
+    select json_build_object(
+      'id', id, 'name', name, 'storyId', story_id, 'language', language,
+      'createdAt', ${instantIn('created_at')},
+      'pageClips', array(
+        select json_build_object(
+          'index', index, 'handle', handle, 'durationMs', duration_ms, 'size', size)
+        from page_clips join clips using (account_id, handle)
+        where account_id = recordings.account_id and recording_id = recordings.id order by index))
+    from recordings where account_id = ${accountId} order by created_at, id)`;
+}
 
-  const clips = await db
-    .selectFrom('pageClips')
-    .innerJoin('clips', (join) =>
-      join
-        .onRef('clips.accountId', '=', 'pageClips.accountId')
-        .onRef('clips.handle', '=', 'pageClips.handle'),
-    )
-    .select(['recordingId', 'index', 'clips.handle', 'durationMs', 'size'])
-    .where('pageClips.accountId', '=', accountId)
-    .orderBy('index')
-    .execute();
-  const clipsByRecording = groupBy(clips, ({ recordingId }) => recordingId);
-
-  return recordings.map((recording) => ({
+export function recordingsFrom(stored: StoredRecording[], accountId: string): Recording[] {
+  return stored.map(({ pageClips, ...recording }) => ({
     ...recording,
-    createdAt: recording.createdAt.toISOString(),
-    pageClips: (clipsByRecording[recording.id] ?? []).map(
-      ({ index, handle, durationMs, size }) => ({
-        index,
-        handle,
-        audio: clipPath(accountId, handle),
-        durationMs,
-        size,
-      }),
-    ),
+    pageClips: pageClips.map((clip) => ({ ...clip, audio: clipPath(accountId, clip.handle) })),
   }));
+}
+
+export async function listRecordings(db: Database, accountId: string): Promise<Recording[]> {
+  return recordingsFrom(await selectJson(db, recordingsSql(accountId)), accountId);
 }
 
 export async function upsertRecording(
