@@ -1,11 +1,11 @@
 import { LANGUAGES, type Language } from '@story/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
-import { minuteOn } from '../device/clock.ts';
 import type { NotificationTap } from '../device/notifications.ts';
 import type { Services } from '../device/services.ts';
 import { openMigrated, PHONE_MIGRATIONS } from './migrations.ts';
 import { openSavedValue, type SavedValue } from './savedValues.ts';
+import { createScreenClock, type ScreenClock } from './screenClock.ts';
 import { openSession, type Session } from './session.ts';
 
 /** What belongs to this phone, whoever is signed in. */
@@ -14,8 +14,7 @@ export interface Phone {
   session: Session;
   parentLanguage: SavedValue<Language>;
   narrationSpeed: SavedValue<number>;
-  /** The start of the current minute, in milliseconds. */
-  minute: StoreApi<number>;
+  screenClock: ScreenClock;
   /** A tapped notification, until a child's screens have opened its story. */
   tapped: StoreApi<NotificationTap | null>;
 }
@@ -27,14 +26,14 @@ export async function openPhone(services: Services, queries: QueryClient): Promi
     openSavedValue(database, 'parent-language', languageOfPhone(services)),
     openSavedValue(database, 'narration-speed', 1),
   ]);
-  const minute = createStore(() => minuteOn(services.clock));
+  const screenClock = createScreenClock(services.clock);
   const tapped = createStore<NotificationTap | null>(() => null);
   services.notifications.onTap((tap) => {
     // The tap can come before the screens learn that the app is back, perhaps a day later.
-    minute.setState(minuteOn(services.clock), true);
+    screenClock.update();
     tapped.setState(tap, true);
   });
-  return { services, session, parentLanguage, narrationSpeed, minute, tapped };
+  return { services, session, parentLanguage, narrationSpeed, screenClock, tapped };
 }
 
 export function languageOfPhone(services: Services): Language {

@@ -13,13 +13,14 @@ import { useStore } from 'zustand';
 import { useChild, useFamily } from './contexts.ts';
 import { useIsBedtime } from './useBedtime.ts';
 import { useToday } from './useNow.ts';
+import { useStoreInFront } from './useStoreInFront.ts';
 
 export function useBand(): AgeBand {
   return ageBandOf(useChild().birthYear, yearOf(useToday()));
 }
 
 export function useProgressOf(childId: string): ChildProgress {
-  const records = useStore(useFamily().records.store);
+  const records = useStoreInFront(useFamily().records.store);
   return useMemo(() => progressOf(childId, records.values()), [childId, records]);
 }
 

@@ -22,7 +22,3 @@ export const phoneClock: Clock = {
 export function todayOn(clock: Clock): LocalDay {
   return localDayOf(clock.now(), clock.timeZone());
 }
-
-export function minuteOn(clock: Clock): number {
-  return Math.floor(clock.now().getTime() / MS_PER_MINUTE) * MS_PER_MINUTE;
-}

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { MediaPath, Spoken } from '@story/core';
+import { noop } from 'es-toolkit';
 import { useCallback, useRef, useState } from 'react';
 import { useFamily } from '../data/contexts.ts';
 import { isInBackground, whenAppBecomes } from '../device/appState.ts';
@@ -17,8 +18,17 @@ export interface Voice {
 
 /** Lets a screen speak while it is in front. It says `opening` when it first appears. */
 export function useVoice(opening: Speech = []): Voice {
-  const { narrator, media } = useFamily();
   const [saying, setSaying] = useState<MediaPath | null>(null);
+  return { say: useSpeaker(opening, setSaying), saying };
+}
+
+/** For a screen that says nothing more. It is not drawn again as each clip starts and ends. */
+export function useOpeningSpeech(opening: Speech): void {
+  useSpeaker(opening, noop);
+}
+
+function useSpeaker(opening: Speech, onSaying: (clip: MediaPath | null) => void): Voice['say'] {
+  const { narrator, media } = useFamily();
   const utterance = useRef<Utterance | null>(null);
 
   const say = useCallback(
@@ -26,7 +36,7 @@ export function useVoice(opening: Speech = []): Voice {
       const [first, ...rest] = speech.filter((spoken) => spoken !== undefined);
       utterance.current?.pause();
       utterance.current = null;
-      setSaying(first?.audio ?? null);
+      onSaying(first?.audio ?? null);
       if (!first) return;
       const started = narrator.say(first.audio, ({ kind }) => {
         const isOver = kind === 'ended' || kind === 'failed';
@@ -35,7 +45,7 @@ export function useVoice(opening: Speech = []): Voice {
       utterance.current = started;
       media.loadAhead(rest.map((spoken) => spoken.audio));
     },
-    [narrator, media],
+    [narrator, media, onSaying],
   );
 
   const unsaid = useRef(opening);
@@ -56,5 +66,5 @@ export function useVoice(opening: Speech = []): Voice {
     }, [say]),
   );
 
-  return { say, saying };
+  return say;
 }

@@ -1,6 +1,5 @@
 import {
   milestonesDue,
-  progressOf,
   type EarnedMilestone,
   type LocalDay,
   type QuizAttempt,
@@ -24,7 +23,7 @@ export async function awardMilestones(
   today: LocalDay,
   earnedAt: string,
 ): Promise<void> {
-  const due = milestonesDue(progressOf(childId, records.store.getState().values()), today);
+  const due = milestonesDue(records.progressOf(childId), today);
   await records.save(
     due.map(({ id }): EarnedMilestone => ({
       kind: 'milestone',

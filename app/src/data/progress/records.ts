@@ -1,4 +1,12 @@
-import { boundRecord, mergeRecords, recordKey, type Child, type ProgressRecord } from '@story/core';
+import {
+  boundRecord,
+  mergeRecords,
+  progressOf,
+  recordKey,
+  type Child,
+  type ChildProgress,
+  type ProgressRecord,
+} from '@story/core';
 import { isEqual, partition } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import type { Database } from '../../device/databases.ts';
@@ -10,6 +18,7 @@ type RecordsByKey = ReadonlyMap<string, ProgressRecord>;
 /** The family's progress records. */
 export interface Records {
   store: StoreApi<RecordsByKey>;
+  progressOf: (childId: string) => ChildProgress;
   /** If the disk is full this rejects, but the records count and are written with the next ones. */
   save: (records: ProgressRecord[]) => Promise<void>;
   takeIn: (fromServer: ProgressRecord[], serverTime: string) => Promise<void>;
@@ -42,8 +51,10 @@ export async function openRecords(database: Database): Promise<Records> {
   }
 
   function show(changed: ProgressRecord[]): void {
-    if (changed.length > 0)
-      store.setState((kept) => new Map([...kept, ...changed.map(withKey)]), true);
+    if (changed.length === 0) return;
+    const records = new Map(store.getState());
+    for (const record of changed) records.set(recordKey(record), record);
+    store.setState(records, true);
   }
 
   async function keepOnly(children: Child[]): Promise<void> {
@@ -57,6 +68,7 @@ export async function openRecords(database: Database): Promise<Records> {
 
   return {
     store,
+    progressOf: (childId) => progressOf(childId, store.getState().values()),
     save: (records) => inTurn(() => save(records)),
     takeIn: (records, serverTime) => inTurn(() => takeIn(records, serverTime)),
     keepOnly: (children) => inTurn(() => keepOnly(children)),

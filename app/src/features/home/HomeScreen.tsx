@@ -20,7 +20,7 @@ import { Grid, Section } from '../../ui/Section.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { GRID_GAP, useGrid } from '../../ui/useGrid.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { Book, NARROWEST_BOOK } from '../story/Book.tsx';
 import { DailyStoryCard } from './DailyStoryCard.tsx';
 import { Greeting } from './Greeting.tsx';
@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
   const isBedtime = useIsBedtime();
   const daily = useDailyStory();
   const { columns } = useGrid(NARROWEST_BOOK);
-  useVoice([usePhrases()(isBedtime ? 'sleepy-time' : 'pick-a-story')]);
+  useOpeningSpeech([usePhrases()(isBedtime ? 'sleepy-time' : 'pick-a-story')]);
 
   const dailyStory = stories.find(({ id }) => id === daily?.storyId);
   const started = storiesInProgress(stories, reader.progress);

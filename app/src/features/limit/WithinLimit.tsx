@@ -1,8 +1,9 @@
-import { EXTRA_MINUTES, minutesToGrant, secondsLeft, type ExtraTime } from '@story/core';
+import { EXTRA_MINUTES, minutesToGrant, type ExtraTime } from '@story/core';
 import { noop } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useChild, useFamily, useServices } from '../../data/contexts.ts';
-import { useReader } from '../../data/useReader.ts';
+import { useToday } from '../../data/useNow.ts';
 import { todayOn } from '../../device/clock.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { useChildNavigation } from '../../navigation/routes.ts';
@@ -10,9 +11,10 @@ import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, Scroller } from '../../ui/Screen.tsx';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { PinSheet } from '../pin/PinSheet.tsx';
 import type { Playback } from '../player/playback.ts';
+import { secondsLeftFor } from './secondsLeftFor.ts';
 
 interface WithinLimitProps {
   /** What goes on playing once a parent grants more time. */
@@ -25,8 +27,8 @@ export function WithinLimit({ playback, children }: WithinLimitProps): ReactNode
   const child = useChild();
   const { records } = useFamily();
   const { clock, newId } = useServices();
-  const { progress, today } = useReader();
-  const left = secondsLeft(child.dailyLimitMinutes, progress, today);
+  const today = useToday();
+  const hasTime = useStore(records.store, () => secondsLeftFor(child, records, today) > 0);
 
   async function grant(): Promise<void> {
     const extra: ExtraTime = {
@@ -34,14 +36,14 @@ export function WithinLimit({ playback, children }: WithinLimitProps): ReactNode
       id: newId(),
       childId: child.id,
       localDay: todayOn(clock),
-      minutes: minutesToGrant(left),
+      minutes: minutesToGrant(secondsLeftFor(child, records, today)),
     };
     // A record that the disk refuses still counts.
     await records.save([extra]).catch(noop);
     playback?.send({ kind: 'resumed' });
   }
 
-  return left > 0 ? children : <TimesUp onGrant={() => void grant()} />;
+  return hasTime ? children : <TimesUp onGrant={() => void grant()} />;
 }
 
 function TimesUp({ onGrant }: { onGrant: () => void }): ReactNode {
@@ -49,7 +51,7 @@ function TimesUp({ onGrant }: { onGrant: () => void }): ReactNode {
   const navigation = useChildNavigation();
   const goodbye = usePhrases()('times-up');
   const [isAskingForPin, setIsAskingForPin] = useState(false);
-  useVoice([goodbye]);
+  useOpeningSpeech([goodbye]);
 
   return (
     <Screen>

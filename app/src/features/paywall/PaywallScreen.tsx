@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen, Scroller } from '../../ui/Screen.tsx';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { PinGate } from '../pin/PinGate.tsx';
 import { SubscriptionScreen } from './SubscriptionScreen.tsx';
 
@@ -45,7 +45,7 @@ function AskAGrownUp({
   onBack: () => void;
 }): ReactNode {
   const words = useWords();
-  useVoice([usePhrases()('ask-a-grown-up')]);
+  useOpeningSpeech([usePhrases()('ask-a-grown-up')]);
   return (
     <Screen>
       <Scroller>

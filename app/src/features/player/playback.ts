@@ -46,9 +46,15 @@ export function createPlayback(first: LineQueue, narrator: Narrator): Playback {
     aside?.pause();
     if (after.playId !== before.playId || after.status === 'paused') line?.pause();
     if (after.playId !== before.playId) line = null;
-    queue.setState(after, true);
-    // A subscriber, such as the daily limit, may have paused it again by now.
-    if (queue.getState().status === 'playing') speak(queue.getState());
+    if (before.status === 'playing' && after.status === 'playing') {
+      // The next clip loads while the subscribers do their work.
+      speak(after);
+      queue.setState(after, true);
+    } else {
+      queue.setState(after, true);
+      // A subscriber, such as the daily limit, may have paused it again by now.
+      if (queue.getState().status === 'playing') speak(queue.getState());
+    }
   }
 
   function speak(state: LineQueue): void {

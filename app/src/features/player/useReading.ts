@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { bookmarkIn, progressOf, type Film, type StoryContent } from '@story/core';
+import { bookmarkIn, type Film, type StoryContent } from '@story/core';
 import { useCallback, useState } from 'react';
 import { useChild, useFamily, usePhone, useServices } from '../../data/contexts.ts';
 import { useRefreshNow } from '../../data/refresh.ts';
@@ -17,8 +17,7 @@ export function useReading(
   const child = useChild();
 
   const [reading] = useState(() => {
-    const progress = progressOf(child.id, family.records.store.getState().values());
-    const firstPage = bookmarkIn(content.id, progress) ?? 0;
+    const firstPage = bookmarkIn(content.id, family.records.progressOf(child.id)) ?? 0;
     return createReading({
       ...choice,
       phone,

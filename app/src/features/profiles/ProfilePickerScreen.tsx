@@ -14,7 +14,7 @@ import { SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { useHush } from '../../voice/useHush.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech } from '../../voice/useVoice.ts';
 
 const AVATAR_SIZE = 140;
 
@@ -23,7 +23,7 @@ export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePi
   const children = useStore(useFamily().children);
   const question = usePhrases()('who-is-reading');
   useHush(useIsBedtimeFor(children));
-  useVoice([question]);
+  useOpeningSpeech([question]);
 
   return (
     <Screen ground="sky">

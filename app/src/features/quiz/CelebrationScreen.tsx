@@ -19,7 +19,7 @@ import { Starfield } from '../../ui/Starfield.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { Confetti, PopIn, Stars } from './Fanfare.tsx';
 
 const CHEERS = { 1: 'cheer-finished', 2: 'cheer-good', 3: 'cheer-perfect' } as const;
@@ -36,7 +36,7 @@ export function CelebrationScreen({ route }: ChildScreenProps<'Celebration'>): R
   const isQuiet = useIsWindingDown();
   const cheer = phrase(isQuiet ? 'cheer-bedtime' : CHEERS[stars]);
   const badgeNames = isQuiet ? [] : milestones.map(({ id }) => phrase(`milestone-${id}`));
-  useVoice([cheer, badgeNames.length > 0 ? phrase('new-badge') : undefined, ...badgeNames]);
+  useOpeningSpeech([cheer, badgeNames.length > 0 ? phrase('new-badge') : undefined, ...badgeNames]);
 
   return (
     <Screen ground="sky">

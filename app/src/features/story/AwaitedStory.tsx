@@ -8,7 +8,7 @@ import { TitleAwning } from '../../ui/Awning.tsx';
 import { FailureNotice, Loading } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { storyTitle } from './storyTitle.ts';
 
 /** The screen while a story's pages or film are on their way, or have failed to come. */
@@ -35,6 +35,6 @@ export function AwaitedStory({
 
 function SpokenFailure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   const phrase = usePhrases();
-  useVoice([phrase(failureCodeOf(error) === 'offline' ? 'offline' : 'ask-a-grown-up')]);
+  useOpeningSpeech([phrase(failureCodeOf(error) === 'offline' ? 'offline' : 'ask-a-grown-up')]);
   return <FailureNotice error={error} onRetry={onRetry} />;
 }

@@ -15,7 +15,7 @@ import { OverPicture, PictureSpread } from '../../ui/PictureSpread.tsx';
 import { Column, Screen, Scroller } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { DownloadButton } from '../downloads/DownloadButton.tsx';
 import { ModeButtons } from './ModeButtons.tsx';
 import { StoryFacts } from './StoryFacts.tsx';
@@ -34,7 +34,7 @@ export function StoryDetailScreen({
   const isAsleep = useIsBedtime() && !suitsBedtime(story);
   const wayIn = useIsOpen()(story) ? 'tap-to-listen' : 'ask-a-grown-up';
   const advice = phrase(isAsleep ? 'until-morning' : wayIn);
-  useVoice([story.title[pair.primary], advice]);
+  useOpeningSpeech([story.title[pair.primary], advice]);
 
   return (
     <Screen>

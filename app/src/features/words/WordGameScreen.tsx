@@ -9,7 +9,7 @@ import { Starfield } from '../../ui/Starfield.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
-import { useVoice } from '../../voice/useVoice.ts';
+import { useOpeningSpeech, useVoice } from '../../voice/useVoice.ts';
 import { Answers } from '../quiz/Answers.tsx';
 import { Stars } from '../quiz/Fanfare.tsx';
 import { RoundAwning } from '../quiz/RoundAwning.tsx';
@@ -80,7 +80,7 @@ function GameOver(result: { score: number; total: number }): ReactNode {
   const words = useWords();
   const navigation = useChildNavigation();
   const cheer = usePhrases()('cheer-good');
-  useVoice([cheer]);
+  useOpeningSpeech([cheer]);
   return (
     <Screen ground="sky">
       <Starfield />

@@ -1,13 +1,12 @@
-import { LIMIT_WARNING_SECONDS, progressOf, secondsLeft } from '@story/core';
+import { LIMIT_WARNING_SECONDS } from '@story/core';
 import { phrases } from '../../../../assets/bundle/phrases.ts';
 import { todayOn } from '../../../device/clock.ts';
+import { secondsLeftFor } from '../../limit/secondsLeftFor.ts';
 import { profileNow, stopAll, type Companion, type Reading } from './reading.ts';
 
 export function secondsLeftIn(reading: Reading): number {
-  const { id, dailyLimitMinutes } = profileNow(reading);
-  if (dailyLimitMinutes === null) return Infinity;
-  const progress = progressOf(id, reading.family.records.store.getState().values());
-  return secondsLeft(dailyLimitMinutes, progress, todayOn(reading.phone.services.clock));
+  const { family, phone } = reading;
+  return secondsLeftFor(profileNow(reading), family.records, todayOn(phone.services.clock));
 }
 
 /** Warns two minutes before the daily limit, and keeps the story paused from the limit on. */

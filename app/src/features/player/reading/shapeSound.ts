@@ -8,7 +8,8 @@ export const shapeSound: Companion = (reading) => {
   let windsDown = false;
 
   function lookAtClock(): void {
-    windsDown = isWindingDown(profileNow(reading).bedtime, clock.now(), clock.timeZone());
+    const { timeZone } = phone.screenClock.minute.getState();
+    windsDown = isWindingDown(profileNow(reading).bedtime, clock.now(), timeZone);
     adjust();
   }
 
