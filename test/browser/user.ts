@@ -10,8 +10,12 @@ export async function typePin(page: Page): Promise<void> {
   for (const digit of '2468') await tap(page, digit);
 }
 
-/** Signs a new family in, and adds Mia, who is four, as far as the Profile Picker. */
-export async function signUp(page: Page, backend: Backend, secondLanguage = 'None'): Promise<void> {
+/** Takes a new family with Mia, who is four, as far as the Profile Picker. Gives its address. */
+export async function signUp(
+  page: Page,
+  backend: Backend,
+  secondLanguage = 'None',
+): Promise<string> {
   const email = `${randomUUID()}@example.com`;
   await page.goto(backend.url);
   await page.getByLabel("Parent's e-mail").fill(email);
@@ -25,6 +29,7 @@ export async function signUp(page: Page, backend: Backend, secondLanguage = 'Non
   await tap(page, 'Save');
   await typePin(page);
   await typePin(page);
+  return email;
 }
 
 export async function findStory(page: Page, title: string): Promise<void> {
