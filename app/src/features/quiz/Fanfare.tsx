@@ -1,6 +1,5 @@
 import { MAX_STARS } from '@story/core';
 import { range } from 'es-toolkit';
-import { MotiView } from 'moti';
 import { useState, type ReactNode } from 'react';
 import {
   StyleSheet,
@@ -14,6 +13,7 @@ import { useServices } from '../../data/contexts.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { art, Art } from '../../ui/Art.tsx';
 import { CONFETTI_COLORS } from '../../ui/theme.ts';
+import { MovingView } from './MovingView.tsx';
 
 const STAR_INTERVAL_MS = 280;
 const SIDE_STAR_SIZE = 88;
@@ -33,14 +33,14 @@ interface PopInProps {
 /** Springs into view. With reduced motion, Reanimated shows it at once. */
 export function PopIn({ delayMs, style, children }: PopInProps): ReactNode {
   return (
-    <MotiView
+    <MovingView
       from={{ scale: 0, rotate: '-25deg' }}
       animate={{ scale: 1, rotate: '0deg' }}
       transition={{ type: 'spring', delay: delayMs, mass: 1, damping: 13, stiffness: 160 }}
       style={style}
     >
       {children}
-    </MotiView>
+    </MovingView>
   );
 }
 
@@ -74,7 +74,7 @@ export function Confetti(): ReactNode {
   return (
     <View style={styles.confetti}>
       {pieces.map(({ color, across, lateness }, index) => (
-        <MotiView
+        <MovingView
           key={index}
           from={{ translateY: -2 * PIECE_SIZE, rotate: '0deg' }}
           animate={{ translateY: height + PIECE_SIZE, rotate: `${(lateness - 0.5) * 1800}deg` }}
