@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { REPOSITORY_LIBRARY } from '@story/studio/paths.ts';
 import { showProgress } from '@story/studio/progress.ts';
 import { publishLibrary } from '@story/studio/publish/publishLibrary.ts';
@@ -5,6 +6,7 @@ import { openMediaFolder, startApi } from './server/api.ts';
 import { prepareDatabase } from './server/database.ts';
 import { runExpo } from './server/expo.ts';
 
+const LIBRARY = resolve(process.env.STORY_LIBRARY || REPOSITORY_LIBRARY);
 const API_PORT = process.env.PORT || '3000';
 const EXPO_PORT = process.env.EXPO_PORT || '8081';
 
@@ -22,7 +24,7 @@ async function develop(): Promise<number> {
   const db = await prepareDatabase();
   const media = await openMediaFolder();
   const onProgress = showProgress(process.stdout);
-  await publishLibrary({ library: REPOSITORY_LIBRARY, db, media, onProgress });
+  await publishLibrary({ library: LIBRARY, db, media, onProgress });
   await startApi(db, media, Number(API_PORT));
   console.log(WELCOME);
   return runExpo(['start', '--port', EXPO_PORT], { settings: { EXPO_PUBLIC_API_PORT: API_PORT } });

@@ -1,6 +1,6 @@
-import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join, sep } from 'node:path';
+import { join, sep } from 'node:path';
 import { after } from 'node:test';
 import { invariant, noop, once } from 'es-toolkit';
 import { storyIdsIn } from '../src/library/folders.ts';
@@ -8,23 +8,13 @@ import { readLibrary } from '../src/library/readLibrary.ts';
 import { readScripts } from '../src/library/readScripts.ts';
 import { requireVoices } from '../src/library/voices.ts';
 import type { Script } from '../src/narration/manifest.ts';
-import { renderMissing, type Renderer } from '../src/narration/renderMissing.ts';
+import { renderMissing } from '../src/narration/renderMissing.ts';
 import { FILMED_SCENES, SHARED_FILES, STORY_FILES } from './fixtureFiles.ts';
-
-export const CLIP_MS = 1000;
+import { textRenderer } from './textRenderer.ts';
+import { writeWithFolders } from './writeWithFolders.ts';
 
 const scratch = mkdtempSync(join(tmpdir(), 'studio-'));
 after(() => rmSync(scratch, { recursive: true }));
-
-/** Stands in for a speech engine: a clip's bytes are its text. */
-const textRenderer: Renderer = {
-  prepare: () => Promise.resolve(),
-  render({ file, utterance: { text } }) {
-    writeWithFolders(file, text);
-    const words = [{ from: 0, to: text.length, startMs: 0, endMs: CLIP_MS }];
-    return Promise.resolve({ phonemes: '', durationMs: CLIP_MS, words });
-  },
-};
 
 export function scratchFolder(): string {
   return mkdtempSync(scratch + sep);
@@ -103,9 +93,4 @@ class FixtureLibrary {
     const lines = report.replaceAll(this.folder + sep, '').split('\n');
     return lines.filter((line) => line !== '' && !line.startsWith('Found '));
   }
-}
-
-function writeWithFolders(file: string, content: string | Buffer): void {
-  mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, content);
 }

@@ -4,29 +4,29 @@ import type { Database, DatabaseTransaction } from '../database/connection.ts';
 import type { Tables } from '../database/tables.ts';
 import { renewCatalogDigests } from './digests.ts';
 
-/** Saves every story that is new or has a new revision, or none of them. */
+export async function listRevisions(db: Database): Promise<Map<string, string>> {
+  const rows = await db.selectFrom('stories').select(['id', 'revision']).execute();
+  return new Map(rows.map(({ id, revision }) => [id, revision]));
+}
+
+/** Adds or corrects all of these stories, or none of them. */
 export function saveStories(
   db: Database,
-  stories: Story[],
-): Promise<{ published: number; unchanged: number }> {
+  stories: Iterable<Story> | AsyncIterable<Story>,
+): Promise<void> {
   return db.transaction().execute(async (transaction) => {
-    const rows = await transaction
-      .selectFrom('stories')
-      .select(['id', 'revision', 'pageCount', 'publishedOn'])
-      .execute();
-    const saved = new Map(rows.map((row) => [row.id, row]));
-    const changed = stories.filter(
-      ({ summary }) => saved.get(summary.id)?.revision !== summary.revision,
-    );
-    for (const story of changed) {
+    for await (const story of stories) {
       const { id, publishedOn } = story.summary;
-      const before = saved.get(id);
+      const before = await transaction
+        .selectFrom('stories')
+        .select(['pageCount', 'publishedOn'])
+        .where('id', '=', id)
+        .executeTakeFirst();
       checkStory(story.summary, before);
       await saveStory(transaction, story);
       if (before && publishedOn > before.publishedOn) await forgetPicks(transaction, id);
     }
-    if (changed.length > 0) await renewCatalogDigests(transaction);
-    return { published: changed.length, unchanged: stories.length - changed.length };
+    await renewCatalogDigests(transaction);
   });
 }
 

@@ -3,28 +3,18 @@ import { test } from 'node:test';
 import { splitMediaPath } from '@story/core';
 import { mediaOfFilm, mediaOfFilmPage } from '@story/core/magic';
 import { filmSchema } from '@story/core/schemas';
-import { noop } from 'es-toolkit';
 import sharp from 'sharp';
+import { buildCrow } from '../../test/buildCrow.ts';
 import { createFilmedLibrary, createLibrary } from '../../test/fixtureLibrary.ts';
-import { readLibrary } from '../library/readLibrary.ts';
-import { buildStories } from './buildStories.ts';
-import { createMediaSet } from './mediaSet.ts';
 
-async function build(library) {
-  const source = await readLibrary(library.folder, ['crow']);
-  const media = createMediaSet(source.clips);
-  const [story] = await buildStories(source, media, noop);
-  return { ...story, files: media.files };
-}
-
-const { film, files } = await build(await createFilmedLibrary());
+const { film, files } = await buildCrow(await createFilmedLibrary());
 
 test("a built film fits the API's schema", () => {
   assert.deepEqual(filmSchema.parse(film), film);
 });
 
 test('a story whose scenes have no film has no Magic Mode', async () => {
-  const story = await build(await createLibrary());
+  const story = await buildCrow(await createLibrary());
   assert.deepEqual([story.summary.hasMagic, story.film], [false, null]);
 });
 
@@ -48,5 +38,5 @@ test("a puppet's piece is trimmed, and clear around its edge", async () => {
 test('a changed action makes a new revision', async () => {
   const library = await createFilmedLibrary();
   library.replace('stories/crow/scenes.yaml', 'nod', 'shake');
-  assert.notEqual((await build(library)).summary.revision, film.revision);
+  assert.notEqual((await buildCrow(library)).summary.revision, film.revision);
 });

@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { noop } from 'es-toolkit';
 import sharp from 'sharp';
+import { buildCrow } from '../../test/buildCrow.ts';
 import { colourAt, RED, WHITE } from '../../test/colourAt.ts';
 import { FILMED_SCENES } from '../../test/fixtureFiles.ts';
 import { createLibrary, scratchFolder } from '../../test/fixtureLibrary.ts';
 import { plainPicture } from '../../test/plainPicture.ts';
-import { readLibrary } from '../library/readLibrary.ts';
 import { previewStory } from '../preview/previewStory.ts';
-import { buildStories } from './buildStories.ts';
-import { createMediaSet } from './mediaSet.ts';
 
 const SCENES = 'stories/crow/scenes.yaml';
 const PICTURE = 'stories/crow/pictures/a.png';
@@ -24,10 +21,8 @@ async function illustratedLibrary(picture = plainPicture(200, 100)) {
 }
 
 async function build(picture) {
-  const source = await readLibrary((await illustratedLibrary(picture)).folder, ['crow']);
-  const media = createMediaSet(source.clips);
-  const [{ summary, content, film }] = await buildStories(source, media, noop);
-  const open = (path) => sharp(media.files.get(path));
+  const { summary, content, film, files } = await buildCrow(await illustratedLibrary(picture));
+  const open = (path) => sharp(files.get(path));
   return { summary, film, cover: open(summary.cover), page: open(content.pages[0].picture) };
 }
 

@@ -7,7 +7,7 @@ import type { Scrap } from '../film/scrap.ts';
 import { hashOf } from '../hash.ts';
 import type { Library } from '../library/readLibrary.ts';
 import type { Wording } from '../library/wordings.ts';
-import { PICTURE_CACHE } from '../paths.ts';
+import { BUILD_CACHE } from '../paths.ts';
 import { cachedScrap, cachedWebp } from './pictureCache.ts';
 
 type ScrapImage = Pick<Cutout, 'image' | 'box'>;
@@ -33,7 +33,7 @@ export function createMediaSet(clips: Library['clips']): MediaSet {
   }
 
   async function addPicture(folder: string, picture: Picture, width: number): Promise<MediaPath> {
-    return addFile(folder, await cachedWebp(PICTURE_CACHE, picture, width));
+    return addFile(folder, await cachedWebp(BUILD_CACHE, picture, width));
   }
 
   async function addScrap(
@@ -41,7 +41,7 @@ export function createMediaSet(clips: Library['clips']): MediaSet {
     scrap: Scrap,
     pixelsPerUnit: number,
   ): Promise<ScrapImage | null> {
-    const cut = await cachedScrap(PICTURE_CACHE, scrap, pixelsPerUnit);
+    const cut = await cachedScrap(BUILD_CACHE, scrap, pixelsPerUnit);
     return cut && { box: cut.box, image: addFile(folder, cut.file) };
   }
 

@@ -6,7 +6,7 @@ import { cachedWebp } from '../build/pictureCache.ts';
 import { readDrawing } from '../library/art.ts';
 import { foldersIn, namesIn } from '../library/folders.ts';
 import { Problems } from '../library/problems.ts';
-import { PICTURE_CACHE } from '../paths.ts';
+import { BUILD_CACHE } from '../paths.ts';
 import type { OnProgress } from '../progress.ts';
 import { assetRequire, replaceFolder, writeModule } from './generatedFiles.ts';
 
@@ -48,7 +48,7 @@ async function writeScreenArt(
 ): Promise<void> {
   const files = new Map<string, string>();
   for (const artwork of artworks) {
-    files.set(fileNameOf(artwork), await cachedWebp(PICTURE_CACHE, artwork.picture));
+    files.set(fileNameOf(artwork), await cachedWebp(BUILD_CACHE, artwork.picture));
     onProgress({ label: 'Drawing interface art', done: files.size, total: artworks.length });
   }
   await replaceFolder(join(bundle, 'art'), files);

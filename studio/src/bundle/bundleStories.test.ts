@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LANGUAGES, splitMediaPath } from '@story/core';
-import { noop } from 'es-toolkit';
 import { createFilmedLibrary, createLibrary, scratchFolder } from '../../test/fixtureLibrary.ts';
 import { mediaPathsIn } from '../../test/mediaPathsIn.ts';
 import { mediaMissingFrom, readBundle } from '../../test/readBundle.ts';
@@ -9,7 +8,7 @@ import { bundleStories } from './bundleStories.ts';
 
 async function bundle(library) {
   const assets = scratchFolder();
-  await bundleStories(library.folder, assets, noop);
+  await bundleStories(library.folder, assets);
   return assets;
 }
 

@@ -8,39 +8,47 @@ import {
   type Story,
 } from '@story/core';
 import { mapValues } from 'es-toolkit';
-import { buildStories } from '../build/buildStories.ts';
+import { buildStory, type BuiltStory } from '../build/buildStory.ts';
 import { createMediaSet, type MediaSet } from '../build/mediaSet.ts';
-import { readLibraryWithoutDrafts } from '../library/readLibrary.ts';
-import type { OnProgress } from '../progress.ts';
+import { withoutDrafts } from '../library/facts.ts';
+import { readInBatches, readLibrary } from '../library/readLibrary.ts';
 import { assetRequire, literalOf, replaceFolder, writeModule } from './generatedFiles.ts';
 
 const LIBRARY_PACKAGE = '@story/content';
 
 /** Writes the bundled stories, the phrases and their media. Returns how many stories there are. */
-export async function bundleStories(
-  library: string,
-  assets: string,
-  onProgress: OnProgress,
-): Promise<number> {
-  const source = await readLibraryWithoutDrafts(library);
-  const bundled = source.stories.filter(({ facts }) => facts.bundled);
-  const media = createMediaSet(source.clips);
-  const stories = await buildStories({ ...source, stories: bundled }, media, onProgress);
+export async function bundleStories(library: string, assets: string): Promise<number> {
+  const source = await readLibrary(library, await bundledIdsIn(library));
+  const builds = await Promise.all(source.stories.map((story) => buildStory(story, source)));
+  const bundled = builds.map(withoutFilm);
+  const phraseMedia = createMediaSet(source.clips);
   const phrases = mapValues(Object.fromEntries(source.phrases), (wordings) =>
-    media.addPhrase(OPEN_MEDIA_FOLDER, wordings),
+    phraseMedia.addPhrase(OPEN_MEDIA_FOLDER, wordings),
   );
 
   const bundle = join(assets, 'bundle');
-  // Films are premium, so they stay on the server.
-  const filmFolders = bundled.map(({ id }) => filmFolderOf(id));
-  const files = [...media.files].filter(
-    ([path]) => !filmFolders.includes(splitMediaPath(path).folder),
-  );
-  const withoutFilms = stories.map((story) => ({ ...story, film: null }));
-  await writeMedia(new Map(files), library, bundle);
-  await writeModule(join(bundle, 'stories.ts'), storiesModule(withoutFilms));
+  const files = new Map([...bundled.flatMap(({ media }) => media), ...phraseMedia.files]);
+  await writeMedia(files, library, bundle);
+  await writeModule(join(bundle, 'stories.ts'), storiesModule(bundled.map(({ story }) => story)));
   await writeModule(join(bundle, 'phrases.ts'), phrasesModule(phrases));
-  return stories.length;
+  return bundled.length;
+}
+
+/** Films are premium, so they stay on the server. */
+function withoutFilm({ story, media }: BuiltStory): BuiltStory {
+  const filmFolder = filmFolderOf(story.summary.id);
+  return {
+    story: { ...story, film: null },
+    media: media.filter(([path]) => splitMediaPath(path).folder !== filmFolder),
+  };
+}
+
+async function bundledIdsIn(library: string): Promise<string[]> {
+  const ids = [];
+  for await (const { stories } of readInBatches(library, withoutDrafts(library))) {
+    ids.push(...stories.filter(({ facts }) => facts.bundled).map(({ id }) => id));
+  }
+  return ids;
 }
 
 function storiesModule(stories: Story[]): string[] {

@@ -1,7 +1,7 @@
 // If one of these fails, run `npm run content -- bundle` and commit what it changes.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cloneDeepWith, noop } from 'es-toolkit';
+import { cloneDeepWith } from 'es-toolkit';
 import { scratchFolder } from '../../test/fixtureLibrary.ts';
 import { mediaMissingFrom, readBundle } from '../../test/readBundle.ts';
 import { APP_ASSETS, REPOSITORY_LIBRARY } from '../paths.ts';
@@ -20,7 +20,7 @@ function textsAndClipsIn(assets) {
 
 test("the committed bundle has the library's texts and clips", async () => {
   const fresh = scratchFolder();
-  await bundleStories(REPOSITORY_LIBRARY, fresh, noop);
+  await bundleStories(REPOSITORY_LIBRARY, fresh);
   assert.deepEqual(textsAndClipsIn(APP_ASSETS), textsAndClipsIn(fresh));
 });
 

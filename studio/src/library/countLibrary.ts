@@ -1,6 +1,6 @@
 import { AGE_BANDS } from '@story/core';
-import { sumBy } from 'es-toolkit';
-import type { Library } from './readLibrary.ts';
+import { withoutDrafts } from './facts.ts';
+import { readInBatches } from './readLibrary.ts';
 
 type Counts = Record<
   'stories' | 'quizzes' | 'questions' | 'voicedQuizzes' | 'voicedQuestions',
@@ -8,12 +8,16 @@ type Counts = Record<
 >;
 
 /** A story that passed its checks has a quiz for each band, voiced in each of its languages. */
-export function countLibrary({ stories }: Library): Counts {
-  return {
-    stories: stories.length,
-    quizzes: stories.length * AGE_BANDS.length,
-    questions: sumBy(stories, ({ questions }) => questions.length),
-    voicedQuizzes: sumBy(stories, ({ texts }) => AGE_BANDS.length * texts.length),
-    voicedQuestions: sumBy(stories, ({ questions, texts }) => questions.length * texts.length),
-  };
+export async function countLibrary(library: string): Promise<Counts> {
+  const counts = { stories: 0, quizzes: 0, questions: 0, voicedQuizzes: 0, voicedQuestions: 0 };
+  for await (const { stories } of readInBatches(library, withoutDrafts(library))) {
+    for (const { questions, texts } of stories) {
+      counts.stories += 1;
+      counts.quizzes += AGE_BANDS.length;
+      counts.questions += questions.length;
+      counts.voicedQuizzes += AGE_BANDS.length * texts.length;
+      counts.voicedQuestions += questions.length * texts.length;
+    }
+  }
+  return counts;
 }

@@ -4,6 +4,7 @@ import { ageBandSchema } from '@story/core/schemas';
 import { parseDocument } from 'yaml';
 import { z } from 'zod';
 import { LIMITS } from './limits.ts';
+import { storyFolder, storyIdsIn } from './folders.ts';
 import { Problems } from './problems.ts';
 import { readTextFile } from './textFile.ts';
 import { readYamlFile } from './yamlFile.ts';
@@ -44,4 +45,9 @@ export function readFacts(folder: string, problems: Problems): Facts | null {
 export function isDraft(folder: string): boolean {
   const text = readTextFile(factsFile(folder), new Problems());
   return text !== null && parseDocument(text).get('draft') === true;
+}
+
+/** Commands leave drafts unread, so that a half-written one blocks nothing. */
+export function withoutDrafts(library: string, ids = storyIdsIn(library)): string[] {
+  return ids.filter((id) => !isDraft(storyFolder(library, id)));
 }

@@ -24,12 +24,16 @@ export class Problems {
     return uniq(sorted.map(({ file, line, message }) => `${shortPath(file)}:${line}: ${message}`));
   }
 
-  /** Throws an error that lists every problem, or else hands back what was read. */
-  refuseOr<Value>(value: Value | null): Value {
+  /** Throws an error that lists every problem, if there is one. */
+  refuseAny(): void {
     const lines = this.list();
     if (lines.length > 0) {
       throw new Error([...lines, `Found ${counted(lines.length, 'problem')}.`].join('\n'));
     }
+  }
+
+  refuseOr<Value>(value: Value | null): Value {
+    this.refuseAny();
     invariant(value !== null, 'A reader gave up without saying why.');
     return value;
   }

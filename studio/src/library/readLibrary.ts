@@ -1,11 +1,11 @@
 import { join } from 'node:path';
-import { compact } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 import type { Clip } from '../narration/manifest.ts';
 import type { Corrections } from '../spelling/latinSpelling.ts';
 import { openArt } from './art.ts';
 import { findClips } from './clips.ts';
 import { isDraft } from './facts.ts';
-import { ownerOf, requireStories, storyFolder, storyIdsIn } from './folders.ts';
+import { ownerOf, requireStories, storyFolder } from './folders.ts';
 import { readAnswerPictures, readGlossary, type AnswerPicture } from './glossary.ts';
 import { checkPictureFiles, ILLUSTRATIONS_FOLDER } from './illustrations.ts';
 import { Problems } from './problems.ts';
@@ -24,10 +24,29 @@ export interface Library {
   clips: Map<Wording, Clip>;
 }
 
+// Thousands of stories do not fit in memory together.
+export const STORIES_PER_BATCH = 50;
+
 /** Reads these stories and what all stories share. Throws an error that lists every problem. */
 export async function readLibrary(library: string, ids: string[]): Promise<Library> {
   requireStories(library, ids);
   const problems = new Problems();
+  return problems.refuseOr(await readBatch(library, ids, problems));
+}
+
+/** The same for any number of stories. After a problem it yields no more, but reads on. */
+export async function* readInBatches(library: string, ids: string[]): AsyncGenerator<Library> {
+  requireStories(library, ids);
+  const problems = new Problems();
+  // What stories share is checked even if there are none.
+  for (const batchIds of ids.length > 0 ? chunk(ids, STORIES_PER_BATCH) : [[]]) {
+    const batch = await readBatch(library, batchIds, problems);
+    if (problems.list().length === 0) yield batch;
+  }
+  problems.refuseAny();
+}
+
+async function readBatch(library: string, ids: string[], problems: Problems): Promise<Library> {
   const phrases = readGlossary(library, 'phrases', problems);
   const picturesOwner = ownerOf(library, 'pictures');
   const pictureNames = readGlossary(picturesOwner, 'pictures', problems);
@@ -50,11 +69,5 @@ export async function readLibrary(library: string, ids: string[]): Promise<Libra
     ...(await findClips(scripts, readVoices(library, problems), problems)),
     ...(await findClips([pictureNames.script], readVoices(picturesOwner, problems), problems)),
   ]);
-  return problems.refuseOr({ stories, pictures, phrases: phrases.wordingsById, spellings, clips });
-}
-
-/** Leaves drafts unread, so that a half-written one blocks nothing. */
-export async function readLibraryWithoutDrafts(library: string): Promise<Library> {
-  const ids = storyIdsIn(library).filter((id) => !isDraft(storyFolder(library, id)));
-  return readLibrary(library, ids);
+  return { stories, pictures, phrases: phrases.wordingsById, spellings, clips };
 }

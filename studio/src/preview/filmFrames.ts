@@ -9,13 +9,13 @@ import { placedCutouts } from '../film/placedCutouts.ts';
 import { pictureOfScrap } from '../film/scrap.ts';
 import type { FilmScript } from '../film/script.ts';
 import { hashOf } from '../hash.ts';
-import { PICTURE_CACHE } from '../paths.ts';
+import { BUILD_CACHE } from '../paths.ts';
 
 const ID_OR_REFERENCE = /\sid="|url\(\s*(?:'|&quot;)?#|href="#/g;
 
 /** Encoding images is slow, so a sketch keeps each piece's markup in the place of its file. */
 const keepMarkup: Scissors = async (scrap) => {
-  const box = await cachedBox(PICTURE_CACHE, scrap);
+  const box = await cachedBox(BUILD_CACHE, scrap);
   // Two drawings may both call a gradient "fur".
   return (
     box && {

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
 import { getContent, listSummaries } from '@story/server/catalog/queries.ts';
 import { folderMediaStorage } from '@story/server/media/storage.ts';
@@ -51,6 +53,69 @@ test('publishing again fills a media folder that was emptied', async (context) =
 
   const [{ cover }] = await catalog();
   assert.ok(await emptied.has(cover));
+});
+
+test('a run that was cut short is finished by the next', async (context) => {
+  const { media, publish, catalog } = await setUp(context);
+  const put = (path, bytes) =>
+    path.endsWith('.webp') ? Promise.reject(new Error('Cut off.')) : media.put(path, bytes);
+  await assert.rejects(publish({ media: { ...media, put } }));
+
+  await publish();
+
+  const [{ cover }] = await catalog();
+  assert.ok(await media.has(cover));
+});
+
+test('publishing again asks the storage one question for each story', async (context) => {
+  const { media, publish } = await setUp(context);
+  await publish();
+  const has = context.mock.fn(media.has);
+
+  await publish({ media: { ...media, has } });
+
+  assert.equal(has.mock.callCount(), 1);
+});
+
+test('a repair brings back a single lost file', async (context) => {
+  const { media, publish, catalog } = await setUp(context);
+  await publish();
+  const [{ cover }] = await catalog();
+  await media.remove(cover);
+
+  await publish({ repair: true });
+
+  assert.ok(await media.has(cover));
+});
+
+test('only a story that was touched is built again', async (context) => {
+  const { library, publish } = await setUp(context);
+  library.addStory('raven');
+  await library.narrate();
+  await publish();
+  library.replace('stories/raven/story.yaml', '6-8', '3-5');
+  const steps = [];
+
+  await publish({ onProgress: (step) => steps.push(step) });
+
+  assert.deepEqual(steps[0], { label: 'Building stories', done: 1, total: 1 });
+});
+
+test('an edit to a shared drawing reaches the story that uses it', async (context) => {
+  const { library, publish } = await setUp(context);
+  await publish();
+  library.replace('art/puppets/crow.svg', 'red', 'tan');
+
+  assert.deepEqual(await publish(), { published: 1, unchanged: 0 });
+});
+
+test('a clip that has gone missing is noticed', async (context) => {
+  const { library, publish } = await setUp(context);
+  await publish();
+  const [clip] = readdirSync(join(library.folder, 'stories/crow/narration/en'));
+  library.remove(`stories/crow/narration/en/${clip}`);
+
+  await assert.rejects(publish(), /Run narrate/);
 });
 
 test('an edit that keeps the size of its file is noticed', async (context) => {

@@ -1,18 +1,19 @@
-import { readFile } from 'node:fs/promises';
-import { saveStories } from '@story/server/catalog/publishing.ts';
+import type { Story } from '@story/core';
+import { listRevisions, saveStories } from '@story/server/catalog/publishing.ts';
 import type { Database } from '@story/server/database/connection.ts';
 import type { MediaStorage } from '@story/server/media/storage.ts';
-import { chunk } from 'es-toolkit';
-import { buildLibrary, type LibraryBuild } from '../build/buildLibrary.ts';
+import { buildLibrary } from '../build/buildLibrary.ts';
+import type { CachedStory } from '../build/storyCache.ts';
 import type { OnProgress } from '../progress.ts';
+import { storeMedia, withoutReceipts } from './storeMedia.ts';
 
-const FILES_AT_ONCE = 32;
-
-interface Publication {
+export interface Publication {
   library: string;
   db: Database;
   media: MediaStorage;
   onProgress: OnProgress;
+  /** Looks for every file, also of the stories that were stored whole before. */
+  repair?: boolean;
 }
 
 /** Publishes every story but the drafts, or none if there is any problem. */
@@ -21,23 +22,23 @@ export async function publishLibrary({
   db,
   media,
   onProgress,
+  repair,
 }: Publication): Promise<{ published: number; unchanged: number }> {
-  const build = await buildLibrary(library, onProgress);
+  const stories = await buildLibrary(library, onProgress);
+
   // Media goes first, so that no phone is ever told of a file that is not there yet.
-  await storeMedia(build, media, onProgress);
-  return saveStories(db, build.stories);
+  const toStore = repair ? stories : await withoutReceipts(stories, media);
+  for (const [index, story] of toStore.entries()) {
+    await storeMedia(story, media);
+    onProgress({ label: 'Storing stories', done: index + 1, total: toStore.length });
+  }
+
+  const revisions = await listRevisions(db);
+  const changed = stories.filter(({ id, revision }) => revisions.get(id) !== revision);
+  await saveStories(db, oneByOne(changed));
+  return { published: changed.length, unchanged: stories.length - changed.length };
 }
 
-async function storeMedia(
-  { media }: LibraryBuild,
-  storage: MediaStorage,
-  onProgress: OnProgress,
-): Promise<void> {
-  let done = 0;
-  async function store({ path, file }: LibraryBuild['media'][number]): Promise<void> {
-    if (!(await storage.has(path))) await storage.put(path, await readFile(file));
-    done += 1;
-    onProgress({ label: 'Storing media', done, total: media.length });
-  }
-  for (const batch of chunk(media, FILES_AT_ONCE)) await Promise.all(batch.map(store));
+async function* oneByOne(stories: CachedStory[]): AsyncGenerator<Story> {
+  for (const { read } of stories) yield (await read()).story;
 }

@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 async function publish() {
   await library.narrate();
-  await publishToServer(library.folder, settings, noop);
+  await publishToServer({ library: library.folder, onProgress: noop }, settings);
 }
 
 const catalog = async () => (await phone.catalog()).body.stories;
@@ -85,7 +85,7 @@ test('a correction that adds a page is explained, and keeps every story back', a
 test('a mistyped media folder is refused', async () => {
   const mistyped = { ...settings, MEDIA_FOLDER: `${mediaFolder}-typo` };
   await assert.rejects(
-    publishToServer(library.folder, mistyped, noop),
+    publishToServer({ library: library.folder, onProgress: noop }, mistyped),
     /MEDIA_FOLDER must be a folder that exists/,
   );
 });

@@ -1,17 +1,15 @@
 import { openMediaStorage } from '@story/server/settings/mediaSettings.ts';
 import { readMediaSettings } from '@story/server/settings/settings.ts';
-import type { OnProgress } from '../progress.ts';
-import { publishLibrary } from './publishLibrary.ts';
+import { publishLibrary, type Publication } from './publishLibrary.ts';
 import { withDatabase } from './withDatabase.ts';
 
 /** Publishes to the database, and the media folder or bucket, that the server's own settings name. */
 export function publishToServer(
-  library: string,
+  publication: Omit<Publication, 'db' | 'media'>,
   settings: NodeJS.ProcessEnv,
-  onProgress: OnProgress,
 ): Promise<{ published: number; unchanged: number }> {
   return withDatabase(settings, (db) => {
     const media = openMediaStorage(readMediaSettings(settings));
-    return publishLibrary({ library, db, media, onProgress });
+    return publishLibrary({ ...publication, db, media });
   });
 }

@@ -1,25 +1,26 @@
 import type { Language } from '@story/core';
-import { reinstateStory, withdrawStory } from '@story/server/catalog/publishing.ts';
 import { uniq } from 'es-toolkit';
-import { bundleInterfaceArt } from './bundle/bundleInterfaceArt.ts';
-import { bundleStories } from './bundle/bundleStories.ts';
-import { counted } from './counted.ts';
-import { importStory } from './import/importStory.ts';
-import { countLibrary } from './library/countLibrary.ts';
-import { storyFolder, storyIdsIn } from './library/folders.ts';
-import { readLibrary, readLibraryWithoutDrafts } from './library/readLibrary.ts';
-import { narrowToLanguages, readScripts } from './library/readScripts.ts';
-import { requireVoices } from './library/voices.ts';
-import { APP_ASSETS, PREVIEWS, REPOSITORY_LIBRARY } from './paths.ts';
-import { previewStory, type PreviewOptions } from './preview/previewStory.ts';
-import { showProgress } from './progress.ts';
-import { withDatabase } from './publish/withDatabase.ts';
+import { bundleInterfaceArt } from '../bundle/bundleInterfaceArt.ts';
+import { bundleStories } from '../bundle/bundleStories.ts';
+import { countedStories } from '../counted.ts';
+import { importStory } from '../import/importStory.ts';
+import { countLibrary } from '../library/countLibrary.ts';
+import { storyFolder, storyIdsIn } from '../library/folders.ts';
+import { readInBatches } from '../library/readLibrary.ts';
+import { narrowToLanguages, readScripts } from '../library/readScripts.ts';
+import { requireVoices } from '../library/voices.ts';
+import { APP_ASSETS, PREVIEWS, REPOSITORY_LIBRARY } from '../paths.ts';
+import { previewStory, type PreviewOptions } from '../preview/previewStory.ts';
+import { showProgress } from '../progress.ts';
 
 const onProgress = showProgress(process.stderr);
 
 export async function check(library: string, ids: string[]): Promise<void> {
-  const { stories } = await readLibrary(library, chosenOrAll(library, ids));
-  console.log(`Checked ${countedStories(stories.length)} and found no problems.`);
+  let checked = 0;
+  for await (const { stories } of readInBatches(library, chosenOrAll(library, ids))) {
+    checked += stories.length;
+  }
+  console.log(`Checked ${countedStories(checked)} and found no problems.`);
 }
 
 export async function narrate(
@@ -35,7 +36,7 @@ export async function narrate(
   );
 
   // Imported here, so that no other command loads the speech engines.
-  const narration = await import('./narration/narrate.ts');
+  const narration = await import('../narration/narrate.ts');
   await narration.narrate(wanted, voices, (done, total) =>
     onProgress({ label: 'Rendering clips', done, total }),
   );
@@ -50,26 +51,9 @@ export async function preview(library: string, id: string, options: PreviewOptio
 }
 
 export async function stats(library: string, { json }: { json?: boolean }): Promise<void> {
-  const counts = countLibrary(await readLibraryWithoutDrafts(library));
+  const counts = await countLibrary(library);
   if (json) console.log(JSON.stringify(counts));
   else console.table(counts);
-}
-
-export async function publish(library: string): Promise<void> {
-  // Imported here, so that no other command loads the bucket's client.
-  const { publishToServer } = await import('./publish/publishToServer.ts');
-  const { published, unchanged } = await publishToServer(library, process.env, onProgress);
-  console.log(`Published ${countedStories(published)}, and left ${unchanged} unchanged.`);
-}
-
-export async function withdraw(id: string): Promise<void> {
-  await withDatabase(process.env, (db) => withdrawStory(db, id));
-  console.log(`Withdrew ${id}. It stays hidden until it is reinstated.`);
-}
-
-export async function reinstate(id: string): Promise<void> {
-  await withDatabase(process.env, (db) => reinstateStory(db, id));
-  console.log(`Reinstated ${id}.`);
 }
 
 export async function importDraft(
@@ -89,14 +73,10 @@ export async function bundle(library: string): Promise<void> {
   }
   // The interface art goes first, so that screens can be built while a story has problems.
   await bundleInterfaceArt(library, APP_ASSETS, onProgress);
-  const count = await bundleStories(library, APP_ASSETS, onProgress);
+  const count = await bundleStories(library, APP_ASSETS);
   console.log(`Bundled ${countedStories(count)} in ${APP_ASSETS}.`);
 }
 
 function chosenOrAll(library: string, ids: string[]): string[] {
   return ids.length > 0 ? uniq(ids) : storyIdsIn(library);
-}
-
-function countedStories(count: number): string {
-  return counted(count, 'story', 'stories');
 }

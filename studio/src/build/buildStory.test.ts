@@ -5,20 +5,12 @@ import { splitMediaPath } from '@story/core';
 import { storyContentSchema, storySummarySchema } from '@story/core/schemas';
 import { noop, uniq } from 'es-toolkit';
 import sharp from 'sharp';
+import { buildCrow } from '../../test/buildCrow.ts';
 import { STORY_FILES } from '../../test/fixtureFiles.ts';
-import { CLIP_MS, createLibrary } from '../../test/fixtureLibrary.ts';
-import { readLibrary } from '../library/readLibrary.ts';
-import { buildStories } from './buildStories.ts';
-import { createMediaSet } from './mediaSet.ts';
+import { createLibrary } from '../../test/fixtureLibrary.ts';
+import { CLIP_MS } from '../../test/textRenderer.ts';
 
-async function build(library) {
-  const source = await readLibrary(library.folder, ['crow']);
-  const media = createMediaSet(source.clips);
-  const [story] = await buildStories(source, media, noop);
-  return { ...story, files: media.files };
-}
-
-const { summary, content, files } = await build(await createLibrary());
+const { summary, content, files } = await buildCrow(await createLibrary());
 const [pictureAnswer] = content.quizzes['3-5'].questions[0].answers;
 const [textQuestion] = content.quizzes['6-8'].questions;
 
@@ -78,7 +70,7 @@ test("the right answer's id leads to what the editor marked right", () => {
 test('the ids and the order of the answers are the same whichever is right', async () => {
   const library = await createLibrary();
   library.replace('stories/crow/quiz.yaml', 'crow, wrong: [moon,', 'moon, wrong: [crow,');
-  const [question] = (await build(library)).content.quizzes['3-5'].questions;
+  const [question] = (await buildCrow(library)).content.quizzes['3-5'].questions;
   assert.deepEqual(question.answers, content.quizzes['3-5'].questions[0].answers);
 });
 
@@ -98,20 +90,20 @@ test('a Hindi title and line carry their Latin spelling', () => {
 test("an editor's spelling of a word is used", async () => {
   const library = await createLibrary();
   library.write('spellings.yaml', 'hi: { पानी: pani }');
-  assert.equal((await build(library)).content.pages[1].lines.hi[0].latin, 'Usne pani piya.');
+  assert.equal((await buildCrow(library)).content.pages[1].lines.hi[0].latin, 'Usne pani piya.');
 });
 
 test('a line with no translation keeps its place', async () => {
   const library = await createLibrary();
   library.replace('stories/crow/hi.md', 'गर्मी थी।', '-');
-  const [first, second] = (await build(library)).content.pages[0].lines.hi;
+  const [first, second] = (await buildCrow(library)).content.pages[0].lines.hi;
   assert.deepEqual([first, second.text], [null, 'काला प्यासी थी।']);
 });
 
 test('a redrawn puppet changes only the pages that it is on', async () => {
   const library = await createLibrary();
   library.replace('art/puppets/crow.svg', 'red', 'blue');
-  const { pages } = (await build(library)).content;
+  const { pages } = (await buildCrow(library)).content;
   assert.equal(pages[0].picture, content.pages[0].picture);
   assert.notEqual(pages[1].picture, content.pages[1].picture);
 });
@@ -119,7 +111,7 @@ test('a redrawn puppet changes only the pages that it is on', async () => {
 test('a moved puppet gives the story a new revision', async () => {
   const library = await createLibrary();
   library.replace('stories/crow/scenes.yaml', '600', '300');
-  assert.notEqual((await build(library)).summary.revision, summary.revision);
+  assert.notEqual((await buildCrow(library)).summary.revision, summary.revision);
 });
 
 const RESAVES = {
@@ -136,6 +128,6 @@ for (const [name, resave] of Object.entries(RESAVES)) {
     for (const path of [...paths, 'pictures/pictures.yaml', 'art/puppets/crow.svg']) {
       library.write(path, resave(library.read(path)));
     }
-    assert.equal((await build(library)).summary.revision, summary.revision);
+    assert.equal((await buildCrow(library)).summary.revision, summary.revision);
   });
 }

@@ -2,47 +2,42 @@ import {
   OPEN_MEDIA_FOLDER,
   type Language,
   type Line,
+  type MediaPath,
   type Page,
   type Story,
   type StorySummary,
 } from '@story/core';
-import { mapAsync, omit, sumBy } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 import type { Picture } from '../art/picture.ts';
 import type { Library } from '../library/readLibrary.ts';
-import type { OnProgress } from '../progress.ts';
+import type { StorySource } from '../library/story.ts';
 import { hashOf } from '../hash.ts';
 import type { Wording } from '../library/wordings.ts';
 import { latinSpelling } from '../spelling/latinSpelling.ts';
 import { buildFilmPages } from './buildFilm.ts';
 import { buildQuiz, type StoryBuild } from './buildQuiz.ts';
-import type { MediaSet } from './mediaSet.ts';
+import { createMediaSet } from './mediaSet.ts';
 
 const PAGE_WIDTH = 1200;
 const COVER_WIDTH = 800;
 
-/** One story's drawings are taken apart while another's are encoded on the other cores. */
-const STORIES_AT_ONCE = 2;
-
-/** Turns checked stories into what the API serves, and adds their files to the media set. */
-export async function buildStories(
-  { stories, pictures, spellings }: Library,
-  media: MediaSet,
-  onProgress: OnProgress,
-): Promise<Story[]> {
-  let done = 0;
-  return mapAsync(
-    stories,
-    async (story) => {
-      const built = await buildStory({ story, pictures, spellings, media });
-      done += 1;
-      onProgress({ label: 'Building stories', done, total: stories.length });
-      return built;
-    },
-    { concurrency: STORIES_AT_ONCE },
-  );
+export interface BuiltStory {
+  story: Story;
+  /** Each picture and clip that the story names, and where its file is. */
+  media: [MediaPath, string][];
 }
 
-async function buildStory(build: StoryBuild): Promise<Story> {
+/** Turns a checked story into what the API serves. */
+export async function buildStory(
+  source: StorySource,
+  { pictures, spellings, clips }: Library,
+): Promise<BuiltStory> {
+  const media = createMediaSet(clips);
+  const story = await buildParts({ story: source, pictures, spellings, media });
+  return { story, media: [...media.files] };
+}
+
+async function buildParts(build: StoryBuild): Promise<Story> {
   const { id, scenes } = build.story;
   const [pages, filmPages] = await Promise.all([
     Promise.all(scenes.map((scene, index) => buildPage(scene, index, build))),
