@@ -4,7 +4,7 @@ import type { Element } from '@xmldom/xmldom';
 import { union, uniq } from 'es-toolkit';
 import { hashOf } from '../hash.ts';
 import { unknown } from '../library/problems.ts';
-import { descendantsOf, markedWith, parseSvg, SvgError } from './svg.ts';
+import { descendantsOf, markedWith, numbersIn, parseSvg, SvgError } from './svg.ts';
 
 const SELF_MOTIONS = ['sway', 'flicker', 'twinkle', 'drift', 'flap', 'pour'] as const;
 export type SelfMotion = (typeof SELF_MOTIONS)[number];
@@ -33,6 +33,7 @@ export function parseDrawing(source: string): Drawing {
   const root = parseSvg(source);
   const elements = descendantsOf(root);
   checkSelfMotions(elements);
+  checkPivots(elements);
   const variants = new Map<string, string[]>();
   for (const [, condition] of markedWith(elements, 'data-when')) {
     const { variant, values } = parseCondition(condition);
@@ -53,13 +54,17 @@ function checkSelfMotions(elements: Element[]): void {
   }
 }
 
+function checkPivots(elements: Element[]): void {
+  for (const [part, name] of partsAmong(elements)) {
+    const pivot = numbersIn(part.getAttribute('data-pivot') ?? '');
+    if (pivot.length !== 2 || !pivot.every(Number.isFinite)) {
+      throw new SvgError(`Write the pivot of "${name}" as two numbers: "x y".`, part.lineNumber);
+    }
+  }
+}
+
 function viewBoxOf(root: Element): Box {
-  const numbers =
-    root
-      .getAttribute('viewBox')
-      ?.trim()
-      .split(/[\s,]+/)
-      .map(Number) ?? [];
+  const numbers = numbersIn(root.getAttribute('viewBox') ?? '');
   const [left = 0, top = 0, width = STAGE.width, height = STAGE.height] = numbers;
   return { left, top, width, height };
 }

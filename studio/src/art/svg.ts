@@ -59,3 +59,8 @@ export function markedWith(elements: Element[], attribute: string): [Element, st
     .filter((element) => element.hasAttribute(attribute))
     .map((element) => [element, element.getAttribute(attribute) ?? '']);
 }
+
+/** Reads a list such as "0 0 1200 900" or "40, -310". */
+export function numbersIn(list: string): number[] {
+  return list.match(/[^\s,]+/g)?.map(Number) ?? [];
+}
