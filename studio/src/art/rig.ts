@@ -22,6 +22,7 @@ import {
   descendantsOf,
   emptyGroupLike,
   markedWith,
+  numbersIn,
   parseSvg,
   serializeSvg,
 } from './svg.ts';
@@ -84,7 +85,7 @@ export const rigOf = memoize((drawing: Drawing): Rig => {
 });
 
 function referencesIn(markup: string): string[] {
-  return markup.match(/(?<=url\(\s*(?:'|&quot;)?#|href="#)[\w.:-]+/g) ?? [];
+  return markup.match(/(?<=url\(\s*(?:'|&quot;)?#|href="#)[^\s'"&)]+/g) ?? [];
 }
 
 function groupOf(element: Element, outer: Matrix): RigGroup {
@@ -119,10 +120,7 @@ function partOf(element: Element, matrix: Matrix): Part | null {
   const name = element.getAttribute('data-part');
   const pivot = element.getAttribute('data-pivot');
   if (!name || !pivot) return null;
-  const [x = 0, y = 0] = pivot
-    .trim()
-    .split(/[\s,]+/)
-    .map(Number);
+  const [x = 0, y = 0] = numbersIn(pivot);
   return {
     name,
     pivot: applyToPoint(matrix, [x, y]),
