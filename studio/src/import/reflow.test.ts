@@ -12,6 +12,8 @@ test('a sentence that the layout broke becomes one line', () => {
 const SENTENCES = [
   ['hi', 'हवा मीरा की टोपी उड़ा ले गई।'],
   ['hi', 'डॉ. राव घर आए।'],
+  ['hi', 'मीरा टोपी के पीछे भागी |'],
+  ['hi', 'सब मिलकर घर लौटे॥'],
   ['en', 'Mr. Rao met Dr. J. Sen at noon.'],
   ['en', '“Stop!” said Tom.'],
   ['en', '“We are late.”'],

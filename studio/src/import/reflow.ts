@@ -1,10 +1,11 @@
 import type { Language } from '@story/core';
 import { LIMITS } from '../library/limits.ts';
 import { splitWords } from '../narration/words.ts';
+import { DANDA } from '../spelling/danda.ts';
 
 const BREAK_AFTER_A_WORD = /(?<=[\p{Letter}\p{Mark}\p{Number}\p{Join_Control}])\n/gu;
 /** With any closing quotation marks, of which the French one stands apart. */
-const SENTENCE_END = /[.!?…।]+\p{Quotation_Mark}*(?:\s»)?\s/u;
+const SENTENCE_END = new RegExp(String.raw`(?:[.!?…]|${DANDA})+\p{Quotation_Mark}*(?:\s»)?\s`, 'u');
 /** "J. Bose" and "am 3. Mai" go on after their full stop. */
 const INITIAL_OR_ORDINAL = /^(?:\p{Uppercase}|\d{1,2})$/u;
 

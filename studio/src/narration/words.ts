@@ -1,5 +1,6 @@
 import type { Language } from '@story/core';
 import { escapeRegExp } from 'es-toolkit';
+import { DANDA } from '../spelling/danda.ts';
 import { ABBREVIATIONS } from './abbreviations.ts';
 
 export interface Word {
@@ -56,8 +57,7 @@ function withoutSpaces(text: string): string {
 }
 
 function markIn(gap: string): string | undefined {
-  // Hindi is often typed with a bar in place of its full stop.
-  const plain = gap.replace('...', '…').replace(/[।॥|]/, '.');
+  const plain = gap.replace('...', '…').replace(new RegExp(DANDA), '.');
   const hasDash = /[—–()-]/.test(gap);
   return plain.match(/[,.;:!?…]/)?.[0] ?? (hasDash ? '—' : undefined);
 }

@@ -1,5 +1,6 @@
 import type { Language, Localized } from '@story/core';
 import { upperFirst } from 'es-toolkit';
+import { DANDA } from './danda.ts';
 import { spellHindi } from './hindi.ts';
 import { spellKannada } from './kannada.ts';
 import { spellTamil } from './tamil.ts';
@@ -20,7 +21,7 @@ const SPELLERS: Localized<Speller> = {
 
 export const SPELT_LANGUAGES = Object.keys(SPELLERS);
 
-const DANDA = /[।॥]/g;
+const FULL_STOP = new RegExp(` ?${DANDA}`, 'g');
 const DIACRITIC = /\p{Mark}/gu;
 
 // After a quoted question or cry the sentence usually goes on: “Paani!” usne kaha.
@@ -34,7 +35,7 @@ export function latinSpelling(
 ): string | undefined {
   const speller = SPELLERS[language];
   if (!speller) return undefined;
-  const plain = withoutJoiners(text).replace(DANDA, '.');
+  const plain = withoutJoiners(text).replace(FULL_STOP, '.');
   return plain.replace(speller.words, (word: string, offset: number) => {
     const textAfter = plain.slice(offset + word.length);
     const spelt = corrections.get(word) ?? withoutDiacritics(speller.spell(word, textAfter));
