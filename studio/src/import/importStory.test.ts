@@ -93,6 +93,13 @@ test('the credits name everybody once, and a translator with the language', () =
   ]);
 });
 
+test('a credit keeps the brackets that are part of it', async () => {
+  const library = await setUp();
+  library.replace('download/hat.md', 'A. Writer', 'A. Writer [retold]');
+  await importInto(library, ['hat.md']);
+  assert.match(library.read(`${DRAFT}/story.yaml`), /Text: A\. Writer \[retold\]\n/);
+});
+
 test('the pictures become the cover and the pages, in the order of their numbers', async () => {
   const { cover, pages } = parse(imported.read(`${DRAFT}/scenes.yaml`));
   const widthOf = async ({ picture }) =>

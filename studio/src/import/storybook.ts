@@ -3,7 +3,8 @@ import { unknown, type Place, type Problems } from '../library/problems.ts';
 import { PAGE_MARK, PAGE_RULE, readMarkdown, type Row } from '../library/markdown.ts';
 import { isLanguage } from '../library/wordings.ts';
 
-const CREDIT = /^[*-] ?(?<role>[^:]+): ?\[?(?<names>.*?)\]?$/;
+const CREDIT = /^[*-] ?(?<role>[^:]+): ?(?<names>.*)$/;
+const IN_BRACKETS = /^\[([^\]]*)\]$/;
 const OPEN_LICENCE = /^(CC[- ]BY([- ]SA)?|CC0|Public Domain)([- ]\d\.\d)?$/i;
 const NON_COMMERCIAL = /\bNC\b|non-?commercial/i;
 
@@ -51,7 +52,8 @@ function creditsIn(rows: Row[]): Storybook['credits'] {
     // A row that names no role goes on from the one above.
     const credit = CREDIT.exec(text)?.groups;
     role = credit?.role ?? role;
-    const names = `${credits.get(role)?.text ?? ''} ${credit?.names ?? text}`.trim();
+    const added = credit?.names?.replace(IN_BRACKETS, '$1') ?? text;
+    const names = `${credits.get(role)?.text ?? ''} ${added}`.trim();
     if (names) credits.set(role, { text: names, place });
   }
   return credits;
