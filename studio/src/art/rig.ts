@@ -78,6 +78,7 @@ export const rigOf = memoize((drawing: Drawing): Rig => {
     root: groupOf(svg, identity()),
     definitionsFor(markup) {
       const ids = new Set(referencesIn(markup));
+      // A gradient may refer to another. The loop also visits the ids that it adds.
       for (const id of ids) for (const other of referencesIn(definitionOf(id))) ids.add(other);
       return `<defs>${[...ids].map(definitionOf).join('')}</defs>`;
     },

@@ -29,27 +29,23 @@ const AIRBORNE_VALUES = ['spread', 'flying'];
 export function swingsOf(actor: Actor, part: string, direction = 1): Swing[] {
   const limb = part.split('-').at(-1) ?? part;
   const gestureSwings = actor.drawing.parts.includes('head') ? GESTURE_SWINGS : HEADLESS_SWINGS;
+  const living = actor.kind === 'puppet' ? outOfStep(actor.name, LIVING[limb] ?? []) : [];
+  // Wings beat together, and other limbs take turns.
+  const sign = limb === 'wing' ? direction : sideOf(part);
   const strides = GAITS.flatMap((gait) =>
     during(gaitWindows(actor, gait), GAIT_SWINGS[gait]?.[limb]),
-  );
+  ).map((swing) => ({ ...swing, by: swing.by * sign }));
   const gestures = GESTURES.flatMap((gesture) =>
     during(
       gestureWindows(actor, (cue) => cue.gestures.includes(gesture)),
       gestureSwings[gesture]?.[limb],
     ),
   );
-  return [
-    ...(actor.kind === 'puppet' ? outOfStep(actor.name, LIVING[limb] ?? []) : []),
-    ...strides.map((swing) => ({
-      ...swing,
-      by: swing.by * (limb === 'wing' ? direction : sideOf(part)),
-    })),
-    ...gestures,
-    ...during(
-      gestureWindows(actor, (cue) => cue.wavedParts.includes(part)),
-      [WAVE],
-    ),
-  ];
+  const waves = during(
+    gestureWindows(actor, (cue) => cue.wavedParts.includes(part)),
+    [WAVE],
+  );
+  return [...living, ...strides, ...gestures, ...waves];
 }
 
 /** The swings that bring the lids or the talking mouth into sight. */
@@ -63,13 +59,16 @@ export function swapsOf(actor: Actor, feature: 'eyes' | 'mouth'): Swing[] {
 
 /** So that no two characters breathe or blink together. */
 export function outOfStep(name: string, swings: Swing[]): Swing[] {
-  const phase = parseInt(hashOf(name).slice(0, 2), 16) / 256;
+  const firstByte = parseInt(hashOf(name).slice(0, 2), 16);
+  const phase = firstByte / 256;
   return swings.map((swing) => ({ ...swing, phase }));
 }
 
 /** Legs stride in diagonal pairs. */
 function sideOf(part: string): number {
-  return /far|right/.test(part) === /back|hind/.test(part) ? 1 : -1;
+  const isFar = /far|right/.test(part);
+  const isHind = /back|hind/.test(part);
+  return isFar === isHind ? 1 : -1;
 }
 
 function during(windows: Window[], swings: Swing[] = []): Swing[] {
@@ -87,17 +86,18 @@ function gaitWindows(actor: Actor, gait: Gait): Window[] {
 }
 
 /** A bird that has flown hovers until it folds its wings or goes on. */
-function flightOf({ from, to, after }: Cue, { cues, never }: Actor): Span {
+function flightOf({ from, to, after }: Cue, { cues, pastTheEnd }: Actor): Span {
   if (!isAirborne(after)) return { from, to };
   const later = cues.filter((cue) => cue.from >= to);
   const next = later.find((cue) => cue.gait !== 'move' || !isAirborne(cue.after));
-  return { from, to: next?.from ?? never };
+  return { from, to: next?.from ?? pastTheEnd };
 }
 
 function isAirborne({ show }: State): boolean {
   return Object.values(show).some((value) => AIRBORNE_VALUES.includes(value));
 }
 
+/** Makes one of windows that follow each other, so that a swing does not start again. */
 function joined(windows: Window[]): Window[] {
   const all: Window[] = [];
   for (const window of windows) {

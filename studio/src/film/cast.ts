@@ -11,7 +11,7 @@ import { matrixAt } from './placedCutouts.ts';
 import { roleOf } from './role.ts';
 import type { FilmScript } from './script.ts';
 
-interface Player {
+interface CutMember {
   member: CastMember;
   actor: Actor;
   joint: Joint<Cutout>;
@@ -22,12 +22,12 @@ export async function cutCast(
   script: FilmScript,
   scissors: Scissors,
 ): Promise<Map<string, Joint<Cutout>>> {
-  const players = await Promise.all(
+  const members = await Promise.all(
     script.scene.cast.map((member) => cutMember(member, script, scissors)),
   );
   return new Map(
-    players.map(({ member, joint }) => {
-      const carrier = players.find((other) => other.member.name === member.carrier?.name);
+    members.map(({ member, joint }) => {
+      const carrier = members.find((other) => other.member.name === member.carrier?.name);
       return [member.name, carrier ? carried(joint, carrier, member.carrier?.part) : joint];
     }),
   );
@@ -47,7 +47,7 @@ async function cutMember(
   member: CastMember,
   script: FilmScript,
   scissors: Scissors,
-): Promise<Player> {
+): Promise<CutMember> {
   const { name, kind, drawing } = member;
   const carries = script.scene.cast.flatMap(
     ({ carrier }) => (carrier?.name === name && carrier.part) || [],
@@ -72,12 +72,9 @@ function swingsInProportion(actor: Actor): Motion {
  * Hangs a load from copies of its carrier's joints, so that it keeps its own place in the order of
  * drawing. It is placed as in the still picture, so the carrier's pose there is undone first.
  */
-function carried(load: Joint<Cutout>, { actor, joint }: Player, part = ''): Joint<Cutout> {
+function carried(load: Joint<Cutout>, { actor, joint }: CutMember, part = ''): Joint<Cutout> {
   const limbs = limbsDownTo(part, joint);
-  const stillTurns = limbs.map(({ motion, part }): Motion => {
-    const turn = part ? (actor.still.turn[part.name] ?? 0) * part.direction : 0;
-    return { pivot: motion.pivot, start: { turn } };
-  });
+  const stillTurns = limbs.map((limb) => stillTurnOf(limb, actor));
   const stillPlace = journeyOf({ ...actor, start: actor.still, cues: [] });
   const motions = [
     joint.motion,
@@ -87,12 +84,18 @@ function carried(load: Joint<Cutout>, { actor, joint }: Player, part = ''): Join
   return motions.reduceRight((inner, motion) => ({ motion, pieces: [inner] }), load);
 }
 
+function stillTurnOf({ motion, part }: Joint<Cutout>, { still }: Actor): Motion {
+  const turn = part ? (still.turn[part.name] ?? 0) * part.direction : 0;
+  return { pivot: motion.pivot, start: { turn } };
+}
+
 function limbsDownTo(part: string, { pieces }: Joint<Cutout>): Joint<Cutout>[] {
   const [next] = narrowedTo(part, pieces);
   if (!next) return [];
   return next.part ? [next, ...limbsDownTo(part, next)] : limbsDownTo(part, next);
 }
 
+/** The one placing that cancels these nested ones. */
 function undoing(motions: Motion[]): Motion {
   const { a, b, c, d, e, f } = inverse(
     compose(motions.map((motion) => matrixAt(motion, atRest(0)))),

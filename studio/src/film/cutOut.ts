@@ -35,7 +35,7 @@ export function cutOut(group: RigGroup, actor: Actor, scissors: Scissors): Promi
 
   async function cutJoint(joint: Joint<string>, outer: number): Promise<Joint<Cutout>> {
     const overhang = joint.part ? Math.max(outer, BACKDROP_PART_OVERHANG) : outer;
-    return livened({ ...joint, pieces: await cutAll(joint.pieces, overhang) });
+    return withSelfMotion({ ...joint, pieces: await cutAll(joint.pieces, overhang) });
   }
 
   async function cutMarkup(markup: string, overhang: number): Promise<Cutout | null> {
@@ -57,7 +57,7 @@ function widened({ left, top, width, height }: Box, share: number): Box {
   };
 }
 
-function livened(joint: Joint<Cutout>): Joint<Cutout> {
+function withSelfMotion(joint: Joint<Cutout>): Joint<Cutout> {
   const { part, pieces } = joint;
   if (!part?.selfMotion) return joint;
   const swings = outOfStep(part.name, swingsByItself(part.selfMotion, reachOf(part, pieces)));

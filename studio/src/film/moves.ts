@@ -1,6 +1,6 @@
 import type { Channel, Motion, Move } from '@story/core';
 import { clamp, range } from 'es-toolkit';
-import { openingOf, partOf, type Cue, type Role, type Span, type State } from './role.ts';
+import { openingOf, sliceOf, type Cue, type Role, type Span, type State } from './role.ts';
 
 const FLIP_LINES = 0.05;
 const FADE_LINES = 0.05;
@@ -76,7 +76,7 @@ export function presenceOf(
     (state) => Number(isThere(state)),
     (cue, by) => {
       const span = manner === 'swap' ? openingOf(cue, SWAP_LINES) : cue;
-      return by > 0 ? partOf(span, 0, FADE_SHARE) : partOf(span, 1 - FADE_SHARE, 1);
+      return by > 0 ? sliceOf(span, 0, FADE_SHARE) : sliceOf(span, 1 - FADE_SHARE, 1);
     },
   );
 }
@@ -106,7 +106,7 @@ function leapsOf(cue: Cue): Move[] {
   if (cue.gait !== 'hop') return [];
   const count = clamp(Math.round(distance / HOP.length), HOP.least, HOP.most);
   const height = HOP.height * Math.min(cue.after.size, 1);
-  return range(count).map((hop) => leap(partOf(cue, hop / count, (hop + 1) / count), height));
+  return range(count).map((hop) => leap(sliceOf(cue, hop / count, (hop + 1) / count), height));
 }
 
 function leap({ from, to }: Span, height: number): Move {

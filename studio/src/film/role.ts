@@ -10,6 +10,7 @@ export interface Span {
   to: number;
 }
 
+/** An action with its time, and the actor's state on either side of it. */
 export interface Cue extends Span, Action {
   before: State;
   after: State;
@@ -17,11 +18,13 @@ export interface Cue extends Span, Action {
 
 /** What one actor does on a page. */
 export interface Role {
+  /** In the still picture. */
   still: State;
+  /** In the film's first frame. */
   start: State;
   cues: Cue[];
   /** A time that the page never reaches. */
-  never: number;
+  pastTheEnd: number;
 }
 
 const PLAIN: State = {
@@ -44,11 +47,11 @@ export function timedBeats({ lines }: FilmScript): (Beat & Span)[] {
 }
 
 export function roleOf(script: FilmScript, name: string, pictured: Change & Partial<Figure>): Role {
-  const variants = Array.from(
+  const firstValues = Array.from(
     pictured.drawing?.variants ?? [],
     ([variant, [first = '']]) => [variant, first] as const,
   );
-  const still = changed({ ...PLAIN, show: Object.fromEntries(variants) }, pictured);
+  const still = changed({ ...PLAIN, show: Object.fromEntries(firstValues) }, pictured);
   const start = changed(still, script.start.get(name) ?? {});
   const cues: Cue[] = [];
   for (const { actions, from, to } of timedBeats(script)) {
@@ -59,11 +62,11 @@ export function roleOf(script: FilmScript, name: string, pictured: Change & Part
     const after = changed(action.settles ? settled : before, action.change);
     cues.push({ ...action, from, to, before, after });
   }
-  return { still, start, cues, never: script.lines.length + 1 };
+  return { still, start, cues, pastTheEnd: script.lines.length + 1 };
 }
 
-/** The part of a span between two shares of it. */
-export function partOf({ from, to }: Span, first: number, last: number): Span {
+/** The stretch of a span between two shares of it. */
+export function sliceOf({ from, to }: Span, first: number, last: number): Span {
   return { from: from + (to - from) * first, to: from + (to - from) * last };
 }
 

@@ -12,6 +12,8 @@ export interface Scrap {
 
 /** A scrap is measured on a drawing of about this many pixels across. */
 const MEASURING_WIDTH = 240;
+/** Without a clear margin, the edge of a turned image would be jagged. */
+const MARGIN_PIXELS = 1;
 
 export function pictureOfScrap(markup: string, box: Box, pixelsPerUnit: number): Picture {
   const { left, top, width, height } = box;
@@ -41,10 +43,9 @@ export async function measureScrap({ markup, area }: Scrap): Promise<Box | null>
   return { left, top, width: right - left, height: bottom - top };
 }
 
-/** With a clear margin, without which the edge of a turned image would be jagged. */
 function paintedSpan(painted: Uint8Array, start: number, length: number): [number, number] {
-  const first = Math.max(painted.indexOf(1) - 1, 0);
-  const end = Math.min(painted.lastIndexOf(1) + 2, painted.length);
+  const first = Math.max(painted.indexOf(1) - MARGIN_PIXELS, 0);
+  const end = Math.min(painted.lastIndexOf(1) + 1 + MARGIN_PIXELS, painted.length);
   const unitsPerPixel = length / painted.length;
   return [Math.floor(start + first * unitsPerPixel), Math.ceil(start + end * unitsPerPixel)];
 }

@@ -85,6 +85,7 @@ function wrapped(pieces: Markups, wrap: (markup: string) => string): Markups {
   );
 }
 
+/** Neighbouring markups become one, and so one image. */
 function merged(pieces: Markups): Markups {
   const runs: Markups = [];
   for (const piece of pieces) {
