@@ -27,19 +27,14 @@ export async function importStory({
   picturesFolder,
 }: StoryImport): Promise<string> {
   const problems = new Problems();
-  const books = sortBy(compact(files.map((file) => readStorybook(file, problems))), [
-    ({ language }) => LANGUAGES.indexOf(language),
-  ]);
+  const books = readBooks(files, problems);
   const pictures = pictureFilesIn(picturesFolder).map((name) => join(picturesFolder, name));
   await checkPictureFiles(picturesFolder, problems);
   const [first = null] = books;
-  if (first) checkBooksAgree(first, books, problems);
-  if (first && pictures.length !== first.pages.length + 1) {
-    problems.add(
-      first.title.place,
-      `This needs a cover and ${counted(first.pages.length, 'more picture')}, ` +
-        `but ${picturesFolder} has ${pictures.length} in all.`,
-    );
+  if (first) {
+    checkPageCounts(first, books, problems);
+    checkOneForEachLanguage(books, problems);
+    checkPictureCount(first, pictures.length, picturesFolder, problems);
   }
 
   const id = idOf(problems.refuseOr(first));
@@ -47,7 +42,13 @@ export async function importStory({
   return id;
 }
 
-function checkBooksAgree(first: Storybook, books: Storybook[], problems: Problems): void {
+/** In the app's order of languages, so that an English title gives the id. */
+function readBooks(files: string[], problems: Problems): Storybook[] {
+  const books = compact(files.map((file) => readStorybook(file, problems)));
+  return sortBy(books, [({ language }) => LANGUAGES.indexOf(language)]);
+}
+
+function checkPageCounts(first: Storybook, books: Storybook[], problems: Problems): void {
   const expected = first.pages.length;
   for (const { title, language, pages } of books.filter(({ pages }) => pages.length !== expected)) {
     problems.add(
@@ -56,10 +57,27 @@ function checkBooksAgree(first: Storybook, books: Storybook[], problems: Problem
         `but the ${nameOf(first.language)} has ${expected}.`,
     );
   }
+}
+
+function checkOneForEachLanguage(books: Storybook[], problems: Problems): void {
   const oneOfEach = uniqBy(books, ({ language }) => language);
   for (const { title, language } of difference(books, oneOfEach)) {
     problems.add(title.place, `Another of the files is in ${nameOf(language)} already.`);
   }
+}
+
+function checkPictureCount(
+  { title, pages }: Storybook,
+  count: number,
+  folder: string,
+  problems: Problems,
+): void {
+  if (count === pages.length + 1) return;
+  problems.add(
+    title.place,
+    `This needs a cover and ${counted(pages.length, 'more picture')}, ` +
+      `but ${folder} has ${count} in all.`,
+  );
 }
 
 function idOf({ title, language }: Storybook): string {
