@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { idsOf, spell, timeWords, tokensOf } from './tokens.ts';
+import { idsOf, joinSymbols, timeWords, tokensOf } from './tokens.ts';
 import { splitWords } from './words.ts';
 
 function lettersAsTokens(line) {
@@ -12,7 +12,7 @@ function evenDurations(tokens) {
 }
 
 test('words are laid out with their marks and a space between each two', () => {
-  assert.equal(spell(lettersAsTokens('“Oh,  go on!”')), 'Oh, go on!');
+  assert.equal(joinSymbols(lettersAsTokens('“Oh,  go on!”')), 'Oh, go on!');
 });
 
 test('a symbol can stand for one id or several', () => {

@@ -16,7 +16,7 @@ export function tokensOf(words: { word: Word; symbols: string[] }[]): Token[] {
   ]);
 }
 
-export function spell(tokens: Token[]): string {
+export function joinSymbols(tokens: Token[]): string {
   return tokens.map(({ symbol }) => symbol).join('');
 }
 

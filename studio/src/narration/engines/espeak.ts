@@ -1,5 +1,5 @@
 import type { EspeakEvent } from '@echogarden/espeak-ng-emscripten';
-import { spell, timeWords, type Token } from '../tokens.ts';
+import { joinSymbols, timeWords, type Token } from '../tokens.ts';
 import type { Voice } from '../voices.ts';
 import type { Word } from '../words.ts';
 import type { Engine, Speech } from './engine.ts';
@@ -25,7 +25,7 @@ async function speak(words: Word[], voice: Voice): Promise<Speech> {
   );
   const samples: number[] = [];
   const events: EspeakEvent[] = [];
-  synthesizer.synthesize(spell(characters), (chunk, chunkEvents) => {
+  synthesizer.synthesize(joinSymbols(characters), (chunk, chunkEvents) => {
     samples.push(...chunk);
     events.push(...chunkEvents);
   });
@@ -35,7 +35,9 @@ async function speak(words: Word[], voice: Voice): Promise<Speech> {
   return {
     samples: Float32Array.from(samples, (sample) => sample / FULL_SCALE),
     sampleRate: synthesizer.get_samplerate(),
-    phonemes: words.map((word) => spell(sounds.filter((sound) => sound.word === word))).join(' '),
+    phonemes: words
+      .map((word) => joinSymbols(sounds.filter((sound) => sound.word === word)))
+      .join(' '),
     words: timeWords(sounds, durationsMs, sounds[0]?.atMs ?? 0),
   };
 }

@@ -5,7 +5,7 @@ import type { Language } from '@story/core';
 import { memoize, once } from 'es-toolkit';
 import { Tensor } from 'onnxruntime-node';
 import { z } from 'zod';
-import { idsOf, spell, timeWords, tokensOf, type Token } from '../tokens.ts';
+import { idsOf, joinSymbols, timeWords, tokensOf, type Token } from '../tokens.ts';
 import type { Voice } from '../voices.ts';
 import type { Word } from '../words.ts';
 import type { Engine, Speech } from './engine.ts';
@@ -52,7 +52,7 @@ async function speak(words: Word[], voice: Voice, language: Language): Promise<S
   return {
     samples,
     sampleRate: SAMPLE_RATE,
-    phonemes: spell(tokens),
+    phonemes: joinSymbols(tokens),
     words: timeWords(padded, durationsMs, TIMING_OFFSET_MS),
   };
 }

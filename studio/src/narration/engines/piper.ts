@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { memoize } from 'es-toolkit';
 import { Tensor } from 'onnxruntime-node';
 import { z } from 'zod';
-import { idsOf, spell, timeWords, tokensOf } from '../tokens.ts';
+import { idsOf, joinSymbols, timeWords, tokensOf } from '../tokens.ts';
 import type { Voice } from '../voices.ts';
 import type { Word } from '../words.ts';
 import type { Engine, Speech } from './engine.ts';
@@ -51,7 +51,7 @@ async function speak(words: Word[], voice: Voice): Promise<Speech> {
   return {
     samples,
     sampleRate: config.audio.sample_rate,
-    phonemes: spell(tokens),
+    phonemes: joinSymbols(tokens),
     words: timeWords(padded, durationsMs, 0),
   };
 }

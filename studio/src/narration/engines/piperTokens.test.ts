@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { spell, tokensOf } from '../tokens.ts';
+import { joinSymbols, tokensOf } from '../tokens.ts';
 import { splitWords } from '../words.ts';
 import { padForPiper, piperSymbols } from './piperTokens.ts';
 
@@ -27,13 +27,13 @@ test('the longest cluster wins', () => {
 });
 
 test('a text has a start, an end and a pad between each two symbols', () => {
-  assert.equal(spell(padded('go on')), '^_g_o_ _o_n_._$');
+  assert.equal(joinSymbols(padded('go on')), '^_g_o_ _o_n_._$');
 });
 
 test('the pad after a sound is timed with its word', () => {
-  assert.equal(spell(padded('go on').filter(({ word }) => word?.text === 'go')), 'g_o_');
+  assert.equal(joinSymbols(padded('go on').filter(({ word }) => word?.text === 'go')), 'g_o_');
 });
 
 test('a dash and an ellipsis become marks that Piper knows', () => {
-  assert.equal(spell(padded('a—b…')), '^_a_,_ _b_._$');
+  assert.equal(joinSymbols(padded('a—b…')), '^_a_,_ _b_._$');
 });
