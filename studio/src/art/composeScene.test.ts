@@ -42,9 +42,13 @@ test('a variant shows its first value where the scene says nothing', async () =>
   assert.equal(await colourAt(draw({ cast: [figure(FACES)] }), 600, 450), RED);
 });
 
-test('only the chosen value is drawn, even if the artist left it hidden', async () => {
+test('the chosen value is drawn, even if the artist left it hidden', async () => {
   const image = draw({ cast: [figure(FACES, { show: { face: 'laughing' } })] });
   assert.equal(await colourAt(image, 600, 450), BLUE);
+});
+
+test('a value that is not chosen is left out', async () => {
+  const image = draw({ cast: [figure(FACES, { show: { face: 'laughing' } })] });
   assert.equal(await colourAt(image, 670, 450), WHITE);
 });
 

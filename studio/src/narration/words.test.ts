@@ -80,8 +80,12 @@ test('a currency is read after its amount', () => {
   assert.equal(readAloud('₹20 दो', 'hi'), '20 रुपये दो.');
 });
 
-test('a sign that stands for a word is read, but an emoji is not', () => {
-  assert.deepEqual(textsOf('Tom & Jo 🌙 got 50%'), ['Tom', '&', 'Jo', 'got', '50', '%']);
+test('a sign that stands for a word is read', () => {
+  assert.deepEqual(textsOf('Tom & Jo got 50%'), ['Tom', '&', 'Jo', 'got', '50', '%']);
+});
+
+test('an emoji is not read', () => {
+  assert.deepEqual(textsOf('Good 🌙 night'), ['Good', 'night']);
 });
 
 test('an abbreviation is read in full, with no pause after it', () => {
