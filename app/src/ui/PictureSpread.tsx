@@ -29,6 +29,8 @@ const styles = StyleSheet.create({
   above: { width: '100%', aspectRatio: PICTURE_ASPECT_RATIO },
   corners: {
     position: 'absolute',
+    // Over Magic Mode's awning too.
+    zIndex: 2,
     top: SPACE.small,
     right: SPACE.small,
     left: SPACE.small,

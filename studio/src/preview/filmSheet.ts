@@ -15,7 +15,7 @@ interface Strip {
 
 const OVERVIEW: Strip = { frame: { width: 240, height: 180 }, framesPerLine: 3 };
 const DETAIL: Strip = { frame: { width: 376, height: 282 }, framesPerLine: 10 };
-const UPRIGHT: Strip = { frame: { width: 182, height: 394 }, framesPerLine: 5 };
+const UPRIGHT: Strip = { frame: { width: 182, height: 214 }, framesPerLine: 5 };
 const DETAIL_COLUMNS = 5;
 
 /** One row: the page's first frame and a few of each line. */

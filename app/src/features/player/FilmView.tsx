@@ -1,68 +1,42 @@
-import { currentStep, type Film } from '@story/core';
-import { tellingOf } from '@story/core/magic';
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { currentStep } from '@story/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { CINEMA, PaletteContext, RADIUS, SCRIM, SPACE } from '../../ui/theme.ts';
-import { Stage } from '../magic/Stage.tsx';
+import { Awning } from '../../ui/Awning.tsx';
+import { CINEMA, PaletteContext, RADIUS, SCRIM, SMALLEST_TARGET, SPACE } from '../../ui/theme.ts';
 import { Controls } from './Controls.tsx';
-import { PageSwipe } from './PageSwipe.tsx';
+import { Projection, type FilmProps } from './Projection.tsx';
 import type { Reading } from './reading/reading.ts';
 import { StoryLine } from './StoryLine.tsx';
 import { useAside } from './useAside.ts';
 
-interface FilmViewProps {
-  reading: Reading;
-  film: Film;
-}
+// Width over height. A narrower stage often has room for only one of two characters.
+const NARROWEST_STAGE = 0.85;
 
-/** Magic Mode: the film fills the screen, under a caption of the line being heard. */
-export function FilmView({ reading, film }: FilmViewProps): ReactNode {
+/** Magic Mode. Both ways of holding the phone share one tree, so that turning it restarts nothing. */
+export function FilmView({ reading, film }: FilmProps): ReactNode {
   const { width, height } = useWindowDimensions();
-  const isSideways = width > height;
+  const isUpright = width <= height;
+  const layout = isUpright ? upright : sideways;
   return (
     <PaletteContext value={CINEMA}>
-      <PageSwipe onTurn={(by) => reading.playback.send({ kind: 'page-turned', by })}>
+      {isUpright && (
+        <Awning>
+          <View style={upright.roomForButtons} />
+        </Awning>
+      )}
+      <View style={[layout.stage, isUpright && { height: width / NARROWEST_STAGE }]}>
         <Projection reading={reading} film={film} />
-      </PageSwipe>
-      {!isSideways && <View style={styles.roomBelow} />}
-      <View style={[styles.foot, isSideways && styles.sidewaysFoot]}>
-        <View style={[styles.caption, isSideways && styles.fill]}>
-          <Caption reading={reading} />
+      </View>
+      <View style={layout.roomBelow}>
+        <View style={layout.foot}>
+          <View style={[styles.caption, layout.caption]}>
+            <Caption reading={reading} />
+          </View>
+          <Controls reading={reading} isCompact={!isUpright} />
         </View>
-        <Controls reading={reading} isCompact={isSideways} />
       </View>
     </PaletteContext>
-  );
-}
-
-function Projection({ reading, film }: FilmViewProps): ReactNode {
-  const { playback, content } = reading;
-  const [size, setSize] = useState<LayoutRectangle>();
-  const queue = useStore(playback.queue);
-  const speed = useStore(playback.playhead, (playhead) => playhead?.speed ?? 1);
-  // On a slow connection the film waits for its line.
-  const isVoiced = useStore(playback.playhead, (playhead) => playhead?.playId === queue.playId);
-  const telling = useMemo(() => tellingOf(queue, content.pages), [queue, content]);
-  const reducesMotion = useReducedMotion();
-  const page = film.pages[queue.pageIndex];
-  const still = queue.pages[queue.pageIndex]?.picture;
-
-  return (
-    <View testID="film" style={styles.fill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
-      {page && still && size && (
-        <Stage
-          page={page}
-          still={still}
-          telling={telling}
-          isPlaying={queue.status === 'playing' && isVoiced}
-          speed={speed}
-          reducesMotion={reducesMotion}
-          size={{ width: size.width, height: size.height }}
-        />
-      )}
-    </View>
   );
 }
 
@@ -73,10 +47,29 @@ function Caption({ reading }: { reading: Reading }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  // Fixed, so that the film keeps its size from line to line. A long caption rises over it.
-  roomBelow: { height: 190 },
-  foot: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  sidewaysFoot: { flexDirection: 'row', alignItems: 'flex-end' },
-  caption: { margin: SPACE.small, borderRadius: RADIUS.medium, backgroundColor: SCRIM },
+  caption: { marginHorizontal: SPACE.small, borderRadius: RADIUS.medium, backgroundColor: SCRIM },
+});
+
+const AT_BOTTOM = {
+  position: 'absolute',
+  right: 0,
+  bottom: 0,
+  left: 0,
+  pointerEvents: 'box-none',
+} as const;
+
+const upright = StyleSheet.create({
+  roomForButtons: { height: SMALLEST_TARGET - SPACE.small },
+  stage: { flexShrink: 1 },
+  // The caption has no say in this, so that the film keeps its size. A long one rises over it.
+  roomBelow: { height: 190, flexGrow: 1 },
+  foot: { ...AT_BOTTOM, minHeight: '100%' },
+  caption: { marginVertical: 'auto' },
+});
+
+const sideways = StyleSheet.create({
+  stage: { flex: 1 },
+  roomBelow: AT_BOTTOM,
+  foot: { flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  caption: { flex: 1, marginVertical: SPACE.small },
 });
