@@ -9,6 +9,13 @@ import { descendantsOf, markedWith, numbersIn, parseSvg, SvgError } from './svg.
 const SELF_MOTIONS = ['sway', 'flicker', 'twinkle', 'drift', 'flap', 'pour'] as const;
 export type SelfMotion = (typeof SELF_MOTIONS)[number];
 
+const KNOWN_VALUES: Record<string, readonly string[]> = {
+  motion: SELF_MOTIONS,
+  layer: ['sky', 'distance', 'setting', 'glow', 'foreground'],
+  eyes: ['open', 'blink'],
+  mouth: ['rest', 'talk'],
+};
+
 export interface Condition {
   variant: string;
   values: string[];
@@ -32,7 +39,7 @@ export interface Pose {
 export function parseDrawing(source: string): Drawing {
   const root = parseSvg(source);
   const elements = descendantsOf(root);
-  checkSelfMotions(elements);
+  checkMarks(elements);
   checkPivots(elements);
   const variants = new Map<string, string[]>();
   for (const [, condition] of markedWith(elements, 'data-when')) {
@@ -47,10 +54,12 @@ export function selfMotionOf(part: Element): SelfMotion | undefined {
   return SELF_MOTIONS.find((motion) => motion === part.getAttribute('data-motion'));
 }
 
-function checkSelfMotions(elements: Element[]): void {
-  for (const [part, motion] of markedWith(elements, 'data-motion')) {
-    if (!selfMotionOf(part))
-      throw new SvgError(unknown('motion', motion, SELF_MOTIONS), part.lineNumber);
+function checkMarks(elements: Element[]): void {
+  for (const [mark, known] of Object.entries(KNOWN_VALUES)) {
+    for (const [element, value] of markedWith(elements, `data-${mark}`)) {
+      if (!known.includes(value))
+        throw new SvgError(unknown(mark, value, known), element.lineNumber);
+    }
   }
 }
 

@@ -59,8 +59,8 @@ function spotOf(member: Joint<Cutout>, lines: number): Spot | null {
   const [shown = member] = narrowedTo('head', [member]);
   const corners = placedCutouts([shown], atRest(lines)).flatMap(cornersOf);
   if (corners.length === 0) return null;
-  const across = spanOf(corners.map(([x]) => x));
-  const down = spanOf(corners.map(([, y]) => y));
+  const across = extentOf(corners.map(([x]) => x));
+  const down = extentOf(corners.map(([, y]) => y));
   return {
     x: across.middle,
     y: down.middle,
@@ -68,7 +68,7 @@ function spotOf(member: Joint<Cutout>, lines: number): Spot | null {
   };
 }
 
-function spanOf(values: number[]): { middle: number; length: number } {
+function extentOf(values: number[]): { middle: number; length: number } {
   const [least, most] = [Math.min(...values), Math.max(...values)];
   return { middle: Math.round((least + most) / 2), length: Math.round(most - least) };
 }

@@ -1,4 +1,4 @@
-import type { Motion, Piece } from '@story/core';
+import type { FilmPage, Motion, Piece } from '@story/core';
 import { atRest, placingAt } from '@story/core/magic';
 import { cloneDeepWith, omitBy, round } from 'es-toolkit';
 import { isEmpty } from 'es-toolkit/compat';
@@ -26,4 +26,16 @@ export function condenseMotion({ pivot, start = {}, moves, swings }: Motion): Mo
   return cloneDeepWith(motion, (value) =>
     typeof value === 'number' ? round(value, DECIMALS) : undefined,
   );
+}
+
+/** Neighbours at one depth move together, so they become one layer. */
+export function condenseLayers(layers: FilmPage['layers']): FilmPage['layers'] {
+  const condensed: FilmPage['layers'] = [];
+  for (const layer of layers) {
+    const pieces = condensePieces(layer.pieces);
+    const last = condensed.at(-1);
+    if (last?.depth === layer.depth) last.pieces.push(...pieces);
+    else if (pieces.length > 0) condensed.push({ ...layer, pieces });
+  }
+  return condensed;
 }

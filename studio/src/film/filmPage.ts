@@ -5,13 +5,14 @@ import { FRONT_LAYERS } from '../art/scene.ts';
 import type { Actor } from './acting.ts';
 import { shotOf, subjectOf } from './camera.ts';
 import { cutCast } from './cast.ts';
-import { condenseMotion, condensePieces } from './condense.ts';
+import { condenseLayers, condenseMotion } from './condense.ts';
 import { cutOut, type Scissors } from './cutOut.ts';
 import { roleOf } from './role.ts';
 import { BACKDROP, type FilmScript } from './script.ts';
 
 type Layer = FilmPage['layers'][number];
 
+/** The share of a pan by which a layer goes along with the camera. Below zero it goes against it. */
 const LAYER_DEPTHS: Record<string, number> = { sky: 0.1, distance: 0.04, foreground: -0.04 };
 
 export async function cutFilmPage(script: FilmScript, scissors: Scissors): Promise<FilmPage> {
@@ -53,15 +54,4 @@ function cutBackdrop(
 
 function nameOf(layer: RigGroup | string): string {
   return typeof layer === 'string' ? '' : (layer.layer ?? '');
-}
-
-function condenseLayers(layers: Layer[]): Layer[] {
-  const condensed: Layer[] = [];
-  for (const layer of layers) {
-    const pieces = condensePieces(layer.pieces);
-    const last = condensed.at(-1);
-    if (last?.depth === layer.depth) last.pieces.push(...pieces);
-    else if (pieces.length > 0) condensed.push({ ...layer, pieces });
-  }
-  return condensed;
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { speechOf } from './fixtureSpeech.ts';
+import { speechOf } from '../../test/fixtureSpeech.ts';
 import { master } from './mastering.ts';
 
 const SILENCE = [400, 0];

@@ -1,5 +1,5 @@
 import type { WordTiming } from '@story/core';
-import type { Speech } from './engines/engine.ts';
+import type { Speech } from '../src/narration/engines/engine.ts';
 
 type Stretch = [lengthMs: number, level: number];
 
