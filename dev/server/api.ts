@@ -24,8 +24,8 @@ const SECRET_BYTES = 32;
 export const MEDIA_FOLDER = resolve(LOCAL_FOLDER, 'media');
 
 const terminalMailer: Mailer = {
-  async send({ to, subject }) {
-    console.log(`\nMail to ${to}: ${subject}\n`);
+  async send({ to, subject, text }) {
+    console.log(`\nMail to ${to}: ${subject}\n\n${text}`);
   },
 };
 

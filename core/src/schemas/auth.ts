@@ -11,7 +11,12 @@ const emailSchema = z
   .overwrite(tidyEmail)
   .refine(isEmail, `Give one e-mail address of at most ${MAX_EMAIL_LENGTH} characters.`);
 
-export const codeRequestSchema = z.object({ email: emailSchema, language: languageSchema });
+export const codeRequestSchema = z.object({
+  email: emailSchema,
+  language: languageSchema,
+  /** A child may be holding the phone, so the mail keeps the code out of its notification. */
+  resetsPin: z.boolean().optional(),
+});
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 export const signInRequestSchema = z.object({

@@ -56,6 +56,13 @@ for (const language of LANGUAGES) {
     await api.requestCode(ANA, language);
     assert.ok(mailbox.mails[0]?.subject.includes(mailbox.lastCodeFor(ANA)));
   });
+
+  test(`a notification of a PIN reset does not show the code in ${language}`, async () => {
+    await api.call('POST', '/auth/codes', { body: { email: ANA, language, resetsPin: true } });
+    const [{ subject, text }] = mailbox.mails;
+    const notification = subject + text.slice(0, 250);
+    assert.ok(!notification.includes(mailbox.lastCodeFor(ANA)));
+  });
 }
 
 test('a wrong code gets the same reply whether or not the address has an account', async () => {

@@ -5,7 +5,7 @@ import type { Database } from '../database/connection.ts';
 import { Refusal } from '../http/refusal.ts';
 import { signatureOf, signaturesMatch, type Keys } from '../keys.ts';
 import type { Services } from '../services.ts';
-import { codeMail } from './codeMail.ts';
+import { codeMail, pinResetMail } from './codeMail.ts';
 import {
   deleteSignInCodesRequestedBefore,
   lockOrCreateSignInCode,
@@ -25,7 +25,7 @@ const FORGET_ADDRESS_AFTER_MS = DAY_MS + CODE_LIFETIME_MS;
 /** Never looks at the accounts, so nothing in the reply tells whether the address has one. */
 export async function sendCode(
   { db, clock, mailer, keys }: Services,
-  { email, language }: CodeRequest,
+  { email, language, resetsPin }: CodeRequest,
 ): Promise<void> {
   const now = clock.now();
   await forgetOldAddresses(db, now);
@@ -33,8 +33,9 @@ export async function sendCode(
   // Counted first and taken back on failure, so that no lock waits for the mail server.
   await countSend(db, email, now);
   const code = randomCode();
+  const writeMail = resetsPin ? pinResetMail : codeMail;
   try {
-    await mailer.send({ to: email, ...codeMail(language, code, CODE_LIFETIME_MINUTES) });
+    await mailer.send({ to: email, ...writeMail(language, code, CODE_LIFETIME_MINUTES) });
   } catch (cause) {
     await takeBackSend(db, email, now);
     throw new Refusal('mail-failed', 'The code could not be mailed.', { cause });

@@ -13,9 +13,9 @@ import { useCodeRequest } from '../sign-in/useCodeRequest.ts';
 export function ForgotPinScreen(): ReactNode {
   const words = useWords();
   const { email } = useFamily().account;
-  const codeRequest = useCodeRequest();
+  const codeRequest = useCodeRequest({ resetsPin: true });
 
-  if (codeRequest.isSuccess) return <CodeEntry email={email} offersCode={false} />;
+  if (codeRequest.isSuccess) return <CodeEntry email={email} resetsPin />;
   return (
     <Page title={words('pin.forgot')}>
       <Text>{words('pin.resetAdvice', { email })}</Text>

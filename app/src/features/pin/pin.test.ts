@@ -10,7 +10,7 @@ import {
   type,
   typePin,
 } from '@story/test/app/user.ts';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 async function leaveAndReturn() {
   await sendAppTo('background');
@@ -127,6 +127,18 @@ test("the keyboard is not asked to offer a child the code from the parent's mail
   await tap('Send me a code');
 
   expect(await screen.findByLabelText('Six-digit code')).toHaveProp('autoComplete', 'off');
+});
+
+test('no code for a forgotten PIN stands in the subject of its mail', async () => {
+  const { mails } = (await atProfilePicker()).backend.mailbox;
+  await tap('Parents');
+  await tap('Forgot your PIN?');
+
+  await tap('Send me a code');
+  await tap('Send a new code');
+
+  const subject = 'Reset your Bilingual Kids Story PIN';
+  await waitFor(() => expect(mails.slice(-2)).toMatchObject([{ subject }, { subject }]));
 });
 
 test('a forgotten PIN is replaced after signing in again', async () => {

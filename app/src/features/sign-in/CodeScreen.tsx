@@ -17,18 +17,18 @@ import { Text } from '../../ui/Text.tsx';
 import { useCodeRequest } from './useCodeRequest.ts';
 
 type CodeEntryProps = SignInRoutes['Code'] & {
-  /** Whether the phone may offer the code from the parent's mailbox. */
-  offersCode: boolean;
+  /** A child may be holding the phone, which must then not offer the code from the mailbox. */
+  resetsPin?: boolean;
 };
 
 export function CodeScreen({ route }: SignInScreenProps<'Code'>): ReactNode {
-  return <CodeEntry {...route.params} offersCode />;
+  return <CodeEntry {...route.params} />;
 }
 
 export function CodeEntry(props: CodeEntryProps): ReactNode {
-  const { email } = props;
+  const { email, resetsPin } = props;
   const words = useWords();
-  const resend = useCodeRequest();
+  const resend = useCodeRequest({ resetsPin });
   return (
     <Page title={words('signIn.checkMail')}>
       <Row>
@@ -49,7 +49,7 @@ export function CodeEntry(props: CodeEntryProps): ReactNode {
   );
 }
 
-function CodeForm({ email, linkTicket, offersCode }: CodeEntryProps): ReactNode {
+function CodeForm({ email, linkTicket, resetsPin }: CodeEntryProps): ReactNode {
   const words = useWords();
   const { session } = usePhone();
   const signIn = useMutation({
@@ -83,7 +83,7 @@ function CodeForm({ email, linkTicket, offersCode }: CodeEntryProps): ReactNode 
           value={field.value}
           onChangeText={type}
           inputMode="numeric"
-          autoComplete={offersCode ? 'one-time-code' : 'off'}
+          autoComplete={resetsPin ? 'off' : 'one-time-code'}
           autoFocus
           style={styles.code}
         />
