@@ -58,6 +58,7 @@ export interface Phone extends SignInReply {
   editChild(child: Child): Promise<Reply<{ children: Child[] }>>;
   deleteChild(childId: string): Promise<Reply<{ children: Child[] }>>;
   catalog(headers?: Record<string, string>): Promise<Reply<Catalog>>;
+  catalogAfter(etag: string): Promise<Reply<Catalog>>;
   story(storyId: string): Promise<Reply<StoryContent>>;
   mediaPass(folder: string): Promise<Reply<MediaPass>>;
   sync(records?: unknown[], cursor?: number): Promise<Reply<SyncReply>>;
@@ -132,6 +133,7 @@ export function createPhone(url: string, signedIn: SignInReply): Phone {
     editChild: ({ id, ...details }) => call('PUT', `/children/${id}`, { body: details }),
     deleteChild: (childId) => call('DELETE', `/children/${childId}`),
     catalog: (headers) => call('GET', '/catalog', { headers }),
+    catalogAfter: (etag) => call('GET', `/catalog?after=${encodeURIComponent(etag)}`),
     story: (storyId) => call('GET', `/stories/${storyId}`),
     mediaPass: (folder) => call('GET', `/media-passes/${folder}`),
     sync: (records = [], cursor = 0) => call('POST', '/sync', { body: { records, cursor } }),

@@ -1,10 +1,12 @@
 import type { Story } from '@story/core';
 import { MEDIA_FOLDER } from '@story/dev/server/api.ts';
+import { saveStories } from '@story/server/catalog/publishing.ts';
 import { getStory } from '@story/server/catalog/queries.ts';
 import { startTestServer, type TestServer, type TestServerOptions } from './server.ts';
 
 export interface Backend extends TestServer {
   story: (id: string) => Promise<Story>;
+  publish: (story: Story) => Promise<void>;
 }
 
 /** Half past ten on a Monday morning in Kolkata. */
@@ -23,5 +25,6 @@ export function withStories(server: TestServer): Backend {
   return {
     ...server,
     story: (id) => getStory(server.db, id),
+    publish: (story) => saveStories(server.db, [story]),
   };
 }

@@ -1,5 +1,5 @@
 import { hasPremium, type Film, type StoryContent, type StorySummary } from '@story/core';
-import { withTimeout } from 'es-toolkit';
+import { unionBy, withTimeout } from 'es-toolkit';
 import type { StoreApi } from 'zustand';
 import { bundledStories } from '../../assets/bundle/stories.ts';
 import type { TaggedCatalog } from './api/familyApi.ts';
@@ -24,8 +24,11 @@ export async function openLibrary({ services, database, api, mirror }: Parts): P
   });
 
   async function refreshCatalog(): Promise<void> {
-    const changed = await api.catalog(catalog.store.getState().etag);
-    if (changed) await catalog.save(changed);
+    const held = catalog.store.getState();
+    const changed = await api.catalog(held.etag);
+    if (!changed) return;
+    const stories = unionBy(changed.stories, changed.isWhole ? [] : held.stories, ({ id }) => id);
+    await catalog.save({ stories, etag: changed.etag });
   }
 
   async function playableCopy(storyId: string): Promise<Copy | null> {

@@ -96,7 +96,12 @@ export interface Story {
   film: Film | null;
 }
 
-export const catalogSchema = z.object({ stories: z.array(storySummarySchema) });
+export const catalogSchema = z.object({
+  /** Newest first. */
+  stories: z.array(storySummarySchema),
+  /** If false, these are only the stories that are newer than the caller's. */
+  isWhole: z.boolean(),
+});
 export type Catalog = z.infer<typeof catalogSchema>;
 
 /** Opens one media folder for at least an hour: a file is at `${folderAddress}/${fileName}`. */

@@ -1,3 +1,4 @@
+import type { LocalDay } from '@story/core';
 import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../database/connection.ts';
 import { sharedSelect } from '../database/sharedSelect.ts';
@@ -25,3 +26,11 @@ export const catalogDigestOn = sharedSelect(
   ({ day }) => sql<string>`coalesce(
     (select digest from catalog_digests where day <= ${day} order by day desc limit 1), 'empty')`,
 );
+
+/** The day up to which the holder of this tag has every story as it now is, if there is one. */
+export async function lastDayHeldWith(db: Database, etag: string): Promise<LocalDay | undefined> {
+  const [digest] = /[0-9a-f]{32}/.exec(etag) ?? [];
+  if (!digest) return undefined;
+  const query = db.selectFrom('catalogDigests').select('day').where('digest', '=', digest);
+  return (await query.executeTakeFirst())?.day;
+}

@@ -10,9 +10,14 @@ export function catalogDigest(db: Database, now: Date): Promise<string> {
 }
 
 /** Newest first. */
-export async function listSummaries(db: Database, now: Date): Promise<StorySummary[]> {
+export async function listSummaries(
+  db: Database,
+  now: Date,
+  afterDay: LocalDay = '-infinity',
+): Promise<StorySummary[]> {
   const rows = await publishedStories(db, now)
     .select('summary')
+    .where('publishedOn', '>', afterDay)
     .orderBy('publishedOn', 'desc')
     .orderBy('id')
     .execute();

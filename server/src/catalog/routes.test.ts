@@ -21,12 +21,15 @@ beforeEach(async () => {
 const currentTag = async () => String((await phone.catalog()).headers.get('etag'));
 
 test('the catalog lists the stories whose date has come, newest first', async () => {
-  assert.deepEqual((await phone.catalog()).body, { stories: [premium.summary, free.summary] });
+  assert.deepEqual((await phone.catalog()).body, {
+    stories: [premium.summary, free.summary],
+    isWhole: true,
+  });
 });
 
 test('an empty library is an empty catalog', async () => {
   await db.deleteFrom('stories').execute();
-  assert.deepEqual((await phone.catalog()).body, { stories: [] });
+  assert.deepEqual((await phone.catalog()).body, { stories: [], isWhole: true });
 });
 
 test('an unchanged catalog is not sent again', async () => {
@@ -70,6 +73,28 @@ test("the catalog is sent again when a story's date comes", async () => {
   const { body } = await (await api.signedInPhone(ANA)).catalog({ 'if-none-match': tag });
   assert.deepEqual(body.stories[0], tomorrows.summary);
 });
+
+test('a phone that lacks only the newest stories gets only those', async () => {
+  const tag = await currentTag();
+  clock.set('2027-03-16T00:00:00Z');
+  const { body } = await (await api.signedInPhone(ANA)).catalogAfter(tag);
+  assert.deepEqual(body, { stories: [tomorrows.summary], isWhole: false });
+});
+
+const CHANGES_TO_THE_PAST = {
+  'a correction': () => saveStories(db, [aStory('free', { revision: 'second' })]),
+  'a withdrawal': () => withdrawStory(db, 'free'),
+  'another story of the same day': () =>
+    saveStories(db, [aStory('twin', { publishedOn: '2027-03-15' })]),
+};
+
+for (const [change, makeChange] of Object.entries(CHANGES_TO_THE_PAST)) {
+  test(`a phone gets the whole catalog after ${change}`, async () => {
+    const tag = await currentTag();
+    await makeChange();
+    assert.deepEqual((await phone.catalogAfter(tag)).body, (await phone.catalog()).body);
+  });
+}
 
 test("a free story's pages are handed out", async () => {
   assert.deepEqual((await phone.story('free')).body, free.content);

@@ -14,6 +14,7 @@ import type { Server } from '../http/httpServer.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { requireOpenStory, requireStory } from './access.ts';
+import { lastDayHeldWith } from './digests.ts';
 import { catalogDigest, getContent, getFilm, listSummaries } from './queries.ts';
 import { listStoryFiles } from './storyFiles.ts';
 
@@ -28,14 +29,20 @@ export function addCatalogRoutes(server: Server, services: Services): void {
 
   server.get(
     '/catalog',
-    { schema: { response: { 200: catalogSchema, 304: z.undefined() } } },
-    async ({ headers }, reply) => {
+    {
+      schema: {
+        querystring: z.object({ after: z.string().default('') }),
+        response: { 200: catalogSchema, 304: z.undefined() },
+      },
+    },
+    async ({ headers, query }, reply) => {
       const now = clock.now();
       const etag = `"${await catalogDigest(db, now)}"`;
       reply.headers({ etag, 'cache-control': 'private, no-cache' });
       // The header can list several tags, and a proxy that compresses puts W/ before ours.
       if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
-      return { stories: await listSummaries(db, now) };
+      const lastDayHeld = await lastDayHeldWith(db, query.after);
+      return { stories: await listSummaries(db, now, lastDayHeld), isWhole: !lastDayHeld };
     },
   );
 

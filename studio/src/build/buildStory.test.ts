@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import { splitMediaPath } from '@story/core';
 import { storyContentSchema, storySummarySchema } from '@story/core/schemas';
-import { noop, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import sharp from 'sharp';
 import { buildCrow } from '../../test/buildCrow.ts';
 import { STORY_FILES } from '../../test/fixtureFiles.ts';

@@ -22,7 +22,7 @@ import type {
 } from '@story/core';
 import type { ApiRequest, Send } from './http.ts';
 
-export interface TaggedCatalog extends Catalog {
+export interface TaggedCatalog extends Pick<Catalog, 'stories'> {
   etag: string | null;
 }
 
@@ -39,7 +39,7 @@ export interface FamilyApi extends MediaStore {
   deleteChild: (childId: string) => Promise<ChildrenReply>;
 
   /** Null if the catalog still has this tag. */
-  catalog: (etag: string | null) => Promise<TaggedCatalog | null>;
+  catalog: (etag: string | null) => Promise<(Catalog & TaggedCatalog) | null>;
   story: (storyId: string) => Promise<StoryContent>;
   film: (storyId: string) => Promise<Film>;
   storyFiles: (storyId: string, languages: Language[]) => Promise<StoryFiles>;
@@ -68,9 +68,10 @@ export function familyApi(send: Send): FamilyApi {
     return (await send<Body>({ method, path, body })).body;
   }
 
-  async function catalog(etag: string | null): Promise<TaggedCatalog | null> {
+  async function catalog(etag: string | null): Promise<(Catalog & TaggedCatalog) | null> {
     const headers = etag ? { 'If-None-Match': etag } : undefined;
-    const reply = await send<Catalog>({ method: 'GET', path: '/catalog', headers });
+    const path = `/catalog?after=${encodeURIComponent(etag ?? '')}`;
+    const reply = await send<Catalog>({ method: 'GET', path, headers });
     return reply.status === NOT_MODIFIED ? null : { ...reply.body, etag: reply.etag };
   }
 

@@ -29,6 +29,18 @@ test('a search that finds nothing offers the way back to every story', async () 
   expect(screen.getByLabelText('Find a story')).toHaveDisplayValue('');
 });
 
+test('a story that comes out later joins those that the phone has', async () => {
+  const phone = await atHome();
+  const summary = { ...CROW.summary, id: 'sequel', publishedOn: '2027-03-15' };
+  await phone.backend.publish({ ...CROW, summary });
+
+  relaunch(phone);
+  await tap('Mia');
+  await searchFor(titleOf(CROW));
+
+  await expectToSee('2 stories');
+});
+
 test('a theme shows only its own stories', async () => {
   await atHome();
   await tapLabelled('Library');
