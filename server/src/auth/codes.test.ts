@@ -51,6 +51,9 @@ test('each of the seven languages has a mail of its own', async () => {
   assert.equal(wordings.size, 7);
 });
 
+// About five lines of a phone's notification.
+const PREVIEW_LENGTH = 250;
+
 for (const language of LANGUAGES) {
   test(`the subject shows the code in ${language}`, async () => {
     await api.requestCode(ANA, language);
@@ -60,7 +63,7 @@ for (const language of LANGUAGES) {
   test(`a notification of a PIN reset does not show the code in ${language}`, async () => {
     await api.call('POST', '/auth/codes', { body: { email: ANA, language, resetsPin: true } });
     const [{ subject, text }] = mailbox.mails;
-    const notification = subject + text.slice(0, 250);
+    const notification = subject + text.slice(0, PREVIEW_LENGTH);
     assert.ok(!notification.includes(mailbox.lastCodeFor(ANA)));
   });
 }

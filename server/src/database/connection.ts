@@ -20,6 +20,7 @@ export function connectDatabase(url: string): Database {
     connectionString: url,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    onConnect: turnJitOff,
   });
   // A cut connection emits an error that ends the process unless something listens. There is
   // nothing more to do: the pool replaces the connection, and a query that was using it rejects.
@@ -30,6 +31,11 @@ export function connectDatabase(url: string): Database {
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+/** Our queries are short. One that the planner overrates would take 100 times as long to compile. */
+function turnJitOff(client: pg.ClientBase): unknown {
+  return client.query('set jit = off');
 }
 
 /** When every address of a host refuses, the error has a code and no message. */

@@ -32,3 +32,8 @@ test('a failed query does not spoil the next', async () => {
   await assert.rejects(dayAfter(db, { day: 'no day' }));
   assert.equal(await dayAfter(db, { day: '2027-01-01' }), '2027-01-02');
 });
+
+test('PostgreSQL does not stop to compile a shared query', async () => {
+  const jit = sharedSelect({}, () => sql`current_setting('jit')`);
+  assert.equal(await jit(db, {}), 'off');
+});

@@ -6,7 +6,6 @@ import { selectJson, type TextSql } from '../database/selectJson.ts';
 export interface LockedAccount {
   email: string;
   timeZone: string;
-  lastChangeNumber: number;
 }
 
 export function findOrCreateAccount(db: Database, email: string, now: Date): Promise<Account> {
@@ -27,7 +26,7 @@ export function lockAccount(
 ): Promise<LockedAccount | undefined> {
   return transaction
     .selectFrom('accounts')
-    .select(['email', 'timeZone', 'lastChangeNumber'])
+    .select(['email', 'timeZone'])
     .where('id', '=', accountId)
     .forUpdate()
     .executeTakeFirst();

@@ -95,7 +95,7 @@ for (const [overtaker, overtake] of Object.entries(OVERTAKERS)) {
     const overview = await getOverview(db, phone.account.id, clock.now(), 'UTC');
     await overtake();
     const request = { cursor: 0, records: [reading] };
-    assert.equal(await takeRecords(db, overview, request, clock.now().toISOString()), 'overtaken');
+    assert.equal(await takeRecords(db, overview, request, clock.now().toISOString()), null);
     assert.deepEqual(await findRecords(db, [recordKey(reading)]), []);
   });
 }

@@ -1,40 +1,46 @@
 import { isTimeZone, type SyncReply, type SyncRequest } from '@story/core';
+import { invariant } from 'es-toolkit';
 import { updateAccount } from '../account/queries.ts';
 import { saveDeviceTimeZone, type Device } from '../auth/queries.ts';
 import type { Database } from '../database/connection.ts';
 import { withAccountLock } from '../family/accountLock.ts';
-import { getOverview } from '../family/overview.ts';
+import { getOverview, type Overview } from '../family/overview.ts';
 import type { Services } from '../services.ts';
 import { pageAfter } from './pages.ts';
-import { takeRecords } from './takeRecords.ts';
+import { takeRecords, type Taken } from './takeRecords.ts';
 
 /** Most syncs bring nothing and fetch nothing. For those, the overview is the only query. */
 export async function sync(
-  services: Services,
+  { db, clock }: Services,
   device: Device,
   request: SyncRequest,
 ): Promise<SyncReply> {
-  const { db, clock } = services;
+  const { accountId } = device;
   const now = clock.now();
   const serverTime = now.toISOString();
   const timeZone = timeZoneOf(request, device);
 
-  const overview = await getOverview(db, device.accountId, now, timeZone);
-  const taken = await takeRecords(db, overview, request, serverTime);
-  // Another of the family's requests has got through, so this cannot go on for ever.
-  if (taken === 'overtaken') return sync(services, device, request);
+  async function attempt(connection: Database): Promise<(Overview & Taken) | null> {
+    const overview = await getOverview(connection, accountId, now, timeZone);
+    const taken = await takeRecords(connection, overview, request, serverTime);
+    return taken && { ...overview, ...taken };
+  }
+
+  // The lock costs three round trips, so it is taken only after another request got in between.
+  const outcome = (await attempt(db)) ?? (await withAccountLock(db, accountId, attempt));
+  invariant(outcome, "A sync was overtaken while it held the account's lock.");
   if (timeZone !== device.timeZone) await saveTimeZone(db, device, timeZone);
 
-  const { children, settings, entitlement, dailyStories, recordings } = overview;
+  const { rejected, children, settings, entitlement, dailyStories, recordings } = outcome;
   return {
-    rejected: taken.rejected,
+    rejected,
     children,
     settings: { ...settings, timeZone },
     entitlement,
     dailyStories,
     recordings,
     serverTime,
-    ...(await pageAfter(db, device.accountId, taken.cursor, taken.lastChangeNumber)),
+    ...(await pageAfter(db, accountId, outcome.cursor, outcome.lastChangeNumber)),
   };
 }
 

@@ -12,23 +12,23 @@ import type { Overview } from '../family/overview.ts';
 import { checkRecords } from './checkRecords.ts';
 import { findRecords, saveChanges } from './queries.ts';
 
-interface Taken extends Pick<SyncReply, 'rejected'> {
+export interface Taken extends Pick<SyncReply, 'rejected'> {
   /** The phone has every change up to this one. */
   cursor: number;
   lastChangeNumber: number;
 }
 
-/** Merges a phone's records into the family's, unless the family has changed since the overview. */
+/** Merges a phone's records into the family's. Null if the family has changed since the overview. */
 export async function takeRecords(
   db: Database,
   { accountId, children, lastChangeNumber: before }: Overview,
   { records, cursor }: SyncRequest,
   serverTime: string,
-): Promise<Taken | 'overtaken'> {
+): Promise<Taken | null> {
   const { accepted, rejected } = checkRecords(records, children);
   const arrivals = accepted.map((record) => boundRecord(record, serverTime));
   const changed = changedRecords(await findRecords(db, arrivals.map(recordKey)), arrivals);
-  if ((await saveChanges(db, accountId, changed, before)) === 'overtaken') return 'overtaken';
+  if ((await saveChanges(db, accountId, changed, before)) === 'overtaken') return null;
 
   const lastChangeNumber = before + changed.length;
   const hasAllAlready = cursor === before && isEqual(changed, accepted);
