@@ -65,7 +65,16 @@ export interface Rig {
   definitionsFor: (markup: string) => string;
 }
 
-export const rigOf = memoize((drawing: Drawing): Rig => {
+// Weak, because a large library reads its drawings again for each batch of stories.
+const rigs = new WeakMap<Drawing, Rig>();
+
+export function rigOf(drawing: Drawing): Rig {
+  const rig = rigs.get(drawing) ?? parseRig(drawing);
+  rigs.set(drawing, rig);
+  return rig;
+}
+
+function parseRig(drawing: Drawing): Rig {
   const svg = parseSvg(drawing.source);
   const elements = new Map(
     markedWith(descendantsOf(svg), 'id').map(([element, id]) => [id, element]),
@@ -83,7 +92,7 @@ export const rigOf = memoize((drawing: Drawing): Rig => {
       return `<defs>${[...ids].map(definitionOf).join('')}</defs>`;
     },
   };
-});
+}
 
 function referencesIn(markup: string): string[] {
   return markup.match(/(?<=url\(\s*(?:'|&quot;)?#|href="#)[^\s'"&)]+/g) ?? [];

@@ -5,7 +5,7 @@ import { hashOf } from '../hash.ts';
 import { storyFolder } from '../library/folders.ts';
 import { CODE_FOLDERS, REPOSITORY_LIBRARY } from '../paths.ts';
 
-// Down to "narration/ta". Its hundreds of clips are only ever added or removed, which marks it.
+// Down to "narration/ta". `narrate` only adds and removes its hundreds of clips, which marks it.
 const STORY_DEPTH = 2;
 
 /** A story's stamp differs once any file that goes into it has been touched. */

@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
@@ -19,30 +19,34 @@ interface StoryCache {
   save: (built: BuiltStory) => Promise<void>;
 }
 
+export function storyCacheFolder(library: string): string {
+  return join(BUILD_CACHE, `stories-${hashOf(library)}`);
+}
+
 /** Keeps the library's builds that have these stamps, and deletes its others. */
 export function openStoryCache(library: string, stampsById: Map<string, string>): StoryCache {
-  const folder = join(BUILD_CACHE, `stories-${hashOf(library)}`);
-  const fileOf = (name: string): string => join(folder, `${name}.json`);
+  const folder = storyCacheFolder(library);
   const stories = new Map<string, CachedStory>();
-
-  function keepIfFresh(name: string): void {
-    const [id = '', stamp, revision = ''] = name.split('.');
-    if (stamp === stampsById.get(id)) stories.set(id, { id, revision, read: () => read(name) });
-    else rmSync(fileOf(name), { force: true });
-  }
-
-  async function read(name: string): Promise<BuiltStory> {
-    return JSON.parse(await readFile(fileOf(name), 'utf8')) as BuiltStory;
-  }
 
   async function save(built: BuiltStory): Promise<void> {
     const { id, revision } = built.story.summary;
-    const name = [id, stampsById.get(id), revision].join('.');
-    await writeFileAtomic(fileOf(name), JSON.stringify(built));
-    keepIfFresh(name);
+    const file = join(folder, `${id}.${stampsById.get(id)}.${revision}.json`);
+    await writeFileAtomic(file, JSON.stringify(built));
+    stories.set(id, { id, revision, read: () => readBuilt(file) });
   }
 
   mkdirSync(folder, { recursive: true });
-  namesIn(folder, '.json').forEach(keepIfFresh);
+  for (const name of namesIn(folder, '.json')) {
+    const [id = '', stamp, revision = ''] = name.split('.');
+    const file = join(folder, `${name}.json`);
+    if (stamp === stampsById.get(id))
+      stories.set(id, { id, revision, read: () => readBuilt(file) });
+    else rmSync(file, { force: true });
+  }
   return { find: (id) => stories.get(id), save };
+}
+
+async function readBuilt(file: string): Promise<BuiltStory> {
+  if (!existsSync(file)) throw new Error('Another run has rebuilt the library. Publish again.');
+  return JSON.parse(await readFile(file, 'utf8')) as BuiltStory;
 }

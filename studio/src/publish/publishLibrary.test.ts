@@ -118,6 +118,15 @@ test('a clip that has gone missing is noticed', async (context) => {
   await assert.rejects(publish(), /Run narrate/);
 });
 
+test('a clip that was overwritten is never stored under its old name', async (context) => {
+  const { library, publish } = await setUp(context);
+  await publish();
+  const [clip] = readdirSync(join(library.folder, 'stories/crow/narration/en'));
+  library.write(`stories/crow/narration/en/${clip}`, 'Another sound.');
+
+  await assert.rejects(publish({ media: folderMediaStorage(scratchFolder()) }), /was overwritten/);
+});
+
 test('an edit that keeps the size of its file is noticed', async (context) => {
   const { library, publish } = await setUp(context);
   await publish();
