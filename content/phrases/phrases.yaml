@@ -259,9 +259,9 @@ milestone-curious-cub:
   hi: जिज्ञासु शावक
   ta: ஆர்வக் குட்டி
   kn: ಕುತೂಹಲದ ಮರಿ
-  fr: Ourson curieux
+  fr: Petit tigre curieux
   es: Cachorro curioso
-  de: Neugieriges Bärchen
+  de: Neugieriger Tiger
 milestone-bright-spark:
   en: Bright Spark
   hi: चमकती चिंगारी

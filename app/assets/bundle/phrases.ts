@@ -981,16 +981,16 @@ export const phrases = {
       "audio": "catalog/06feba7c8e4fd5e2fcc2987918d835a6.m4a"
     },
     "fr": {
-      "text": "Ourson curieux",
-      "audio": "catalog/ea58a7a67c327d0d38152d121b82324d.m4a"
+      "text": "Petit tigre curieux",
+      "audio": "catalog/a1b938dcf80bb6d2f237b141106f6d3a.m4a"
     },
     "es": {
       "text": "Cachorro curioso",
       "audio": "catalog/e1e9cb218db0761e8737929802ca402d.m4a"
     },
     "de": {
-      "text": "Neugieriges Bärchen",
-      "audio": "catalog/c13134add27a032df97f12a563abd85a.m4a"
+      "text": "Neugieriger Tiger",
+      "audio": "catalog/dd1d00191f65eb6d048fdb5b6390b1c8.m4a"
     }
   },
   "milestone-bright-spark": {
