@@ -86,9 +86,9 @@ export function codeMail(language: Language, code: string, minutes: number): Omi
 
 /** A notification shows a mail's subject and its first lines, so the code comes last. */
 export function pinResetMail(language: Language, code: string, minutes: number): Omit<Mail, 'to'> {
-  const { pinSubject, pinOpening, enterIt, lifetime, notYou } = WORDINGS[language];
+  const { pinSubject, pinOpening, lifetime, notYou } = WORDINGS[language];
   return {
     subject: pinSubject,
-    text: `${pinOpening} ${notYou}\n\n${enterIt}\n\n${code}\n\n${lifetime(minutes)}\n`,
+    text: `${pinOpening} ${lifetime(minutes)} ${notYou}\n\n${code}\n`,
   };
 }
