@@ -28,6 +28,24 @@ test('two minutes before the limit, a warning is spoken between two lines', asyn
   expect(await listen(phone, 3)).toEqual(heard.map(clipOf));
 });
 
+test('a story that is opened after the limit gets no bookmark', async () => {
+  await withSecondsLeft(0);
+  await tryToPlay();
+  await tap('Home');
+
+  await findStory(APPU);
+
+  expect(screen.queryByText(/Your bookmark/)).not.toBeOnTheScreen();
+});
+
+test('after the limit, Story Detail says so in place of inviting the child in', async () => {
+  const phone = await withSecondsLeft(0);
+
+  await findStory(APPU);
+
+  expect(await listen(phone, 2)).toContain(clipOf(phrases['times-up'].en));
+});
+
 test('the limit stops the voice behind a locked screen', async () => {
   const phone = await withSecondsLeft(10);
   await openStory(APPU, 'Play');

@@ -19,6 +19,7 @@ interface BookProps {
   bookmark?: number | null;
 }
 
+/** Any narrower, and long Tamil words in a title break in the middle. */
 export const NARROWEST_BOOK = 150;
 
 /** A story's cover and title. A tap opens Story Detail. */

@@ -1,8 +1,16 @@
-import { languagesOf, suitsBedtime, type LanguagePair, type StorySummary } from '@story/core';
+import {
+  languagesOf,
+  secondsLeft,
+  suitsBedtime,
+  type LanguagePair,
+  type StorySummary,
+} from '@story/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useChild } from '../../data/contexts.ts';
 import { useIsOpen, useLanguagesWithinReach } from '../../data/useAccess.ts';
 import { useIsBedtime } from '../../data/useBedtime.ts';
+import { useReader } from '../../data/useReader.ts';
 import { nameLanguages } from '../../i18n/languageNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import type { ChildScreenProps } from '../../navigation/routes.ts';
@@ -14,7 +22,7 @@ import { Notice } from '../../ui/Notice.tsx';
 import { OverPicture, PictureSpread } from '../../ui/PictureSpread.tsx';
 import { Column, Screen, Scroller } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { usePhrases } from '../../voice/usePhrases.ts';
+import { usePhrases, type PhraseId } from '../../voice/usePhrases.ts';
 import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { DownloadButton } from '../downloads/DownloadButton.tsx';
 import { ModeButtons } from './ModeButtons.tsx';
@@ -32,7 +40,7 @@ export function StoryDetailScreen({
   const choosing = useReadingChoice(story);
   const { pair } = choosing.choice;
   const isAsleep = useIsBedtime() && !suitsBedtime(story);
-  const wayIn = useIsOpen()(story) ? 'tap-to-listen' : 'ask-a-grown-up';
+  const wayIn = useWayIn(story);
   const advice = phrase(isAsleep ? 'until-morning' : wayIn);
   useOpeningSpeech([story.title[pair.primary], advice]);
 
@@ -58,6 +66,13 @@ export function StoryDetailScreen({
       </OverPicture>
     </Screen>
   );
+}
+
+function useWayIn(story: StorySummary): PhraseId {
+  const { dailyLimitMinutes } = useChild();
+  const { progress, today } = useReader();
+  if (!useIsOpen()(story)) return 'ask-a-grown-up';
+  return secondsLeft(dailyLimitMinutes, progress, today) > 0 ? 'tap-to-listen' : 'times-up';
 }
 
 function WaysIn({ choosing }: { choosing: Choosing }): ReactNode {

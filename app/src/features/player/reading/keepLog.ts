@@ -38,7 +38,7 @@ export const keepLog: Companion = (reading) => {
     return stopAll([playback.playhead.subscribe(count), playback.asidePositionMs.subscribe(count)]);
   }
 
-  void watch(log.pageOpened(playback.queue.getState().pageIndex));
+  if (secondsLeftIn(reading) > 0) void watch(log.pageOpened(playback.queue.getState().pageIndex));
   return stopAll([
     mode === 'read' ? countWhileOnScreen() : countWhileHeard(),
     playback.queue.subscribe(({ pageIndex, status }, before) => {
