@@ -76,3 +76,24 @@ test('a parent records two pages, and the child hears them before the narrator g
     expected,
   );
 });
+
+const SHORT_SCREENS = {
+  'a phone held sideways': { width: 763, height: 390 },
+  'a small phone': { width: 320, height: 568 },
+};
+
+for (const [phone, size] of Object.entries(SHORT_SCREENS)) {
+  test(`${phone} shows all of a question's pictures without scrolling`, async () => {
+    const page = await preview.newPage();
+    await page.setViewportSize(size);
+    await signUp(page, preview.backend);
+    await tap(page, 'Mia');
+    await findStory(page, APPU);
+
+    await tap(page, 'Read');
+    for (let turn = 0; turn < content.pages.length; turn += 1) await tap(page, 'Next page');
+
+    const { y, height } = await page.getByTestId('answer-picture').last().boundingBox();
+    assert.ok(y + height <= size.height);
+  });
+}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { failureCodeOf } from '../data/api/failure.ts';
 import { useWords } from '../i18n/useWords.ts';
 import { art, Art } from './Art.tsx';
@@ -7,6 +7,7 @@ import { Button } from './Button.tsx';
 import { Column, Scroller } from './Screen.tsx';
 import { Text } from './Text.tsx';
 import { SPACE, useColors } from './theme.ts';
+import { useScreenShape } from './useScreenShape.ts';
 
 interface NoticeProps {
   illustration: keyof typeof art.illustrations;
@@ -17,16 +18,19 @@ interface NoticeProps {
 
 /** Fills the place of what cannot be shown, and says what to do next. */
 export function Notice({ illustration, title, advice, children }: NoticeProps): ReactNode {
+  const { isFlat } = useScreenShape();
   return (
-    <Column style={styles.notice}>
+    <Column style={[styles.notice, isFlat && styles.flat]}>
       <Art source={art.illustrations[illustration]} width={200} height={160} />
-      <Text role="heading" kind="title" centered>
-        {title}
-      </Text>
-      <Text color="softInk" centered>
-        {advice}
-      </Text>
-      {children}
+      <View style={styles.message}>
+        <Text role="heading" kind="title" centered>
+          {title}
+        </Text>
+        <Text color="softInk" centered>
+          {advice}
+        </Text>
+        {children}
+      </View>
     </Column>
   );
 }
@@ -63,4 +67,6 @@ export function Loading(): ReactNode {
 
 const styles = StyleSheet.create({
   notice: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.medium },
+  flat: { flexDirection: 'row' },
+  message: { flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: SPACE.medium },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -34,11 +34,13 @@ export function Screen({ children, ground = 'ground', isInTabs }: ScreenProps): 
   );
 }
 
-export function Scroller({ children }: { children: ReactNode }): ReactNode {
+export function Scroller(props: ComponentPropsWithRef<typeof ScrollView>): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.grow} keyboardShouldPersistTaps="handled">
-      {children}
-    </ScrollView>
+    <ScrollView
+      contentContainerStyle={styles.grow}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
   );
 }
 

@@ -70,6 +70,7 @@ export const BEDTIME: Colors = {
 
 /** Captions over a film, which need no lamplight behind them. */
 export const CINEMA: Colors = { ...NIGHT, glow: 'transparent' };
+export const BEDTIME_CINEMA: Colors = { ...BEDTIME, glow: 'transparent' };
 
 /** Lies over every screen at bedtime, so that the pictures dim too. */
 export const BEDTIME_VEIL = { backgroundColor: '#2A1000', opacity: 0.22 };

@@ -13,6 +13,7 @@ import { Row } from '../../ui/Screen.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, READABLE_WIDTH, SPACE } from '../../ui/theme.ts';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 import { storyTitle } from '../story/storyTitle.ts';
 
 export function DailyStoryCard({
@@ -24,6 +25,7 @@ export function DailyStoryCard({
 }): ReactNode {
   const words = useWords();
   const navigation = useChildNavigation();
+  const { isFlat } = useScreenShape();
   const title = storyTitle(story, useChild().languages);
   const minutesLeft = Math.round((Date.parse(closesAt) - useNow().getTime()) / MS_PER_MINUTE);
   return (
@@ -32,10 +34,10 @@ export function DailyStoryCard({
         tone="lamp"
         radius={RADIUS.large}
         style={styles.card}
-        faceStyle={styles.face}
+        faceStyle={isFlat ? styles.flatFace : styles.face}
         onPress={() => navigation.navigate('StoryDetail', { story })}
       >
-        <Picture path={story.cover} style={styles.cover} />
+        <Picture path={story.cover} style={[styles.cover, { width: isFlat ? '30%' : '100%' }]} />
         <View style={styles.texts}>
           <Text kind="title" color="onLamp" language={title.language}>
             {title.text}
@@ -60,7 +62,13 @@ const FRAME = 6;
 const styles = StyleSheet.create({
   card: { maxWidth: READABLE_WIDTH, marginHorizontal: SPACE.large, marginTop: SPACE.small },
   face: { flexDirection: 'column', alignItems: 'stretch', padding: FRAME },
-  cover: { width: '100%', aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: RADIUS.large - FRAME },
-  texts: { paddingHorizontal: SPACE.medium, paddingTop: SPACE.small, paddingBottom: SPACE.tiny },
+  flatFace: { justifyContent: 'flex-start', padding: FRAME },
+  cover: { aspectRatio: PICTURE_ASPECT_RATIO, borderRadius: RADIUS.large - FRAME },
+  texts: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.medium,
+    paddingTop: SPACE.small,
+    paddingBottom: SPACE.tiny,
+  },
   countdown: { gap: SPACE.tiny },
 });

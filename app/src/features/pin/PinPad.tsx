@@ -8,6 +8,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 
 interface PinPadProps {
   isLocked?: boolean;
@@ -15,12 +16,14 @@ interface PinPadProps {
 }
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
-const KEY_WIDTH = 84;
+const KEY_WIDTH = 78;
+const KEY_GAP = SPACE.medium;
 
 /** The app's own keys, so that no keyboard learns or suggests the PIN. */
 export function PinPad({ isLocked, onEntered }: PinPadProps): ReactNode {
   const words = useWords();
   const [digits, setDigits] = useState('');
+  const columns = useScreenShape().isFlat ? 6 : 3;
 
   function type(digit: string): void {
     const isWhole = digits.length + 1 === PIN_LENGTH;
@@ -31,7 +34,7 @@ export function PinPad({ isLocked, onEntered }: PinPadProps): ReactNode {
   return (
     <View style={[styles.pad, isLocked && styles.locked]}>
       <Dots count={digits.length} />
-      <View style={styles.keys}>
+      <View style={[styles.keys, { width: columns * KEY_WIDTH + (columns - 1) * KEY_GAP }]}>
         {DIGITS.map((digit) => (
           <CutOut
             key={digit}
@@ -77,11 +80,10 @@ const styles = StyleSheet.create({
   locked: { opacity: 0.4 },
   dot: { width: 20, height: 20, borderWidth: 2, borderRadius: RADIUS.round },
   keys: {
-    width: 3 * KEY_WIDTH + 2 * SPACE.medium,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    gap: SPACE.medium,
+    gap: KEY_GAP,
   },
   key: { width: KEY_WIDTH, height: 56 },
 });

@@ -10,7 +10,7 @@ import { SMALLEST_TARGET, SPACE } from '../../ui/theme.ts';
 import type { Reading } from './reading/reading.ts';
 
 const ROOMY = { main: 68, side: 56, gap: SPACE.huge };
-const COMPACT = { main: 56, side: SMALLEST_TARGET, gap: SPACE.small };
+const COMPACT = { main: SMALLEST_TARGET, side: SMALLEST_TARGET, gap: SPACE.small };
 
 export function Controls({
   reading,
@@ -73,6 +73,6 @@ function PageProgress({ reading }: { reading: Reading }): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: SPACE.wide, paddingVertical: SPACE.small, gap: SPACE.small },
-  compact: { maxWidth: 200, paddingHorizontal: SPACE.small },
+  compact: { flexDirection: 'column-reverse', maxWidth: 200, paddingHorizontal: SPACE.small },
   buttons: { justifyContent: 'center' },
 });

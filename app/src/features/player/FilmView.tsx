@@ -1,9 +1,19 @@
 import { currentStep } from '@story/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Awning } from '../../ui/Awning.tsx';
-import { CINEMA, PaletteContext, RADIUS, SCRIM, SMALLEST_TARGET, SPACE } from '../../ui/theme.ts';
+import {
+  BEDTIME,
+  BEDTIME_CINEMA,
+  CINEMA,
+  PaletteContext,
+  RADIUS,
+  SMALLEST_TARGET,
+  SPACE,
+  useColors,
+} from '../../ui/theme.ts';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 import { Controls } from './Controls.tsx';
 import { Projection, type FilmProps } from './Projection.tsx';
 import type { Reading } from './reading/reading.ts';
@@ -15,25 +25,28 @@ const NARROWEST_STAGE = 0.85;
 
 /** Magic Mode. Both ways of holding the phone share one tree, so that turning it restarts nothing. */
 export function FilmView({ reading, film }: FilmProps): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const isUpright = width <= height;
-  const layout = isUpright ? upright : sideways;
+  const { width, isSideways } = useScreenShape();
+  const palette = useColors() === BEDTIME ? BEDTIME_CINEMA : CINEMA;
+  const layout = isSideways ? sideways : upright;
   return (
-    <PaletteContext value={CINEMA}>
-      {isUpright && (
+    <PaletteContext value={palette}>
+      {!isSideways && (
         <Awning>
           <View style={upright.roomForButtons} />
         </Awning>
       )}
-      <View style={[layout.stage, isUpright && { height: width / NARROWEST_STAGE }]}>
+      <View style={[layout.stage, !isSideways && { height: width / NARROWEST_STAGE }]}>
         <Projection reading={reading} film={film} />
       </View>
-      <View style={layout.roomBelow}>
-        <View style={layout.foot}>
-          <View style={[styles.caption, layout.caption]}>
+      <View style={layout.room}>
+        <View style={layout.front}>
+          <View style={layout.caption}>
+            <View style={[styles.shade, { backgroundColor: palette.sky }]} />
             <Caption reading={reading} />
           </View>
-          <Controls reading={reading} isCompact={!isUpright} />
+          <View style={layout.controls}>
+            <Controls reading={reading} isCompact={isSideways} />
+          </View>
         </View>
       </View>
     </PaletteContext>
@@ -47,29 +60,24 @@ function Caption({ reading }: { reading: Reading }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { marginHorizontal: SPACE.small, borderRadius: RADIUS.medium, backgroundColor: SCRIM },
+  shade: { position: 'absolute', inset: 0, borderRadius: RADIUS.medium, opacity: 0.8 },
 });
-
-const AT_BOTTOM = {
-  position: 'absolute',
-  right: 0,
-  bottom: 0,
-  left: 0,
-  pointerEvents: 'box-none',
-} as const;
 
 const upright = StyleSheet.create({
   roomForButtons: { height: SMALLEST_TARGET - SPACE.small },
   stage: { flexShrink: 1 },
   // The caption has no say in this, so that the film keeps its size. A long one rises over it.
-  roomBelow: { height: 190, flexGrow: 1 },
-  foot: { ...AT_BOTTOM, minHeight: '100%' },
-  caption: { marginVertical: 'auto' },
+  room: { height: 190, flexGrow: 1 },
+  front: { position: 'absolute', bottom: 0, width: '100%', minHeight: '100%' },
+  caption: { marginHorizontal: SPACE.small, marginVertical: 'auto' },
+  controls: {},
 });
 
 const sideways = StyleSheet.create({
   stage: { flex: 1 },
-  roomBelow: AT_BOTTOM,
-  foot: { flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none' },
-  caption: { flex: 1, marginVertical: SPACE.small },
+  room: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  front: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  caption: { margin: SPACE.small },
+  // In the sky beside the speed button, because small characters stand on the ground.
+  controls: { position: 'absolute', top: 0, right: 104 },
 });

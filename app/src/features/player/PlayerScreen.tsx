@@ -61,7 +61,7 @@ function OpenStory({ reading }: { reading: Reading }): ReactNode {
       ) : (
         <BookView reading={reading} />
       )}
-      <OverPicture>
+      <OverPicture isFullWidth={reading.film !== null}>
         <RoundButton
           icon="close"
           label={words('player.exit')}

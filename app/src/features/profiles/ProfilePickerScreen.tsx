@@ -16,7 +16,7 @@ import { useHush } from '../../voice/useHush.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
 import { useOpeningSpeech } from '../../voice/useVoice.ts';
 
-const AVATAR_SIZE = 140;
+const AVATAR_SIZE = 132;
 
 export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePicker'>): ReactNode {
   const words = useWords();

@@ -1,6 +1,6 @@
 import type { Answer, Language, Question } from '@story/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useWords } from '../../i18n/useWords.ts';
 import { RoundButton } from '../../ui/Button.tsx';
 import { CornerMark } from '../../ui/CornerMark.tsx';
@@ -9,6 +9,7 @@ import { Picture } from '../../ui/Picture.tsx';
 import { Row } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACE } from '../../ui/theme.ts';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 import type { Voice } from '../../voice/useVoice.ts';
 
 interface AnswersProps {
@@ -20,6 +21,8 @@ interface AnswersProps {
 }
 
 type AnswerProps = AnswersProps & { answer: Answer };
+
+const HEIGHT_AROUND_TWO_ROWS = 150;
 
 export function Answers(props: AnswersProps): ReactNode {
   const { kind, answers } = props.question;
@@ -35,13 +38,9 @@ export function Answers(props: AnswersProps): ReactNode {
 
 function PictureAnswer(props: AnswerProps): ReactNode {
   const { picture } = props.answer;
+  const width = usePictureWidth(props.question.answers.length);
   return (
-    <AnswerCard
-      of={props}
-      radius={RADIUS.large}
-      style={styles.pictureCard}
-      faceStyle={styles.pictureFace}
-    >
+    <AnswerCard of={props} radius={RADIUS.large} style={{ width }} faceStyle={styles.pictureFace}>
       {picture !== null && (
         <Picture
           testID="answer-picture"
@@ -52,6 +51,13 @@ function PictureAnswer(props: AnswerProps): ReactNode {
       )}
     </AnswerCard>
   );
+}
+
+/** A child who cannot read does not scroll, so all of the pictures must fit. */
+function usePictureWidth(count: number): DimensionValue {
+  const { height, isShort, isFlat } = useScreenShape();
+  if (isFlat) return (height - HEIGHT_AROUND_TWO_ROWS) / 2;
+  return isShort && count === 3 ? '30%' : '44%';
 }
 
 function TextAnswer(props: AnswerProps): ReactNode {
@@ -102,7 +108,6 @@ function verdictOn({ answer, question, chosenId }: AnswerProps): 'right' | 'wron
 const styles = StyleSheet.create({
   answers: { gap: SPACE.medium },
   pictures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  pictureCard: { width: '44%' },
   pictureFace: { padding: SPACE.small },
   picture: { width: '100%', aspectRatio: 1 },
   textCard: { flex: 1 },

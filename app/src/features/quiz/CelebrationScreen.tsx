@@ -18,9 +18,10 @@ import { Column, Row, Screen, Scroller } from '../../ui/Screen.tsx';
 import { Starfield } from '../../ui/Starfield.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 import { usePhrases } from '../../voice/usePhrases.ts';
 import { useOpeningSpeech } from '../../voice/useVoice.ts';
-import { Confetti, PopIn, Stars } from './Fanfare.tsx';
+import { Confetti, PopIn, SHORT_SCREEN_SCALE, Stars } from './Fanfare.tsx';
 
 const CHEERS = { 1: 'cheer-finished', 2: 'cheer-good', 3: 'cheer-perfect' } as const;
 const BADGE_SIZE = 120;
@@ -32,6 +33,7 @@ export function CelebrationScreen({ route }: ChildScreenProps<'Celebration'>): R
   const phrase = usePhrases();
   const { progress } = useReader();
   const [milestones] = useState(() => milestonesToCelebrate(progress, attempt));
+  const { isFlat } = useScreenShape();
   const stars = starsFor(attempt);
   const isQuiet = useIsWindingDown();
   const cheer = phrase(isQuiet ? 'cheer-bedtime' : CHEERS[stars]);
@@ -43,14 +45,16 @@ export function CelebrationScreen({ route }: ChildScreenProps<'Celebration'>): R
       <Starfield />
       {!isQuiet && <Confetti />}
       <Scroller>
-        <Column style={styles.stage}>
-          <Stars count={stars} />
-          <Text role="heading" kind="title" color="onSky" centered>
-            {cheer.text}
-          </Text>
-          <Text kind="label" color="lamp" centered>
-            {words('quiz.score', { score: attempt.score, total: attempt.total })}
-          </Text>
+        <Column style={[styles.stage, isFlat && styles.flatStage]}>
+          <View style={[styles.cheer, isFlat && styles.half]}>
+            <Stars count={stars} />
+            <Text role="heading" kind="title" color="onSky" centered>
+              {cheer.text}
+            </Text>
+            <Text kind="label" color="lamp" centered>
+              {words('quiz.score', { score: attempt.score, total: attempt.total })}
+            </Text>
+          </View>
           {milestones.length > 0 && <NewBadges milestones={milestones} />}
         </Column>
       </Scroller>
@@ -63,16 +67,20 @@ function NewBadges({ milestones }: { milestones: Milestone[] }): ReactNode {
   const words = useWords();
   const phrase = usePhrases();
   const { skyCard } = useColors();
+  const { isShort, isFlat } = useScreenShape();
   return (
-    <PopIn delayMs={BADGES_DELAY_MS} style={[styles.badgePanel, { backgroundColor: skyCard }]}>
+    <PopIn
+      delayMs={BADGES_DELAY_MS}
+      style={[styles.badgePanel, isFlat && styles.half, { backgroundColor: skyCard }]}
+    >
       <Text kind="smallLabel" color="onSky" centered>
         {words('quiz.newBadges', { count: milestones.length })}
       </Text>
       <Row style={styles.badges}>
         {milestones.map(({ id }) => (
           <View key={id} style={styles.badge}>
-            <Art source={art.badges[id]} width={BADGE_SIZE} />
-            <Text kind="label" color="lamp" centered>
+            <Art source={art.badges[id]} width={BADGE_SIZE * (isShort ? SHORT_SCREEN_SCALE : 1)} />
+            <Text kind={isShort ? 'smallLabel' : 'label'} color="lamp" centered>
               {phrase(`milestone-${id}`).text}
             </Text>
           </View>
@@ -95,18 +103,18 @@ function WaysOn({
     .filter(useIsOpen())
     .filter(useIsWithinReach())
     .filter((story) => story.id !== finished.id);
-  const [next] = bestStories(others, useReader(), 1);
+  const [next] = bestStories(offersNext ? others : [], useReader(), 1);
 
   return (
     <Column style={styles.waysOn}>
       <Button
-        tone="sky"
+        tone={next ? 'sky' : 'lamp'}
         icon="home"
         label={words('home.tab')}
         style={styles.way}
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
-      {offersNext && next && (
+      {next && (
         <Button
           tone="lamp"
           icon="next"
@@ -121,6 +129,9 @@ function WaysOn({
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'center', gap: SPACE.small },
+  flatStage: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
+  cheer: { gap: SPACE.small },
   badgePanel: {
     marginTop: SPACE.small,
     padding: SPACE.medium,
@@ -128,7 +139,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.large,
   },
   badges: { flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'center' },
-  badge: { flexGrow: 1, flexBasis: BADGE_SIZE, alignItems: 'center' },
+  badge: { flexGrow: 1, flexBasis: 100, alignItems: 'center' },
   waysOn: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

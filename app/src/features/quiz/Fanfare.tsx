@@ -1,23 +1,19 @@
 import { MAX_STARS } from '@story/core';
 import { range } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../../data/contexts.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import { art, Art } from '../../ui/Art.tsx';
 import { CONFETTI_COLORS } from '../../ui/theme.ts';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 import { MovingView } from './MovingView.tsx';
 
 const STAR_INTERVAL_MS = 280;
 const SIDE_STAR_SIZE = 88;
 const MIDDLE_STAR_SIZE = 120;
+export const SHORT_SCREEN_SCALE = 0.65;
 
 const PIECES_PER_COLOR = 7;
 const CONFETTI_FALL_MS = 3200;
@@ -46,13 +42,14 @@ export function PopIn({ delayMs, style, children }: PopInProps): ReactNode {
 
 export function Stars({ count }: { count: number }): ReactNode {
   const words = useWords();
+  const scale = useScreenShape().isShort ? SHORT_SCREEN_SCALE : 1;
   return (
     <View accessible role="img" aria-label={words('quiz.stars', { count })} style={styles.stars}>
       {range(MAX_STARS).map((place) => (
         <PopIn key={place} delayMs={(place + 1) * STAR_INTERVAL_MS}>
           <Art
             source={art.illustrations[place < count ? 'star' : 'star-empty']}
-            width={place === 1 ? MIDDLE_STAR_SIZE : SIDE_STAR_SIZE}
+            width={scale * (place === 1 ? MIDDLE_STAR_SIZE : SIDE_STAR_SIZE)}
           />
         </PopIn>
       ))}
@@ -63,7 +60,9 @@ export function Stars({ count }: { count: number }): ReactNode {
 /** Scraps of coloured paper that fall once. */
 export function Confetti(): ReactNode {
   const { random } = useServices();
-  const { height } = useWindowDimensions();
+  const { width, height } = useScreenShape();
+  // Out of sight even if the phone is turned afterwards.
+  const floor = Math.max(width, height) + PIECE_SIZE;
   const [pieces] = useState(() =>
     CONFETTI_COLORS.flatMap((color) =>
       range(PIECES_PER_COLOR).map(() => ({ color, across: random(), lateness: random() })),
@@ -77,7 +76,7 @@ export function Confetti(): ReactNode {
         <MovingView
           key={index}
           from={{ translateY: -2 * PIECE_SIZE, rotate: '0deg' }}
-          animate={{ translateY: height + PIECE_SIZE, rotate: `${(lateness - 0.5) * 1800}deg` }}
+          animate={{ translateY: floor, rotate: `${(lateness - 0.5) * 1800}deg` }}
           transition={{
             type: 'timing',
             duration: CONFETTI_FALL_MS,

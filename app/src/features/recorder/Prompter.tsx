@@ -9,24 +9,26 @@ import { Toggle } from '../../ui/Field.tsx';
 import { Thumbnail } from '../../ui/Picture.tsx';
 import { Column, Scroller } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 
 /** A page's lines in type large enough to read aloud from. */
 export function Prompter({ page, language }: { page: Page; language: Language }): ReactNode {
   const words = useWords();
   const children = useStore(useFamily().children);
   const [showsLatin, setShowsLatin] = useState(children.some((child) => child.showsLatinSpelling));
+  const { isShort } = useScreenShape();
   const lines = compact(page.lines[language] ?? []);
   return (
-    <Scroller key={page.picture}>
+    <Scroller key={page.picture} persistentScrollbar>
       <Column>
-        <Thumbnail path={page.picture} />
+        {!isShort && <Thumbnail path={page.picture} />}
         {lines.map(({ text, latin }, index) => (
           <View key={index}>
-            <Text kind="largeStory" language={language}>
+            <Text kind={isShort ? 'story' : 'largeStory'} language={language}>
               {text}
             </Text>
             {showsLatin && latin !== undefined && (
-              <Text kind="story" color="secondInk">
+              <Text kind={isShort ? 'body' : 'story'} color="secondInk">
                 {latin}
               </Text>
             )}

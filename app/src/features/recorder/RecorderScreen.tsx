@@ -1,7 +1,7 @@
 import type { Page } from '@story/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFamily } from '../../data/contexts.ts';
 import type { Draft } from '../../data/recordings/drafts.ts';
@@ -14,6 +14,7 @@ import { Button, RoundButton } from '../../ui/Button.tsx';
 import { FailureNotice, Loading } from '../../ui/Notice.tsx';
 import { Row, Screen } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 import { SubscriptionScreen } from '../paywall/SubscriptionScreen.tsx';
 import { useAwakeScreen } from '../player/useAwakeScreen.ts';
 import { Prompter } from './Prompter.tsx';
@@ -49,6 +50,7 @@ function Recorder({ pages, draft }: { pages: Page[]; draft: Draft }): ReactNode 
   const [pageIndex, setPageIndex] = useState(draft.pageClips.at(-1)?.index ?? 0);
   const page = pages[pageIndex];
   const isTaking = take.state.status === 'recording' || take.state.status === 'busy';
+  const { isFlat } = useScreenShape();
   useAwakeScreen();
 
   // The list shows how the upload goes.
@@ -67,7 +69,7 @@ function Recorder({ pages, draft }: { pages: Page[]; draft: Draft }): ReactNode 
             label={words('common.back')}
             onPress={() => navigation.popTo('Recordings')}
           />
-          <Text role="heading" kind="label" color="onSky" style={styles.title}>
+          <Text role="heading" kind="label" color="onSky" style={styles.fill}>
             {words('player.page', { page: pageIndex + 1, pages: pages.length })}
           </Text>
           {draft.pageClips.length > 0 && (
@@ -75,20 +77,32 @@ function Recorder({ pages, draft }: { pages: Page[]; draft: Draft }): ReactNode 
           )}
         </Row>
       </Awning>
-      {page && <Prompter page={page} language={draft.language} />}
-      <TakeControls
-        key={pageIndex}
-        state={take.state}
-        clip={draft.pageClips.find(({ index }) => index === pageIndex)?.audio}
-        onRecord={() => void take.start(pageIndex)}
-        onStop={() => void take.stop()}
-        onPrevious={pageIndex > 0 && !isTaking ? () => setPageIndex(pageIndex - 1) : undefined}
-        onNext={
-          pageIndex < pages.length - 1 && !isTaking ? () => setPageIndex(pageIndex + 1) : undefined
-        }
-      />
+      <View style={[styles.fill, isFlat && styles.flat]}>
+        <View style={styles.fill}>
+          {page && <Prompter page={page} language={draft.language} />}
+        </View>
+        <View style={isFlat && styles.controlsBeside}>
+          <TakeControls
+            key={pageIndex}
+            state={take.state}
+            clip={draft.pageClips.find(({ index }) => index === pageIndex)?.audio}
+            onRecord={() => void take.start(pageIndex)}
+            onStop={() => void take.stop()}
+            onPrevious={pageIndex > 0 && !isTaking ? () => setPageIndex(pageIndex - 1) : undefined}
+            onNext={
+              pageIndex < pages.length - 1 && !isTaking
+                ? () => setPageIndex(pageIndex + 1)
+                : undefined
+            }
+          />
+        </View>
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  flat: { flexDirection: 'row' },
+  controlsBeside: { width: 272, justifyContent: 'center' },
+});

@@ -12,6 +12,7 @@ import { Field, TextBox } from '../../ui/Field.tsx';
 import { Column, Screen, Scroller } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/theme.ts';
+import { useScreenShape } from '../../ui/useScreenShape.ts';
 import { LegalLinks } from '../legal/LegalLinks.tsx';
 import { ProviderButtons } from './ProviderButtons.tsx';
 import { useCodeRequest } from './useCodeRequest.ts';
@@ -20,6 +21,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
   const words = useWords();
   // The picture makes way for the keyboard, so that the field and its button stay in view.
   const [isTyping, setIsTyping] = useState(false);
+  const { isShort } = useScreenShape();
   const codeRequest = useCodeRequest();
   const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
   const { field, fieldState } = useController({
@@ -36,7 +38,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>): ReactNo
   return (
     <Screen>
       <Scroller>
-        <Welcome showsPicture={!isTyping} />
+        <Welcome showsPicture={!isTyping && !isShort} />
         <Column style={styles.form}>
           <Field
             label={words('signIn.email')}

@@ -12,6 +12,7 @@ import { usePhrases } from '../../voice/usePhrases.ts';
 import { useOpeningSpeech, useVoice } from '../../voice/useVoice.ts';
 import { Answers } from '../quiz/Answers.tsx';
 import { Stars } from '../quiz/Fanfare.tsx';
+import { QuestionLayout } from '../quiz/QuestionLayout.tsx';
 import { RoundAwning } from '../quiz/RoundAwning.tsx';
 import { useWordGame, type WordGame } from './useWordGame.ts';
 
@@ -49,8 +50,8 @@ function Turn({ game, turn }: { game: WordGame; turn: WordTurn }): ReactNode {
   }, [chosenId]);
 
   return (
-    <Scroller>
-      <Column>
+    <QuestionLayout
+      question={
         <Button
           testID="word-to-find"
           tone="chosen"
@@ -60,6 +61,8 @@ function Turn({ game, turn }: { game: WordGame; turn: WordTurn }): ReactNode {
           accessibilityLanguage={game.language}
           onPress={() => voice.say([name])}
         />
+      }
+      answers={
         <Answers
           question={{ kind: 'picture', answers: turn.pictures, rightAnswerId: turn.word.id }}
           language={game.language}
@@ -71,8 +74,8 @@ function Turn({ game, turn }: { game: WordGame; turn: WordTurn }): ReactNode {
             voice.say([name]);
           }}
         />
-      </Column>
-    </Scroller>
+      }
+    />
   );
 }
 
