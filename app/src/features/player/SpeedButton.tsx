@@ -17,19 +17,22 @@ export function SpeedButton(): ReactNode {
   const { narrationSpeed } = usePhone();
   const speed = useStore(narrationSpeed.store);
   const shown = `${speed.toLocaleString(useLanguage())}×`;
-  const next = SPEEDS.find((candidate) => candidate > speed) ?? SLOWEST_SPEED;
   return (
     <CutOut
       aria-label={words('player.speed')}
       aria-valuetext={shown}
       radius={RADIUS.round}
       faceStyle={styles.face}
-      onPress={() => void narrationSpeed.save(next)}
+      onPress={() => void narrationSpeed.update(speedAfter)}
     >
       <Icon name="speed" size={20} />
       <Text kind="smallLabel">{shown}</Text>
     </CutOut>
   );
+}
+
+function speedAfter(speed: number): number {
+  return SPEEDS.find((candidate) => candidate > speed) ?? SLOWEST_SPEED;
 }
 
 const styles = StyleSheet.create({ face: { gap: SPACE.tiny, paddingHorizontal: SPACE.medium } });

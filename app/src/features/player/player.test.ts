@@ -11,7 +11,7 @@ import {
 } from '@story/test/app/reading.ts';
 import { atHome, expectToSee, relaunch, setSwitch, tap } from '@story/test/app/user.ts';
 import { LET_THROUGH } from '@story/test/app/fakeNetwork.ts';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const ENGLISH_AND_TAMIL = { child: { languages: { primary: 'en', second: 'ta' } } } as const;
@@ -144,6 +144,15 @@ test('a line that could not be fetched plays when the child tries again', async 
   await tap('Go on');
 
   expect(await nowPlaying(phone)).toBe(clipOf(lineOf(story, 'en', 1, 1)));
+});
+
+test('two quick taps on the speed both count', async () => {
+  await playAppu();
+
+  fireEvent.press(screen.getByLabelText('Speed'));
+  fireEvent.press(screen.getByLabelText('Speed'));
+
+  await expectToSee('1.5×');
 });
 
 test('a page without words is shown in silence before the next one', async () => {
