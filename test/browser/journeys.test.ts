@@ -97,3 +97,19 @@ for (const [phone, size] of Object.entries(SHORT_SCREENS)) {
     assert.ok(y + height <= size.height);
   });
 }
+
+test('a long page scrolls to the line that is being read', async () => {
+  const { pages } = (await preview.backend.story('the-last-lamp')).content;
+  const page = await preview.newPage();
+  await page.setViewportSize(SHORT_SCREENS['a small phone']);
+  await signUp(page, preview.backend, 'Deutsch');
+  await tap(page, 'Mia');
+  await findStory(page, 'The Last Lamp');
+
+  await tap(page, 'Play');
+  const thirdLine = page.getByTestId('spoken-line').filter({ hasText: pages[0].lines.en[1].text });
+  await thirdLine.locator('[data-testid=lit]:last-child').waitFor();
+
+  const { y, height } = await thirdLine.boundingBox();
+  assert.ok(y + height <= (await page.getByLabel('Page 1 of').boundingBox()).y);
+});

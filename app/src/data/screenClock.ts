@@ -9,7 +9,7 @@ export interface Minute {
   day: LocalDay;
 }
 
-/** The time that all screens share. Asking the phone for its zone is too slow for every render. */
+/** The time that all screens share. Working out a local day is too slow for every render. */
 export interface ScreenClock {
   minute: StoreApi<Minute>;
   update: () => void;

@@ -1,5 +1,4 @@
 import { isTimeZone, localDayOf, type LocalDay } from '@story/core';
-import { memoize } from 'es-toolkit';
 
 export interface Clock {
   now: () => Date;
@@ -11,11 +10,22 @@ export interface Clock {
 export const MS_PER_MINUTE = 60_000;
 
 // Hermes rejects some names that phones give. Luxon's "system" zone goes by the phone's offset.
-const usableZone = memoize((name: string) => (isTimeZone(name) ? name : 'system'));
+const usableZone = (name: string): string => (isTimeZone(name) ? name : 'system');
+
+let lastLook = { minute: NaN, zone: '' };
+
+/** Asking the phone is slow and every save needs the answer, so it is asked once a minute. */
+function timeZone(): string {
+  const minute = Math.floor(Date.now() / MS_PER_MINUTE);
+  if (minute !== lastLook.minute) {
+    lastLook = { minute, zone: usableZone(Intl.DateTimeFormat().resolvedOptions().timeZone) };
+  }
+  return lastLook.zone;
+}
 
 export const phoneClock: Clock = {
   now: () => new Date(),
-  timeZone: () => usableZone(Intl.DateTimeFormat().resolvedOptions().timeZone),
+  timeZone,
   elapsedMs: () => performance.now(),
 };
 

@@ -19,15 +19,24 @@ export interface ChildProgress {
 }
 
 export function progressOf(childId: string, records: Iterable<ProgressRecord>): ChildProgress {
-  const own = Array.from(records).filter((record) => record.childId === childId);
-  return {
-    sessions: own.filter((record) => record.kind === 'reading'),
-    attempts: own.filter((record) => record.kind === 'quiz'),
-    milestones: own.filter((record) => record.kind === 'milestone'),
-    positions: own.filter((record) => record.kind === 'position'),
-    extraTimes: own.filter((record) => record.kind === 'extra-time'),
-    wordAnswers: own.filter((record) => record.kind === 'word'),
+  const progress: ChildProgress = {
+    sessions: [],
+    attempts: [],
+    milestones: [],
+    positions: [],
+    extraTimes: [],
+    wordAnswers: [],
   };
+  for (const record of records) {
+    if (record.childId !== childId) continue;
+    if (record.kind === 'reading') progress.sessions.push(record);
+    else if (record.kind === 'quiz') progress.attempts.push(record);
+    else if (record.kind === 'milestone') progress.milestones.push(record);
+    else if (record.kind === 'position') progress.positions.push(record);
+    else if (record.kind === 'extra-time') progress.extraTimes.push(record);
+    else progress.wordAnswers.push(record);
+  }
+  return progress;
 }
 
 /** The page where the child left a story, or null if it is unopened or finished. */

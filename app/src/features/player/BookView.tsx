@@ -19,14 +19,12 @@ export function BookView({ reading }: { reading: Reading }): ReactNode {
 
 /** The controls come in as children, so that a page turn does not render them again. */
 function OpenPage({ reading, children }: { reading: Reading; children: ReactNode }): ReactNode {
-  const { queue } = reading.playback;
-  const pageIndex = useStore(queue, (state) => state.pageIndex);
-  const page = useStore(queue, (state) => state.pages[state.pageIndex]);
+  const page = useStore(reading.playback.queue, (state) => state.pages[state.pageIndex]);
 
   if (!page) return null;
   return (
     <PictureSpread picture={page.picture}>
-      <PageText key={pageIndex} page={page} reading={reading} />
+      <PageText page={page} reading={reading} />
       {children}
     </PictureSpread>
   );

@@ -25,7 +25,8 @@ export function StoryLine({ step, reading, aside }: StoryLineProps): ReactNode {
   const words = useWords();
   const colors = useColors();
   const { width, height } = useWindowDimensions();
-  const [showsTranslation, setShowsTranslation] = useState(false);
+  const [translatedStep, setTranslatedStep] = useState<Step>();
+  const showsTranslation = translatedStep === step;
   const isResting = useStore(playback.queue, (queue) => queue.status !== 'playing');
   const playId = useStore(playback.queue, (queue) =>
     mode !== 'read' && currentStep(queue) === step ? queue.playId : null,
@@ -66,7 +67,7 @@ export function StoryLine({ step, reading, aside }: StoryLineProps): ReactNode {
             <QuietButton
               icon="languages"
               label={words('player.showTranslation')}
-              onPress={() => setShowsTranslation(true)}
+              onPress={() => setTranslatedStep(step)}
             />
           )}
         </View>

@@ -1,6 +1,6 @@
 import type { Line, WordTiming } from '@story/core';
-import { Fragment, type ReactNode } from 'react';
-import { Text as NativeText } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { Text as NativeText, type TextStyle } from 'react-native';
 import { useTextProps, type TextLook } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme.ts';
 
@@ -22,19 +22,41 @@ export function WordedText({
   return (
     <NativeText {...useTextProps(text, look)}>
       {words.map((word, index) => (
-        <Fragment key={word.from}>
-          {text.slice(words[index - 1]?.to, word.from)}
-          <NativeText
-            suppressHighlighting
-            testID={word === lit ? 'lit' : 'word'}
-            style={word === lit && lamplight}
-            onPress={onWordPress && (() => onWordPress(word))}
-          >
-            {text.slice(word.from, word.to)}
-          </NativeText>
-        </Fragment>
+        <Word
+          key={index}
+          text={text}
+          word={word}
+          previous={words[index - 1]}
+          light={word === lit ? lamplight : null}
+          onPress={onWordPress}
+        />
       ))}
       {text.slice(words.at(-1)?.to)}
     </NativeText>
   );
 }
+
+interface WordProps {
+  text: string;
+  word: WordTiming;
+  previous: WordTiming | undefined;
+  light: TextStyle | null;
+  onPress: WordedTextProps['onWordPress'];
+}
+
+/** A word with the space or marks before it. As the voice moves on, only two of them render. */
+const Word = memo(function Word({ text, word, previous, light, onPress }: WordProps): ReactNode {
+  return (
+    <>
+      {text.slice(previous?.to, word.from)}
+      <NativeText
+        suppressHighlighting
+        testID={light ? 'lit' : 'word'}
+        style={light}
+        onPress={onPress && (() => onPress(word))}
+      >
+        {text.slice(word.from, word.to)}
+      </NativeText>
+    </>
+  );
+});

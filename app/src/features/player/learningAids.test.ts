@@ -80,6 +80,16 @@ test('a translation that is kept back is one tap away', async () => {
   await expectToSee(EN_1.text);
 });
 
+test('showing one translation does not give away the next page', async () => {
+  await playAfter(2);
+  fireEvent.press(screen.getAllByLabelText('Show the translation')[0]);
+
+  fireEvent.press(screen.getByLabelText('Next page'));
+
+  await expectToSee(lineOf(APPU, 'ta', 2, 1).text);
+  expect(screen.queryByText(lineOf(APPU, 'en', 2, 1).text)).not.toBeOnTheScreen();
+});
+
 test('the help does not fade unless a parent chooses it', async () => {
   const phone = await playAfter(2, false);
 

@@ -8,11 +8,12 @@ export function useSpokenWord(
   line: Line,
   playId: number | null,
 ): WordTiming | undefined {
-  const [word, setWord] = useState<WordTiming>();
+  const [reached, setReached] = useState<{ playId: number; word: WordTiming | undefined }>();
 
   useEffect(() => {
     if (playId === null) return;
     let begun = 0;
+    let word: WordTiming | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function follow(playhead: Playhead | null): void {
@@ -20,7 +21,10 @@ export function useSpokenWord(
       if (playhead?.playId !== playId || playback.queue.getState().status !== 'playing') return;
       // The clock may have run a little ahead of the audio, and a step back would flicker.
       begun = Math.max(begun, wordsBegun(line, playhead.positionMs));
-      setWord(line.words[begun - 1]);
+      if (word !== line.words[begun - 1]) {
+        word = line.words[begun - 1];
+        setReached({ playId, word });
+      }
       // The audio reports only a few times a second, so the next word is lit by the clock.
       const next = line.words[begun];
       if (!next) return;
@@ -37,9 +41,8 @@ export function useSpokenWord(
     return () => {
       unsubscribe();
       clearTimeout(timer);
-      setWord(undefined);
     };
   }, [playback, line, playId]);
 
-  return word;
+  return reached?.playId === playId ? reached.word : undefined;
 }

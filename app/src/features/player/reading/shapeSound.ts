@@ -8,8 +8,7 @@ export const shapeSound: Companion = (reading) => {
   let windsDown = false;
 
   function lookAtClock(): void {
-    const { timeZone } = phone.screenClock.minute.getState();
-    windsDown = isWindingDown(profileNow(reading).bedtime, clock.now(), timeZone);
+    windsDown = isWindingDown(profileNow(reading).bedtime, clock.now(), clock.timeZone());
     adjust();
   }
 
