@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.ts', '**/test/**'];
+const OUTSIDE_TEXT = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])';
 
 export default defineConfig(
   globalIgnores(['app/assets', '.local', '**/.expo', '**/dist']),
@@ -29,5 +30,17 @@ export default defineConfig(
     },
   },
   { files: ['app/**/*.{ts,tsx}'], ignores: TESTS, extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `${OUTSIDE_TEXT} > JSXText[value=/\\S/], ${OUTSIDE_TEXT} > JSXExpressionContainer > Literal`,
+          message: 'A phone shows a string only inside <Text>, though the preview forgives it.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -29,7 +29,6 @@ export function Prompt({ question, pair: { primary, second }, voice }: PromptPro
 
   return (
     <>
-      {' '}
       <Text role="heading" kind={isShort ? 'label' : 'title'} language={primary} centered>
         {question.prompt[primary]?.text ?? ''}
       </Text>
