@@ -35,7 +35,7 @@ export async function publishLibrary({
 
   const revisions = await listRevisions(db);
   const changed = stories.filter(({ id, revision }) => revisions.get(id) !== revision);
-  await saveStories(db, oneByOne(changed));
+  if (changed.length > 0) await saveStories(db, oneByOne(changed));
   return { published: changed.length, unchanged: stories.length - changed.length };
 }
 
