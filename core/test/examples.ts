@@ -1,10 +1,11 @@
-import type {
-  ChildProgress,
-  Line,
-  Page,
-  Question,
-  ReadingSession,
-  StorySummary,
+import {
+  progressOf,
+  type ChildProgress,
+  type Line,
+  type Page,
+  type Question,
+  type ReadingSession,
+  type StorySummary,
 } from '../src/index.ts';
 
 export const SEEDED = { seed: 2027, numRuns: 100 };
@@ -62,15 +63,7 @@ export function aSession(details: Partial<ReadingSession> = {}): ReadingSession 
 }
 
 export function someProgress(records: Partial<ChildProgress> = {}): ChildProgress {
-  return {
-    sessions: [],
-    attempts: [],
-    milestones: [],
-    positions: [],
-    extraTimes: [],
-    wordAnswers: [],
-    ...records,
-  };
+  return { ...progressOf('nobody', []), ...records };
 }
 
 export function aQuestion(id: string, kind: Question['kind'] = 'text'): Question {

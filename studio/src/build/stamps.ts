@@ -1,8 +1,8 @@
-import { readdirSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { uniq } from 'es-toolkit';
 import { hashOf } from '../hash.ts';
-import { storyFolder } from '../library/folders.ts';
+import { storyFolder, visibleEntriesIn } from '../library/folders.ts';
 import { CODE_FOLDERS, REPOSITORY_LIBRARY } from '../paths.ts';
 
 // Down to "narration/ta". `narrate` only adds and removes its hundreds of clips, which marks it.
@@ -31,7 +31,5 @@ function statesOf(path: string, depth: number): unknown[] {
 }
 
 function pathsIn(folder: string): string[] {
-  return readdirSync(folder)
-    .filter((name) => !name.startsWith('.'))
-    .map((name) => join(folder, name));
+  return visibleEntriesIn(folder).map(({ name }) => join(folder, name));
 }

@@ -54,7 +54,7 @@ export function namesIn(folder: string, extension: string): string[] {
     .sort();
 }
 
-function visibleEntriesIn(folder: string): Dirent[] {
+export function visibleEntriesIn(folder: string): Dirent[] {
   if (!existsSync(folder)) return [];
   return readdirSync(folder, { withFileTypes: true }).filter(({ name }) => !name.startsWith('.'));
 }

@@ -1,16 +1,10 @@
-import {
-  languagesOf,
-  secondsLeft,
-  suitsBedtime,
-  type LanguagePair,
-  type StorySummary,
-} from '@story/core';
+import { languagesOf, suitsBedtime, type LanguagePair, type StorySummary } from '@story/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useChild } from '../../data/contexts.ts';
+import { useChild, useFamily } from '../../data/contexts.ts';
 import { useIsOpen, useLanguagesWithinReach } from '../../data/useAccess.ts';
 import { useIsBedtime } from '../../data/useBedtime.ts';
-import { useReader } from '../../data/useReader.ts';
+import { useToday } from '../../data/useNow.ts';
 import { nameLanguages } from '../../i18n/languageNames.ts';
 import { useWords } from '../../i18n/useWords.ts';
 import type { ChildScreenProps } from '../../navigation/routes.ts';
@@ -25,6 +19,7 @@ import { Text } from '../../ui/Text.tsx';
 import { usePhrases, type PhraseId } from '../../voice/usePhrases.ts';
 import { useOpeningSpeech } from '../../voice/useVoice.ts';
 import { DownloadButton } from '../downloads/DownloadButton.tsx';
+import { secondsLeftFor } from '../limit/secondsLeftFor.ts';
 import { ModeButtons } from './ModeButtons.tsx';
 import { StoryFacts } from './StoryFacts.tsx';
 import { useReadingChoice, type Choosing } from './useReadingChoice.ts';
@@ -69,10 +64,9 @@ export function StoryDetailScreen({
 }
 
 function useWayIn(story: StorySummary): PhraseId {
-  const { dailyLimitMinutes } = useChild();
-  const { progress, today } = useReader();
+  const secondsLeft = secondsLeftFor(useChild(), useFamily().records, useToday());
   if (!useIsOpen()(story)) return 'ask-a-grown-up';
-  return secondsLeft(dailyLimitMinutes, progress, today) > 0 ? 'tap-to-listen' : 'times-up';
+  return secondsLeft > 0 ? 'tap-to-listen' : 'times-up';
 }
 
 function WaysIn({ choosing }: { choosing: Choosing }): ReactNode {
